@@ -1,0 +1,5 @@
+export * from './calendar';
+export * from './deadline';
+export * from './instants';
+export * from './labels';
+export * from './text';

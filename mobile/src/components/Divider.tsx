@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '../theme';
+
+export function Divider(): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.divider} />;
+}
+
+const useStyles = createStyles(({ colors }) => ({ divider: { height: 1, backgroundColor: colors.border } }));

@@ -1,0 +1,7 @@
+import { Stack } from '../../navigation/stack';
+
+export type CvImportParamList = {
+  CvImport: { returnToJobId?: string } | undefined;
+};
+
+export const cvImportRoutes = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,7 @@
+import { Stack } from '../../navigation/stack';
+
+export type CvPreviewParamList = {
+  CvPreview: undefined;
+};
+
+export const cvPreviewRoutes = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,8 @@
+import { Stack } from '../../navigation/stack';
+
+export type MatchesParamList = {
+  JobMatches: undefined;
+  TrainingMatches: undefined;
+};
+
+export const matchesRoutes = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+
+import { darkTheme, lightTheme, type Theme } from './palettes';
+import { useTheme } from './ThemeProvider';
+
+/** Builds one StyleSheet per theme at module load and returns a hook that selects the current one. */
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(lightTheme));
+  const darkStyles = StyleSheet.create(buildStyles(darkTheme));
+  return function useStyles(): Styles {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}
