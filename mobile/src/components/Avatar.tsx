@@ -3,6 +3,7 @@ import { Image, type ImageSource } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useServices } from '../services';
 import { lightTheme, useTheme, type Tone } from '../theme';
 import { Text } from './Text';
 
@@ -65,7 +66,8 @@ export function CompanyLogo({
   company: { name: string; logoUrl?: string | null };
   size?: number;
 }): ReactElement {
-  return <Avatar name={company.name} source={company.logoUrl ? { uri: company.logoUrl } : null} size={size} />;
+  const { apiUrl } = useServices();
+  return <Avatar name={company.name} source={company.logoUrl ? { uri: apiUrl + company.logoUrl } : null} size={size} />;
 }
 
 const styles = StyleSheet.create({ frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' } });

@@ -11,10 +11,10 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Tabs: {
         screens: { Jobs: '', Companies: 'companies', Trainings: 'trainings', Activity: 'activity', Profile: 'profile' },
       },
-      JobDetail: 'jobs/:jobId',
-      CompanyDetail: 'companies/:companyId',
-      TrainingDetail: 'trainings/:trainingId',
-      ApplicationDetail: 'applications/:applicationId',
+      JobDetail: { path: 'jobs/:jobId', parse: { jobId: Number } },
+      CompanyDetail: { path: 'companies/:companyId', parse: { companyId: Number } },
+      TrainingDetail: { path: 'trainings/:trainingId', parse: { trainingId: Number } },
+      ApplicationDetail: { path: 'applications/:applicationId', parse: { applicationId: Number } },
     },
   },
 };

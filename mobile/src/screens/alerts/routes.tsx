@@ -1,7 +1,7 @@
 import { Stack } from '../../navigation/stack';
 
 export type AlertsParamList = {
-  DigestJobs: { notificationId: string };
+  DigestJobs: { notificationId: number };
 };
 
 export const alertsRoutes = <Stack.Group>{null}</Stack.Group>;

@@ -1,7 +1,7 @@
 import { Stack } from '../../navigation/stack';
 
 export type ApplicationsParamList = {
-  ApplicationDetail: { applicationId: string };
+  ApplicationDetail: { applicationId: number };
 };
 
 export const applicationsRoutes = <Stack.Group>{null}</Stack.Group>;

@@ -1,7 +1,7 @@
 import { Stack } from '../../navigation/stack';
 
 export type CompaniesParamList = {
-  CompanyDetail: { companyId: string };
+  CompanyDetail: { companyId: number };
 };
 
 export const companiesRoutes = <Stack.Group>{null}</Stack.Group>;

@@ -1,7 +1,7 @@
 import { Stack } from '../../navigation/stack';
 
 export type CvImportParamList = {
-  CvImport: { returnToJobId?: string } | undefined;
+  CvImport: { returnToJobId?: number } | undefined;
 };
 
 export const cvImportRoutes = <Stack.Group>{null}</Stack.Group>;

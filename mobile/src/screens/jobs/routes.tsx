@@ -1,8 +1,8 @@
 import { Stack } from '../../navigation/stack';
 
 export type JobsParamList = {
-  JobDetail: { jobId: string; isApplying?: boolean; coverLetterId?: string };
-  CompanyJobs: { companyId: string };
+  JobDetail: { jobId: number; isApplying?: boolean; coverLetterId?: number };
+  CompanyJobs: { companyId: number };
   HiddenItems: undefined;
 };
 

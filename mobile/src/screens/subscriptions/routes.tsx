@@ -4,7 +4,7 @@ export type SubscriptionsParamList = {
   Subscriptions: undefined;
   SubscriptionEditor:
     | {
-        subscriptionId?: string;
+        subscriptionId?: number;
         prefill?: { keywords?: string; industryIds?: string[]; regionIds?: string[]; types?: string[] };
       }
     | undefined;

@@ -1,7 +1,7 @@
 import { Stack } from '../../navigation/stack';
 
 export type TrainingsParamList = {
-  TrainingDetail: { trainingId: string };
+  TrainingDetail: { trainingId: number };
 };
 
 export const trainingsRoutes = <Stack.Group>{null}</Stack.Group>;

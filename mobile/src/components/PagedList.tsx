@@ -1,0 +1,123 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useBottomInset } from '../hooks/useBottomInset';
+import { useRefreshControl } from '../hooks/useRefreshControl';
+import { spacing } from '../theme';
+import { Banner } from './Banner';
+import { QueryPlaceholder, StaleDataBanner, type QueryState } from './QueryView';
+import { SkeletonCards } from './Skeleton';
+import { Text } from './Text';
+
+type PagedQuery<Item> = QueryState<{ pages: { items: Item[] }[] }> & {
+  hasNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage: () => Promise<unknown>;
+  isFetchingNextPage: boolean;
+};
+
+/** A virtualized list over an infinite query, with its loading, empty, error, offline and end states. */
+export function PagedList<Item>({
+  query,
+  subject,
+  renderItem,
+  getKey,
+  empty,
+  header,
+  skeleton = <SkeletonCards />,
+  endText = 'That’s everything.',
+  hasItemGap = true,
+  onRefresh = query.refetch,
+}: {
+  query: PagedQuery<Item>;
+  /** A plural noun for messages: "jobs", "your applications". */
+  subject: string;
+  /** Rows are recycled and re-render when this function changes, so define it outside the component. */
+  renderItem: ListRenderItem<Item>;
+  getKey: (item: Item) => string | number;
+  empty: ReactElement;
+  /** Scrolls with the list. Its children are spaced like rows. */
+  header?: ReactNode;
+  skeleton?: ReactElement;
+  endText?: string;
+  hasItemGap?: boolean;
+  onRefresh?: () => Promise<unknown>;
+}): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl(onRefresh);
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  useScrollToTop(listRef);
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) void query.fetchNextPage();
+  }
+
+  return (
+    <View style={styles.container}>
+      <StaleDataBanner query={query} subject={subject} />
+      <FlashList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => String(getKey(item))}
+        ItemSeparatorComponent={hasItemGap ? ItemGap : undefined}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListEmptyComponent={
+          query.data ? empty : <QueryPlaceholder query={query} subject={subject} skeleton={skeleton} />
+        }
+        ListFooterComponent={
+          items.length > 0 ? (
+            <View style={styles.footer}>
+              <ListEnd query={query} endText={endText} />
+            </View>
+          ) : null
+        }
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        // The default anchors the first visible row, which would leave a new first row hidden above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{
+          paddingHorizontal: spacing.page,
+          paddingTop: spacing.sm,
+          paddingBottom: spacing.lg + bottomInset,
+        }}
+      />
+    </View>
+  );
+}
+
+function ItemGap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
+function ListEnd({ query, endText }: { query: PagedQuery<unknown>; endText: string }): ReactElement {
+  if (query.isFetchNextPageError && query.fetchStatus === 'idle') {
+    return (
+      <Banner
+        tone="red"
+        icon="alert-circle-outline"
+        message="Couldn’t load more."
+        action={{ label: 'Retry', onPress: () => void query.fetchNextPage() }}
+      />
+    );
+  }
+  if (query.hasNextPage && query.fetchStatus !== 'paused') return <SkeletonCards count={1} />;
+  return (
+    <Text variant="caption" color="muted" align="center">
+      {query.hasNextPage ? 'Connect to see more.' : endText}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  header: { gap: spacing.gap, paddingBottom: spacing.gap },
+  gap: { height: spacing.gap },
+  footer: { paddingTop: spacing.gap },
+});
