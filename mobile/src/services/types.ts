@@ -66,7 +66,7 @@ export interface AppServices {
   confirmAction(options: ConfirmOptions): Promise<boolean>;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
-  /** A picked photo is a square JPEG. Rejects if the image cannot be decoded. */
+  /** A picked photo is a square JPEG or PNG. Rejects if the image cannot be decoded. */
   pickPhoto(source: PhotoSource): Promise<PhotoPickResult>;
   /** Resolves with `null` if the user cancels. */
   pickDocument(): Promise<PickedFile | null>;
@@ -74,4 +74,6 @@ export interface AppServices {
   shareFile(file: { fileName: string; mimeType: string; content: ArrayBuffer }): Promise<void>;
   /** Prints `html` to A4 pages and opens the share sheet. `fileName` includes the extension. */
   sharePdf(document: { fileName: string; html: string }): Promise<void>;
+  /** Deletes the cached images and the picked, printed and shared files, all of which can hold personal data. */
+  clearCachedFiles(): Promise<void>;
 }

@@ -39,6 +39,7 @@ export function createFakeServices(): FakeServices {
     shareLink: jest.fn().mockResolvedValue(undefined),
     shareFile: jest.fn().mockResolvedValue(undefined),
     sharePdf: jest.fn().mockResolvedValue(undefined),
+    clearCachedFiles: jest.fn().mockResolvedValue(undefined),
   };
 }
 

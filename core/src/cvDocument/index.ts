@@ -1,0 +1,1 @@
+export { PDF_PAGE } from './page';

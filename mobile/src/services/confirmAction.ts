@@ -1,0 +1,24 @@
+import { Alert } from 'react-native';
+
+import type { ConfirmOptions } from './types';
+
+export function confirmAction({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
+}: ConfirmOptions): Promise<boolean> {
+  return new Promise((resolve) => {
+    Alert.alert(
+      title,
+      message,
+      [
+        { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+        { text: confirmLabel, style: isDestructive ? 'destructive' : 'default', onPress: () => resolve(true) },
+      ],
+      // On Android, the back button and a tap outside dismiss the dialog without pressing a button.
+      { cancelable: true, onDismiss: () => resolve(false) },
+    );
+  });
+}
