@@ -1,0 +1,39 @@
+import uuid
+from datetime import datetime
+from enum import StrEnum, auto
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from jobfinch.accounts.models import User
+from jobfinch.clock import get_now
+from jobfinch.models import EMAIL_ADDRESS, SHA256_HEX, STRING_ID, Base
+
+
+class CodePurpose(StrEnum):
+    SIGN_IN = auto()
+
+
+class EmailCode(Base):
+    """The newest one-time code that was sent to an address for a purpose."""
+
+    __tablename__ = "email_codes"
+
+    email: Mapped[str] = mapped_column(EMAIL_ADDRESS, primary_key=True)
+    purpose: Mapped[CodePurpose] = mapped_column(primary_key=True)
+    code_hash: Mapped[str] = mapped_column(SHA256_HEX)
+    failure_count: Mapped[int]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class AccessToken(Base):
+    """The record behind one issued JWT. Deleting it revokes the token."""
+
+    __tablename__ = "access_tokens"
+
+    id: Mapped[str] = mapped_column(STRING_ID, primary_key=True, default=lambda: str(uuid.uuid4()))
+    user_id: Mapped[str] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+    user: Mapped[User] = relationship(lazy="joined", innerjoin=True)

@@ -1,0 +1,7 @@
+from fastapi import APIRouter
+
+from jobfinch.auth import account_router, sign_in_router
+
+router = APIRouter()
+router.include_router(sign_in_router.router)
+router.include_router(account_router.router)

@@ -1,0 +1,6 @@
+from jobfinch.schemas import Schema
+
+
+class CatalogItem(Schema):
+    id: str
+    name: str

@@ -1,0 +1,17 @@
+from datetime import timedelta
+
+from sqlalchemy import delete
+
+from jobfinch.clock import get_now
+from jobfinch.database import begin_transaction
+from jobfinch.rate_limits.models import RateLimitCounter
+from jobfinch.task_queue import celery_app
+
+
+@celery_app.task
+def delete_expired_counters() -> None:
+    with begin_transaction() as session:
+        session.execute(delete(RateLimitCounter).where(RateLimitCounter.expires_at < get_now()))
+
+
+celery_app.add_periodic_task(timedelta(hours=1).total_seconds(), delete_expired_counters.s())
