@@ -1,0 +1,219 @@
+"""Initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import mysql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "categories",
+        sa.Column("id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("name", sa.String(length=150), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "email_codes",
+        sa.Column("email", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=254), nullable=False),
+        sa.Column("purpose", sa.Enum("sign_in", name="codepurpose", native_enum=False, length=32), nullable=False),
+        sa.Column("code_hash", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=64), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("email", "purpose"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_email_codes_expires_at"), "email_codes", ["expires_at"], unique=False)
+    op.create_table(
+        "industries",
+        sa.Column("id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("name", sa.String(length=150), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key_hash", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=64), nullable=False),
+        sa.Column("event_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_rate_limit_counters_expires_at"), "rate_limit_counters", ["expires_at"], unique=False)
+    op.create_table(
+        "regions",
+        sa.Column("id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("name", sa.String(length=150), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "skills",
+        sa.Column("id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("name", sa.String(length=150), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("auth_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=255), nullable=True),
+        sa.Column("email", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=254), nullable=False),
+        sa.Column("time_zone", sa.String(length=64), nullable=False),
+        sa.Column("notifications_enabled", sa.Boolean(), nullable=False),
+        sa.Column("email_updates_enabled", sa.Boolean(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("deletion_requested_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("auth_id", name=op.f("uq_users_auth_id")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_users_deletion_requested_at"), "users", ["deletion_requested_at"], unique=False)
+    op.create_table(
+        "access_tokens",
+        sa.Column("id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("user_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_access_tokens_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_access_tokens_expires_at"), "access_tokens", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_access_tokens_user_id"), "access_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "cover_letters",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("user_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("title", sa.String(length=60), nullable=False),
+        sa.Column("body", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_cover_letters_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_cover_letters_user_id"), "cover_letters", ["user_id"], unique=False)
+    op.create_table(
+        "images",
+        sa.Column("id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("owner_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=True),
+        sa.Column("media_type", sa.String(length=32), nullable=False),
+        sa.Column("content", mysql.MEDIUMBLOB(), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_images_owner_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_images_owner_id"), "images", ["owner_id"], unique=False)
+    op.create_table(
+        "companies",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("name", sa.String(length=150), nullable=False),
+        sa.Column("industry_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("logo_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=True),
+        sa.Column("about", sa.Text(), nullable=False),
+        sa.Column("benefits", sa.JSON(), nullable=False),
+        sa.Column("testimonials", sa.JSON(), nullable=False),
+        sa.Column("api_key_hash", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=64), nullable=True),
+        sa.Column("is_suspended", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["industry_id"], ["industries.id"], name=op.f("fk_companies_industry_id")),
+        sa.ForeignKeyConstraint(["logo_id"], ["images.id"], name=op.f("fk_companies_logo_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("api_key_hash", name=op.f("uq_companies_api_key_hash")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_companies_industry_id"), "companies", ["industry_id"], unique=False)
+    op.create_index(op.f("ix_companies_logo_id"), "companies", ["logo_id"], unique=False)
+    op.create_index(op.f("ix_companies_name"), "companies", ["name"], unique=False)
+    op.create_table(
+        "jobs",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("company_id", sa.Integer(), nullable=False),
+        sa.Column("external_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=100), nullable=False),
+        sa.Column("title", sa.String(length=200), nullable=False),
+        sa.Column("industry_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("region_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("category_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "full_time",
+                "part_time",
+                "internship",
+                "remote",
+                "freelance",
+                name="jobtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("salary_text", sa.String(length=300), nullable=True),
+        sa.Column("posted_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("deadline", sa.Date(), nullable=False),
+        sa.Column("status", sa.Enum("open", "closed", name="jobstatus", native_enum=False, length=32), nullable=False),
+        sa.ForeignKeyConstraint(["category_id"], ["categories.id"], name=op.f("fk_jobs_category_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_jobs_company_id")),
+        sa.ForeignKeyConstraint(["industry_id"], ["industries.id"], name=op.f("fk_jobs_industry_id")),
+        sa.ForeignKeyConstraint(["region_id"], ["regions.id"], name=op.f("fk_jobs_region_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("company_id", "external_id", name=op.f("uq_jobs_company_id_external_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_jobs_category_id"), "jobs", ["category_id"], unique=False)
+    op.create_index(op.f("ix_jobs_industry_id"), "jobs", ["industry_id"], unique=False)
+    op.create_index(op.f("ix_jobs_region_id"), "jobs", ["region_id"], unique=False)
+    op.create_table(
+        "job_skills",
+        sa.Column("skill_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("job_id", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_job_skills_job_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["skill_id"], ["skills.id"], name=op.f("fk_job_skills_skill_id")),
+        sa.PrimaryKeyConstraint("skill_id", "job_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_job_skills_job_id"), "job_skills", ["job_id"], unique=False)
+    op.create_table(
+        "job_texts",
+        sa.Column("job_id", sa.Integer(), nullable=False),
+        sa.Column("description", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("requirements", mysql.MEDIUMTEXT(), nullable=False),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_job_texts_job_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("job_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("job_texts")
+    op.drop_table("job_skills")
+    op.drop_table("jobs")
+    op.drop_table("companies")
+    op.drop_table("images")
+    op.drop_table("cover_letters")
+    op.drop_table("access_tokens")
+    op.drop_table("users")
+    op.drop_table("skills")
+    op.drop_table("regions")
+    op.drop_table("rate_limit_counters")
+    op.drop_table("industries")
+    op.drop_table("email_codes")
+    op.drop_table("categories")
