@@ -3,3 +3,4 @@ export * from './deadline';
 export * from './instants';
 export * from './labels';
 export * from './text';
+export * from './textBlocks';

@@ -3,8 +3,8 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
 
-import { useAppearanceStore } from '../stores/appearance';
 import { darkTheme, lightTheme, type Theme } from './palettes';
+import { useAppearanceStore } from '../stores/appearance';
 
 const ThemeContext = createContext(lightTheme);
 

@@ -1,0 +1,51 @@
+import { parseTextBlocks, type TextBlock } from '@jobfinch/core/format';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme';
+import { Text } from './Text';
+
+/** An employer's plain text, laid out as paragraphs, subheadings and list items. */
+export function LongText({ text }: { text: string }): ReactElement {
+  const blocks = useMemo(() => parseTextBlocks(text), [text]);
+  return (
+    <View>
+      {blocks.map((block, index) => (
+        <View key={index} style={{ marginTop: getTopMargin(block, blocks[index - 1]) }}>
+          <Block block={block} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function getTopMargin(block: TextBlock, previousBlock: TextBlock | undefined): number {
+  if (!previousBlock) return 0;
+  return block.kind === 'item' || previousBlock.kind === 'heading' ? spacing.xs : spacing.gap;
+}
+
+function Block({ block }: { block: TextBlock }): ReactElement {
+  if (block.kind !== 'item') {
+    return (
+      <Text selectable weight={block.kind === 'heading' ? 'semibold' : 'regular'}>
+        {block.text}
+      </Text>
+    );
+  }
+  return (
+    <View style={styles.item}>
+      <Text aria-hidden={block.marker === '•'} align="center" style={styles.marker}>
+        {block.marker}
+      </Text>
+      <Text selectable style={styles.itemText}>
+        {block.text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { flexDirection: 'row', gap: 6 },
+  marker: { minWidth: 14 },
+  itemText: { flex: 1 },
+});
