@@ -141,6 +141,15 @@ def upgrade() -> None:
     op.create_index(op.f("ix_companies_logo_id"), "companies", ["logo_id"], unique=False)
     op.create_index(op.f("ix_companies_name"), "companies", ["name"], unique=False)
     op.create_table(
+        "application_feeds",
+        sa.Column("company_id", sa.Integer(), nullable=False),
+        sa.Column("last_updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_application_feeds_company_id")),
+        sa.PrimaryKeyConstraint("company_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "jobs",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("company_id", sa.Integer(), nullable=False),
@@ -180,6 +189,65 @@ def upgrade() -> None:
     op.create_index(op.f("ix_jobs_industry_id"), "jobs", ["industry_id"], unique=False)
     op.create_index(op.f("ix_jobs_region_id"), "jobs", ["region_id"], unique=False)
     op.create_table(
+        "applications",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("user_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=True),
+        sa.Column("job_id", sa.Integer(), nullable=False),
+        sa.Column("company_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "submitted",
+                "viewed",
+                "in_review",
+                "shortlisted",
+                "rejected",
+                "hired",
+                "withdrawn",
+                name="applicationstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("answered_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("last_activity_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("photo_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=True),
+        sa.Column("cover_letter_id", sa.Integer(), nullable=True),
+        sa.Column("cover_letter_title", sa.String(length=60), nullable=True),
+        sa.Column("cover_letter_snapshot", mysql.MEDIUMTEXT(), nullable=True),
+        sa.Column("cv_snapshot", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_applications_company_id")),
+        sa.ForeignKeyConstraint(
+            ["cover_letter_id"], ["cover_letters.id"], name=op.f("fk_applications_cover_letter_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_applications_job_id")),
+        sa.ForeignKeyConstraint(["photo_id"], ["images.id"], name=op.f("fk_applications_photo_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_applications_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("user_id", "job_id", name=op.f("uq_applications_user_id_job_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_applications_company_id_created_at_status_answered_at"),
+        "applications",
+        ["company_id", "created_at", "status", "answered_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_applications_company_id_updated_at"), "applications", ["company_id", "updated_at"], unique=False
+    )
+    op.create_index(op.f("ix_applications_cover_letter_id"), "applications", ["cover_letter_id"], unique=False)
+    op.create_index(op.f("ix_applications_job_id_updated_at"), "applications", ["job_id", "updated_at"], unique=False)
+    op.create_index(op.f("ix_applications_photo_id"), "applications", ["photo_id"], unique=False)
+    op.create_index(
+        op.f("ix_applications_user_id_last_activity_at"), "applications", ["user_id", "last_activity_at"], unique=False
+    )
+    op.create_table(
         "job_skills",
         sa.Column("skill_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
         sa.Column("job_id", sa.Integer(), nullable=False),
@@ -200,12 +268,75 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
     )
+    op.create_table(
+        "application_messages",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("application_id", sa.Integer(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "reply_to_email", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=254), nullable=True
+        ),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_application_messages_application_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_application_messages_application_id"), "application_messages", ["application_id"], unique=False
+    )
+    op.create_table(
+        "application_status_changes",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("application_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "submitted",
+                "viewed",
+                "in_review",
+                "shortlisted",
+                "rejected",
+                "hired",
+                "withdrawn",
+                name="applicationstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_application_status_changes_application_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_application_status_changes_application_id"),
+        "application_status_changes",
+        ["application_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("application_status_changes")
+    op.drop_table("application_messages")
     op.drop_table("job_texts")
     op.drop_table("job_skills")
+    op.drop_table("applications")
     op.drop_table("jobs")
+    op.drop_table("application_feeds")
     op.drop_table("companies")
     op.drop_table("images")
     op.drop_table("cover_letters")
