@@ -1,5 +1,4 @@
 .preview-dialog {
-  color-scheme: light dark;
   box-sizing: border-box;
   width: min(340px, 100vw - 48px);
   padding: 22px 20px 20px;

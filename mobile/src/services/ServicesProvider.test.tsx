@@ -1,7 +1,7 @@
 import { renderHook } from '@testing-library/react-native';
 
-import { createFakeServices } from '../testing/fakeServices';
 import { ServicesProvider, useServices } from './ServicesProvider';
+import { createFakeServices } from '../testing/fakeServices';
 
 test('useServices returns the services of the provider', () => {
   const services = createFakeServices();

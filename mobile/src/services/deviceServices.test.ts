@@ -1,0 +1,12 @@
+import { createDeviceServices } from './deviceServices';
+
+jest.mock('./push', () => ({ createPushService: jest.fn() }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+test('removes a trailing slash from the API URL', () => {
+  expect(createDeviceServices('https://api.jobfinch.test/').apiUrl).toBe('https://api.jobfinch.test');
+});
+
+test('throws without an API URL', () => {
+  expect(() => createDeviceServices(undefined)).toThrow('EXPO_PUBLIC_API_URL is not set');
+});
