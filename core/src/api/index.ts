@@ -1,0 +1,6 @@
+export * from './client';
+export * from './errors';
+export * from './generated';
+export * from './generated/@tanstack/react-query.gen';
+export * from './generated/zod.gen';
+export * from './validation';
