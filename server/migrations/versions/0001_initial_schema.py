@@ -120,6 +120,82 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_images_owner_id"), "images", ["owner_id"], unique=False)
     op.create_table(
+        "notifications",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column(
+            "event",
+            sa.Enum(
+                "new_job",
+                "digest",
+                "closing_soon",
+                "message",
+                "viewed",
+                "in_review",
+                "shortlisted",
+                "rejected",
+                "hired",
+                name="notificationevent",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum("job_alert", "status_change", "hr_message", name="notificationkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "ref_type",
+            sa.Enum("job", "subscription", "application", name="notificationreftype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Integer(), nullable=False),
+        sa.Column("title", sa.String(length=200), nullable=False),
+        sa.Column("body", sa.String(length=400), nullable=False),
+        sa.Column("read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column(
+            "deduplication_key", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=64), nullable=True
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("deduplication_key", "user_id", name=op.f("uq_notifications_deduplication_key_user_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_notifications_user_id"), "notifications", ["user_id"], unique=False)
+    op.create_index(op.f("ix_notifications_user_id_read"), "notifications", ["user_id", "read"], unique=False)
+    op.create_table(
+        "subscriptions",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("user_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("name", sa.String(length=40), nullable=False),
+        sa.Column("company_ids", sa.JSON(), nullable=False),
+        sa.Column("skill_ids", sa.JSON(), nullable=False),
+        sa.Column("category_ids", sa.JSON(), nullable=False),
+        sa.Column("industry_ids", sa.JSON(), nullable=False),
+        sa.Column("region_ids", sa.JSON(), nullable=False),
+        sa.Column("types", sa.JSON(), nullable=False),
+        sa.Column("keywords", sa.String(length=100), nullable=False),
+        sa.Column(
+            "frequency",
+            sa.Enum("instant", "daily", name="subscriptionfrequency", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("is_follow_list", sa.Boolean(), nullable=False),
+        sa.Column("group_count", sa.SmallInteger(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("last_sent_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
+    op.create_table(
         "companies",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("name", sa.String(length=150), nullable=False),
@@ -140,6 +216,62 @@ def upgrade() -> None:
     op.create_index(op.f("ix_companies_industry_id"), "companies", ["industry_id"], unique=False)
     op.create_index(op.f("ix_companies_logo_id"), "companies", ["logo_id"], unique=False)
     op.create_index(op.f("ix_companies_name"), "companies", ["name"], unique=False)
+    op.create_table(
+        "pending_notification_emails",
+        sa.Column("notification_id", sa.BigInteger(), nullable=False),
+        sa.Column("paragraphs", sa.JSON(), nullable=False),
+        sa.Column("reply_to", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=254), nullable=True),
+        sa.Column("next_attempt_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_pending_notification_emails_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("notification_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_pending_notification_emails_next_attempt_at"),
+        "pending_notification_emails",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
+        "subscription_criteria",
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "company",
+                "skill",
+                "category",
+                "industry",
+                "region",
+                "type",
+                "keyword",
+                name="criterionkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("value", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=100), nullable=False),
+        sa.Column("subscription_id", sa.Integer(), nullable=False),
+        sa.Column("group_index", sa.SmallInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["subscription_id"],
+            ["subscriptions.id"],
+            name=op.f("fk_subscription_criteria_subscription_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("kind", "value", "subscription_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_subscription_criteria_subscription_id"), "subscription_criteria", ["subscription_id"], unique=False
+    )
     op.create_table(
         "application_feeds",
         sa.Column("company_id", sa.Integer(), nullable=False),
@@ -337,7 +469,11 @@ def downgrade() -> None:
     op.drop_table("applications")
     op.drop_table("jobs")
     op.drop_table("application_feeds")
+    op.drop_table("subscription_criteria")
+    op.drop_table("pending_notification_emails")
     op.drop_table("companies")
+    op.drop_table("subscriptions")
+    op.drop_table("notifications")
     op.drop_table("images")
     op.drop_table("cover_letters")
     op.drop_table("access_tokens")
