@@ -321,6 +321,34 @@ def upgrade() -> None:
     op.create_index(op.f("ix_jobs_industry_id"), "jobs", ["industry_id"], unique=False)
     op.create_index(op.f("ix_jobs_region_id"), "jobs", ["region_id"], unique=False)
     op.create_table(
+        "trainings",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("company_id", sa.Integer(), nullable=False),
+        sa.Column("external_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=100), nullable=False),
+        sa.Column("title", sa.String(length=200), nullable=False),
+        sa.Column("provider", sa.String(length=150), nullable=False),
+        sa.Column(
+            "format",
+            sa.Enum("online", "classroom", name="trainingformat", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("region_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=True),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("price_text", sa.String(length=100), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("register_url", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_trainings_company_id")),
+        sa.ForeignKeyConstraint(["region_id"], ["regions.id"], name=op.f("fk_trainings_region_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("company_id", "external_id", name=op.f("uq_trainings_company_id_external_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_trainings_end_date"), "trainings", ["end_date"], unique=False)
+    op.create_index(op.f("ix_trainings_region_id"), "trainings", ["region_id"], unique=False)
+    op.create_index(op.f("ix_trainings_start_date"), "trainings", ["start_date"], unique=False)
+    op.create_table(
         "applications",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("user_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=True),
@@ -401,6 +429,19 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_table(
+        "training_skills",
+        sa.Column("skill_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("training_id", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["skill_id"], ["skills.id"], name=op.f("fk_training_skills_skill_id")),
+        sa.ForeignKeyConstraint(
+            ["training_id"], ["trainings.id"], name=op.f("fk_training_skills_training_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("skill_id", "training_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_training_skills_training_id"), "training_skills", ["training_id"], unique=False)
+    op.create_table(
         "application_messages",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("application_id", sa.Integer(), nullable=False),
@@ -464,9 +505,11 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("application_status_changes")
     op.drop_table("application_messages")
+    op.drop_table("training_skills")
     op.drop_table("job_texts")
     op.drop_table("job_skills")
     op.drop_table("applications")
+    op.drop_table("trainings")
     op.drop_table("jobs")
     op.drop_table("application_feeds")
     op.drop_table("subscription_criteria")
