@@ -217,6 +217,26 @@ def upgrade() -> None:
     op.create_index(op.f("ix_companies_logo_id"), "companies", ["logo_id"], unique=False)
     op.create_index(op.f("ix_companies_name"), "companies", ["name"], unique=False)
     op.create_table(
+        "cvs",
+        sa.Column("user_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("full_name", sa.String(length=80), nullable=False),
+        sa.Column("headline", sa.String(length=100), nullable=False),
+        sa.Column("phone", sa.String(length=40), nullable=True),
+        sa.Column("city", sa.String(length=100), nullable=True),
+        sa.Column("photo_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=True),
+        sa.Column("about", sa.Text(), nullable=False),
+        sa.Column("languages", sa.JSON(), nullable=False),
+        sa.Column("section_order", sa.JSON(), nullable=False),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["photo_id"], ["images.id"], name=op.f("fk_cvs_photo_id"), ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_cvs_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_cvs_photo_id"), "cvs", ["photo_id"], unique=False)
+    op.create_table(
         "pending_notification_emails",
         sa.Column("notification_id", sa.BigInteger(), nullable=False),
         sa.Column("paragraphs", sa.JSON(), nullable=False),
@@ -281,6 +301,56 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
     )
+    op.create_table(
+        "cv_educations",
+        sa.Column("user_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("institution", sa.String(length=150), nullable=False),
+        sa.Column("degree", sa.String(length=150), nullable=False),
+        sa.Column("field", sa.String(length=150), nullable=False),
+        sa.Column("start", sa.SmallInteger(), nullable=True),
+        sa.Column("end", sa.SmallInteger(), nullable=True),
+        sa.Column("position", sa.SmallInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["cvs.user_id"], name=op.f("fk_cv_educations_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "cv_experiences",
+        sa.Column("user_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.String(length=150), nullable=False),
+        sa.Column("company", sa.String(length=150), nullable=False),
+        sa.Column("industry_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=True),
+        sa.Column("start", sa.String(length=7), nullable=True),
+        sa.Column("end", sa.String(length=7), nullable=True),
+        sa.Column("current", sa.Boolean(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("position", sa.SmallInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["industry_id"], ["industries.id"], name=op.f("fk_cv_experiences_industry_id")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["cvs.user_id"], name=op.f("fk_cv_experiences_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_cv_experiences_industry_id"), "cv_experiences", ["industry_id"], unique=False)
+    op.create_table(
+        "cv_skills",
+        sa.Column("user_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("skill_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("position", sa.SmallInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["skill_id"], ["skills.id"], name=op.f("fk_cv_skills_skill_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["cvs.user_id"], name=op.f("fk_cv_skills_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "skill_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_cv_skills_skill_id"), "cv_skills", ["skill_id"], unique=False)
     op.create_table(
         "jobs",
         sa.Column("id", sa.Integer(), nullable=False),
@@ -511,9 +581,13 @@ def downgrade() -> None:
     op.drop_table("applications")
     op.drop_table("trainings")
     op.drop_table("jobs")
+    op.drop_table("cv_skills")
+    op.drop_table("cv_experiences")
+    op.drop_table("cv_educations")
     op.drop_table("application_feeds")
     op.drop_table("subscription_criteria")
     op.drop_table("pending_notification_emails")
+    op.drop_table("cvs")
     op.drop_table("companies")
     op.drop_table("subscriptions")
     op.drop_table("notifications")
