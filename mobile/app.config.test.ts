@@ -3,9 +3,9 @@ import type { ConfigContext } from 'expo/config';
 import createConfig from './app.config';
 
 const CONTEXT = { config: { name: 'Jobfinch' } } as ConfigContext;
-const { NODE_ENV, EXPO_PUBLIC_API_URL = '' } = process.env;
+const ORIGINAL_ENVIRONMENT = { ...process.env };
 
-afterEach(() => Object.assign(process.env, { NODE_ENV, EXPO_PUBLIC_API_URL }));
+afterEach(() => Object.assign(process.env, ORIGINAL_ENVIRONMENT));
 
 test.each(['', 'http://api.jobfinch.test', 'https://'])('a release build refuses the API URL "%s"', (apiUrl) => {
   Object.assign(process.env, { NODE_ENV: 'production', EXPO_PUBLIC_API_URL: apiUrl });
