@@ -97,16 +97,17 @@ def upgrade() -> None:
         "cover_letters",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("user_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("client_id", sa.Uuid(native_uuid=False), nullable=True),
         sa.Column("title", sa.String(length=60), nullable=False),
         sa.Column("body", mysql.MEDIUMTEXT(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_cover_letters_user_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("user_id", "client_id", name=op.f("uq_cover_letters_user_id_client_id")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
     )
-    op.create_index(op.f("ix_cover_letters_user_id"), "cover_letters", ["user_id"], unique=False)
     op.create_table(
         "images",
         sa.Column("id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
