@@ -38,10 +38,15 @@ export function getDevConfig(): StackConfig {
   };
 }
 
+export function getGoogleClient(): { clientId: string; clientSecret: string } {
+  return { clientId: 'jobfinch-local', clientSecret: getSecret('google-client-secret') };
+}
+
 /** Returns the server's ordinary settings, pointed at the local mail catcher and OpenID provider. */
 export function getServerEnvironment({ databaseUrl, redisUrl, publicUrl, ports }: StackConfig): Record<string, string> {
   const previewOrigins = [getLoopbackUrl(ports.preview), `http://localhost:${ports.preview}`];
-  const redirectUris = ['jobfinch://auth/google', ...previewOrigins.map((origin) => `${origin}/auth/google`)];
+  const redirectUris = ['jobfinch://oauth', ...previewOrigins.map((origin) => `${origin}/oauth.html`)];
+  const { clientId, clientSecret } = getGoogleClient();
   return {
     DATABASE_URL: databaseUrl,
     REDIS_URL: redisUrl,
@@ -54,8 +59,8 @@ export function getServerEnvironment({ databaseUrl, redisUrl, publicUrl, ports }
     SMTP_SECURITY: 'none',
     MAIL_FROM: 'Jobfinch <jobfinch@example.com>',
     SUPPORT_EMAIL,
-    GOOGLE_CLIENT_ID: 'jobfinch-local',
-    GOOGLE_CLIENT_SECRET: getSecret('google-client-secret'),
+    GOOGLE_CLIENT_ID: clientId,
+    GOOGLE_CLIENT_SECRET: clientSecret,
     GOOGLE_DISCOVERY_URL: `${getLoopbackUrl(ports.openid)}/.well-known/openid-configuration`,
     OAUTH_REDIRECT_URIS: redirectUris.join(','),
   };

@@ -1,0 +1,32 @@
+import { defineConfig } from '@playwright/test';
+
+import { CHROMIUM_ARGUMENTS, findChromium } from './e2e/harness/chromium';
+import type { SceneOptions } from './e2e/harness/scene';
+
+const sceneProject = { testDir: 'e2e/screens', testMatch: '*.ts', dependencies: ['sample-data'] };
+
+export default defineConfig<SceneOptions>({
+  globalSetup: './e2e/harness/globalSetup.ts',
+  outputDir: 'e2e/.output/results',
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
+  },
+  projects: [
+    { name: 'cases', testDir: 'e2e/cases' },
+    { name: 'sample-data', testDir: 'e2e/harness', testMatch: 'sampleData.setup.ts' },
+    { name: 'accessibility', ...sceneProject, use: { inspection: 'accessibility' } },
+    { name: 'screenshots', ...sceneProject, use: { inspection: 'screenshots', deviceScaleFactor: 2 } },
+  ],
+});
