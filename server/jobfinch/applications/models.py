@@ -65,8 +65,13 @@ class Application(Base):
     messages: Mapped[list["HrMessage"]] = relationship(order_by="HrMessage.id")
 
     @property
-    def is_anonymized(self) -> bool:
-        return self.user is None or self.user.deletion_requested_at is not None
+    def visible_applicant(self) -> User | None:
+        """The applicant, unless the account is pending deletion or purged."""
+        return self.user if self.user and self.user.deletion_requested_at is None else None
+
+    @property
+    def message_count(self) -> int:
+        return len(self.messages)
 
     @property
     def can_withdraw(self) -> bool:

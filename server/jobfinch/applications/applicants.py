@@ -1,0 +1,49 @@
+"""What a change to an account does to its applications."""
+
+from sqlalchemy import delete, select, update
+from sqlalchemy.orm import Session, selectinload, undefer_group
+
+from jobfinch.accounts.models import User
+from jobfinch.accounts.service import lock_user
+from jobfinch.applications.changes import mark_updated
+from jobfinch.applications.models import Application, HrMessage
+from jobfinch.applications.schemas import ApplicationContent
+from jobfinch.applications.service import JOB_OPTION
+
+
+def mark_applications_updated(session: Session, user: User) -> None:
+    """Report to each employer that the `deletion_requested_at` or the `email` of `user` has changed."""
+    lock_user(session, user)
+    # Feeds are locked in ascending order of company, so that two such transactions cannot deadlock.
+    statement = select(Application).filter_by(user_id=user.id).order_by(Application.company_id)
+    for application in session.scalars(statement).all():
+        mark_updated(session, application)
+
+
+def anonymize_applications(session: Session, user: User) -> None:
+    """Keep only the job, status and history of each application, so that `user` can be deleted.
+
+    Employers have seen no more than that since the deletion request, so this is not an update for them.
+    """
+    application_ids = session.scalars(select(Application.id).filter_by(user_id=user.id)).all()
+    session.execute(delete(HrMessage).where(HrMessage.application_id.in_(application_ids)))
+    session.execute(
+        update(Application)
+        .filter_by(user_id=user.id)
+        .values(
+            user_id=None,
+            cv_snapshot=None,
+            photo_id=None,
+            cover_letter_id=None,
+            cover_letter_title=None,
+            cover_letter_snapshot=None,
+            note="",
+        )
+    )
+
+
+def export_applications(session: Session, user: User) -> list[ApplicationContent]:
+    statement = select(Application).filter_by(user_id=user.id)
+    options = (undefer_group("content"), selectinload(Application.history), selectinload(Application.messages))
+    applications = session.scalars(statement.options(JOB_OPTION, *options))
+    return [ApplicationContent.model_validate(application) for application in applications]
