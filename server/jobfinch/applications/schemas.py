@@ -97,7 +97,7 @@ class EmployerApplication(Schema):
     applicant_email: str | None = None
     cv_snapshot: CvSnapshot | None = None
     cover_letter_snapshot: str | None = None
-    messages: list[ApplicationMessage] = []
+    messages: list[ApplicationMessage] = Field(default_factory=list)
 
 
 class ApplicationStatusInput(Schema):

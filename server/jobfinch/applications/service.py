@@ -17,7 +17,7 @@ from jobfinch.applications.schemas import (
     ApplicationSummary,
     UtcInstant,
 )
-from jobfinch.cover_letters.models import CoverLetter
+from jobfinch.cover_letters.service import get_cover_letter
 from jobfinch.cv.service import build_cv, build_cv_snapshot, lock_cv
 from jobfinch.errors import ConflictError, ForbiddenError, NotFoundError
 from jobfinch.jobs.models import Job
@@ -54,7 +54,10 @@ def submit_application(session: Session, user: User, body: ApplicationInput) -> 
         messages=[],
     )
     if body.cover_letter_id is not None:
-        attach_cover_letter(session, application, body.cover_letter_id)
+        letter = get_cover_letter(session, user, body.cover_letter_id)
+        application.cover_letter_id = letter.id
+        application.cover_letter_title = letter.title
+        application.cover_letter_snapshot = letter.body
     append_status(application, ApplicationStatus.SUBMITTED)
     application.created_at = application.last_activity_at
     mark_updated(session, application)
@@ -70,18 +73,6 @@ def get_open_job(session: Session, job_id: int) -> Job:
     if not job.is_open:
         raise ForbiddenError("job_closed", f"Job {job_id} is closed or past its deadline")
     return job
-
-
-def attach_cover_letter(session: Session, application: Application, letter_id: int) -> None:
-    # The lock keeps a concurrent deletion from breaking the foreign key.
-    letter = session.scalar(
-        select(CoverLetter).filter_by(id=letter_id, user_id=application.user_id).with_for_update(read=True)
-    )
-    if letter is None:
-        raise NotFoundError("Cover letter", letter_id)
-    application.cover_letter_id = letter.id
-    application.cover_letter_title = letter.title
-    application.cover_letter_snapshot = letter.body
 
 
 def get_own_application(session: Session, user: User, application_id: int) -> Application:
