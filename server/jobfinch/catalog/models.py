@@ -1,14 +1,24 @@
-from sqlalchemy import String
+from enum import StrEnum, auto
+
+from sqlalchemy import JSON, String
+from sqlalchemy.dialects.mysql import TEXT
 from sqlalchemy.orm import Mapped, mapped_column
 
 from jobfinch.models import STRING_ID, Base
+
+MAX_NAME_LENGTH = 150
 
 
 class CatalogEntry(Base):
     __abstract__ = True
 
     id: Mapped[str] = mapped_column(STRING_ID, primary_key=True)
-    name: Mapped[str] = mapped_column(String(150))
+    name: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH), index=True)
+    aliases: Mapped[list[str]] = mapped_column(JSON, default=list, deferred=True)
+    # The normalized name and aliases, in the format of `build_search_text`.
+    search_text: Mapped[str] = mapped_column(
+        TEXT(charset="utf8mb4", collation="utf8mb4_bin"), default="", deferred=True
+    )
 
 
 class Industry(CatalogEntry):
@@ -25,3 +35,21 @@ class Category(CatalogEntry):
 
 class Skill(CatalogEntry):
     __tablename__ = "skills"
+
+    # True from a change of the aliases until the worker has queued the skill's jobs for reindexing.
+    needs_reindex: Mapped[bool] = mapped_column(default=False)
+
+
+class CatalogName(StrEnum):
+    SKILLS = auto()
+    INDUSTRIES = auto()
+    REGIONS = auto()
+    CATEGORIES = auto()
+
+
+CATALOG_MODELS: dict[CatalogName, type[CatalogEntry]] = {
+    CatalogName.SKILLS: Skill,
+    CatalogName.INDUSTRIES: Industry,
+    CatalogName.REGIONS: Region,
+    CatalogName.CATEGORIES: Category,
+}

@@ -1,4 +1,10 @@
+from typing import Annotated
+
+from pydantic import Field
+
 from jobfinch.schemas import Schema
+
+CatalogId = Annotated[str, Field(min_length=1, max_length=36)]
 
 
 class CatalogItem(Schema):

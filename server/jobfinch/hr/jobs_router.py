@@ -1,3 +1,28 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Path
+
+from jobfinch.companies.api_keys import CurrentCompany
+from jobfinch.database import DatabaseSession
+from jobfinch.jobs import service
+from jobfinch.jobs.schemas import EmployerJob, JobInput
+from jobfinch.pagination import Page, PageQuery
 
 router = APIRouter(prefix="/jobs")
+
+ExternalId = Annotated[str, Path(alias="externalId", max_length=100, description="The employer's own id.")]
+
+
+@router.put("/{externalId}")
+def publish_job(
+    external_id: ExternalId, body: JobInput, company: CurrentCompany, session: DatabaseSession
+) -> EmployerJob:
+    """Create the job, or replace the one that has this `externalId`."""
+    job = service.upsert_job(session, company, external_id, body)
+    return EmployerJob.model_validate(job)
+
+
+@router.get("")
+def list_employer_jobs(company: CurrentCompany, page: PageQuery, session: DatabaseSession) -> Page[EmployerJob]:
+    """List the company's jobs, closed ones included, newest first."""
+    return service.list_employer_jobs(session, company, page)

@@ -1,14 +1,17 @@
 from datetime import date, datetime
-from enum import StrEnum, auto
+from enum import IntEnum, StrEnum, auto
 
-from sqlalchemy import Date, ForeignKey, String, UniqueConstraint, and_, bindparam
-from sqlalchemy.dialects.mysql import MEDIUMTEXT
+from sqlalchemy import Date, ForeignKey, Index, String, UniqueConstraint, and_, bindparam
+from sqlalchemy.dialects.mysql import MEDIUMTEXT, TINYINT
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from jobfinch.catalog.models import Category, Industry, Region, Skill
+from jobfinch.catalog.words import MAX_WORD_LENGTH
 from jobfinch.clock import get_board_date, get_now
 from jobfinch.companies.models import Company
 from jobfinch.models import Base, create_exact_string_type
+
+TERM = create_exact_string_type(MAX_WORD_LENGTH)
 
 
 class JobType(StrEnum):
@@ -26,16 +29,16 @@ class JobStatus(StrEnum):
 
 class Job(Base):
     __tablename__ = "jobs"
-    __table_args__ = (UniqueConstraint("company_id", "external_id"),)
+    __table_args__ = (UniqueConstraint("company_id", "external_id"), Index(None, "status", "deadline"))
 
     id: Mapped[int] = mapped_column(primary_key=True)
-    company_id: Mapped[int] = mapped_column(ForeignKey(Company.id))
+    company_id: Mapped[int] = mapped_column(ForeignKey(Company.id), index=True)
     external_id: Mapped[str] = mapped_column(create_exact_string_type(100))
     title: Mapped[str] = mapped_column(String(200))
     industry_id: Mapped[str] = mapped_column(ForeignKey(Industry.id), index=True)
     region_id: Mapped[str] = mapped_column(ForeignKey(Region.id), index=True)
     category_id: Mapped[str | None] = mapped_column(ForeignKey(Category.id), index=True)
-    type: Mapped[JobType]
+    type: Mapped[JobType] = mapped_column(index=True)
     salary_text: Mapped[str | None] = mapped_column(String(300))
     posted_at: Mapped[datetime] = mapped_column(default=get_now)
     deadline: Mapped[date] = mapped_column()
@@ -53,6 +56,18 @@ class Job(Base):
     skills: Mapped[list[Skill]] = relationship(secondary="job_skills", order_by=Skill.name)
     text: Mapped["JobText"] = relationship(cascade="all, delete-orphan")
 
+    @property
+    def description(self) -> str:
+        return self.text.description
+
+    @property
+    def requirements(self) -> str:
+        return self.text.requirements
+
+    @property
+    def skill_ids(self) -> list[str]:
+        return [skill.id for skill in self.skills]
+
 
 class JobText(Base):
     """A job's long text, stored apart so that list queries read small rows."""
@@ -69,3 +84,48 @@ class JobSkill(Base):
 
     skill_id: Mapped[str] = mapped_column(ForeignKey(Skill.id), primary_key=True)
     job_id: Mapped[int] = mapped_column(ForeignKey(Job.id, ondelete="CASCADE"), primary_key=True, index=True)
+
+
+class MatchRank(IntEnum):
+    """Where a job has a term. A lower rank is a better match."""
+
+    TITLE_WORD = 0
+    TITLE_PREFIX = 1
+    SKILL_OR_COMPANY = 2
+    DESCRIPTION = 3
+
+
+class JobTerm(Base):
+    """The inverted index of open jobs.
+
+    A term has a row in the tier of its rank and in every worse tier. One key range therefore lists,
+    in posting order, the jobs that match a term at least as well as a given rank.
+    """
+
+    __tablename__ = "job_terms"
+
+    tier: Mapped[int] = mapped_column(TINYINT, primary_key=True)
+    term: Mapped[str] = mapped_column(TERM, primary_key=True)
+    # A foreign key would need a second index as large as the table. `IndexedJob` locates a job's rows instead.
+    job_id: Mapped[int] = mapped_column(primary_key=True)
+    match_rank: Mapped[int] = mapped_column(TINYINT)
+
+
+class IndexedJob(Base):
+    """Records which terms a job has in `job_terms`."""
+
+    __tablename__ = "indexed_jobs"
+
+    job_id: Mapped[int] = mapped_column(ForeignKey(Job.id), primary_key=True)
+    is_stale: Mapped[bool] = mapped_column(default=False, index=True)
+    # Separated by spaces.
+    terms: Mapped[str] = mapped_column(MEDIUMTEXT)
+
+
+class TitleWord(Base):
+    """The vocabulary of spelling correction: each word that has occurred in a title."""
+
+    __tablename__ = "title_words"
+
+    word: Mapped[str] = mapped_column(TERM, primary_key=True)
+    reversed_word: Mapped[str] = mapped_column(TERM, index=True)

@@ -1,15 +1,10 @@
-import uuid
-
-from sqlalchemy import select
-
+from jobfinch.catalog.csv_reader import CatalogRow
+from jobfinch.catalog.importing import compute_entry_id, import_catalog_rows
 from jobfinch.database import begin_transaction
 
 
-def get_catalog_id(model, name):
+def get_catalog_id(model, name, aliases=None):
     """Return the id of the `model` entry called `name`, creating the entry if needed."""
     with begin_transaction() as session:
-        entry = session.scalar(select(model).where(model.name == name))
-        if entry is None:
-            entry = model(id=uuid.uuid4().hex, name=name)
-            session.add(entry)
-    return entry.id
+        import_catalog_rows(session, model, [CatalogRow(name, aliases)])
+    return compute_entry_id(name)

@@ -1,0 +1,95 @@
+"""Searches the catalogs, and checks the ids and names that other features receive."""
+
+from collections.abc import Iterable, Mapping
+
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, and_, case, false, literal, select, true, tuple_
+from sqlalchemy.orm import Session
+
+from jobfinch.catalog.models import CatalogEntry, Skill
+from jobfinch.catalog.schemas import CatalogItem
+from jobfinch.catalog.words import extract_word_forms, get_joined_form, split_words
+from jobfinch.errors import InvalidInputError
+from jobfinch.pagination import Page, PageRequest
+
+CATALOG_CURSOR = TypeAdapter(tuple[int, str, str])
+
+CatalogReference = tuple[type[CatalogEntry], Iterable[str | None]]
+
+
+def normalize_name(name: str) -> str:
+    return " ".join(map(get_joined_form, split_words(name)))
+
+
+def build_search_text(name: str, aliases: list[str]) -> str:
+    """Return "| name | alias | word forms ", in which LIKE can tell a whole name from the start of a word."""
+    names = [name, *aliases]
+    word_forms = sorted(extract_word_forms(" ".join(names)))
+    return f"| {' | '.join(map(normalize_name, names))} | {' '.join(word_forms)} "
+
+
+def build_match_condition(model: type[CatalogEntry], query: str) -> ColumnElement[bool]:
+    phrase = normalize_name(query)
+    if not phrase:
+        return false() if query else true()
+    if len(phrase) == 1:
+        return model.search_text.contains(f"| {phrase} |")
+    # Normalized words contain no LIKE wildcard.
+    return and_(*(model.search_text.contains(f" {word}") for word in phrase.split()))
+
+
+def build_match_rank(model: type[CatalogEntry], query: str) -> ColumnElement[int]:
+    if not query:
+        return literal(0)
+    phrase = normalize_name(query)
+    conditions_by_rank = [
+        model.search_text.startswith(f"| {phrase} |"),
+        model.search_text.contains(f"| {phrase} |"),
+        model.search_text.startswith(f"| {phrase}"),
+        model.name.contains(query, autoescape=True),
+        true(),
+    ]
+    return case(*((condition, rank) for rank, condition in enumerate(conditions_by_rank)))
+
+
+def search_catalog(session: Session, model: type[CatalogEntry], query: str, page: PageRequest) -> Page[CatalogItem]:
+    query = query.strip()
+    rank = build_match_rank(model, query).label("match_rank")
+    statement = select(rank, model.name, model.id).where(build_match_condition(model, query))
+    if last_key := page.decode_cursor(CATALOG_CURSOR):
+        statement = statement.where(tuple_(rank, model.name, model.id) > last_key)
+    rows = session.execute(statement.order_by(rank, model.name, model.id).limit(page.row_limit)).all()
+    page_rows, next_page = page.split_rows(rows, tuple)
+    return Page(items=[CatalogItem.model_validate(row) for row in page_rows], next_page=next_page)
+
+
+def validate_catalog_ids(session: Session, references: Mapping[str, CatalogReference]) -> None:
+    """Raise one 422 for all unknown ids. `references` maps a camelCase field path to a model and ids; None passes."""
+    ids_by_field = {path: (model, set(ids) - {None}) for path, (model, ids) in references.items()}
+    unknown_ids: dict[type[CatalogEntry], set[str | None]] = {}
+    for model, ids in ids_by_field.values():
+        unknown_ids.setdefault(model, set()).update(ids)
+    for model, ids in unknown_ids.items():
+        if ids:
+            ids.difference_update(session.scalars(select(model.id).where(model.id.in_(ids))))
+
+    field_errors = {}
+    messages = []
+    for path, (model, ids) in ids_by_field.items():
+        if invalid_ids := ids & unknown_ids[model]:
+            field_errors[path] = f"Choose from the listed {model.__tablename__}"
+            messages.append(f"{path}: {sorted(map(str, invalid_ids))} not found in /catalog/{model.__tablename__}")
+    if field_errors:
+        raise InvalidInputError("invalid_input", "; ".join(messages), field_errors)
+
+
+def resolve_skill_names(session: Session, names: Iterable[str]) -> dict[str, CatalogItem]:
+    """Map each of `names` that is a skill's name or alias to that skill. A name wins over another skill's alias."""
+    skills_by_name = {}
+    skills_by_alias = {}
+    for skill in session.execute(select(Skill.id, Skill.name, Skill.search_text)):
+        normalized_names = skill.search_text.removeprefix("| ").split(" | ")[:-1]
+        skills_by_name.update(dict.fromkeys(normalized_names[:1], skill))
+        skills_by_alias.update(dict.fromkeys(normalized_names[1:], skill))
+    skills = skills_by_alias | skills_by_name
+    return {name: CatalogItem.model_validate(skills[key]) for name in names if (key := normalize_name(name)) in skills}

@@ -1,0 +1,5 @@
+from typing import Annotated
+
+from fastapi import Path
+
+JobId = Annotated[int, Path(alias="jobId")]

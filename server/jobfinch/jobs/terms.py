@@ -1,0 +1,59 @@
+"""The terms of a job and of a query. A job matches a query if it has all of the query's terms."""
+
+from collections.abc import Iterable
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, false
+
+from jobfinch.catalog.words import extract_word_forms, get_joined_form, split_words
+from jobfinch.jobs.models import Job, JobTerm, MatchRank
+
+MIN_PREFIX_LENGTH = 2
+# Each word adds a table to the query, and MySQL joins at most 61.
+MAX_QUERY_WORD_COUNT = 32
+# "d*" is the prefix "d". The plain term "d" is only the whole word, so that "C developer" does not find "Cloud".
+INITIAL_MARKER = "*"
+
+
+def extract_prefixes(words: set[str]) -> set[str]:
+    prefixes = {word[:length] for word in words for length in range(MIN_PREFIX_LENGTH, len(word))}
+    return prefixes | {word[0] + INITIAL_MARKER for word in words}
+
+
+def extract_job_terms(title: str, labels: Iterable[str], body: str) -> dict[str, MatchRank]:
+    """Return each term with its best rank. `labels` are the company's name and the skills' names and aliases."""
+    title_words = extract_word_forms(title)
+    label_words = extract_word_forms(" ".join(labels))
+    terms_by_rank = {
+        MatchRank.DESCRIPTION: extract_word_forms(body),
+        MatchRank.SKILL_OR_COMPANY: label_words | extract_prefixes(label_words),
+        MatchRank.TITLE_PREFIX: extract_prefixes(title_words),
+        MatchRank.TITLE_WORD: title_words,
+    }
+    ranks = {}
+    for rank, terms in terms_by_rank.items():
+        ranks.update(dict.fromkeys(terms | {term + INITIAL_MARKER for term in terms if len(term) == 1}, rank))
+    return ranks
+
+
+def parse_query_terms(query: str) -> list[str]:
+    """Return the distinct terms of `query`. A last word of one letter is a prefix, because it is still being typed."""
+    terms = [get_joined_form(word) for word in split_words(query)]
+    if len(terms) > 1 and len(terms[-1]) == 1:
+        terms[-1] += INITIAL_MARKER
+    return list(dict.fromkeys(terms))[:MAX_QUERY_WORD_COUNT]
+
+
+def build_term_condition(
+    term: str | SQLColumnExpression[str], job_id: int | SQLColumnExpression[int] = Job.id
+) -> ColumnElement[bool]:
+    """Return the condition that the open job `job_id` has `term` at any rank."""
+    has_term = exists().where(
+        JobTerm.tier == MatchRank.DESCRIPTION.value, JobTerm.term == term, JobTerm.job_id == job_id
+    )
+    return has_term.correlate_except(JobTerm)
+
+
+def build_keyword_condition(query: str) -> ColumnElement[bool]:
+    """Return the condition on `Job` that a search for `query` finds it, without spelling correction."""
+    terms = parse_query_terms(query)
+    return and_(*map(build_term_condition, terms)) if terms else false()

@@ -1,0 +1,75 @@
+"""Corrects one word of a query that finds nothing."""
+
+from collections.abc import Iterator
+from itertools import islice
+
+from rapidfuzz.distance import OSA
+from sqlalchemy import exists, or_, select, union
+from sqlalchemy.orm import Session
+
+from jobfinch.catalog.words import get_joined_form, split_words
+from jobfinch.jobs.models import JobTerm, MatchRank, TitleWord
+from jobfinch.jobs.terms import MAX_QUERY_WORD_COUNT
+from jobfinch.search.criteria import SearchCriteria
+from jobfinch.search.planning import plan_matches
+
+# Shorter words are mostly abbreviations, which are one edit away from many unrelated words.
+MIN_CORRECTED_WORD_LENGTH = 4
+MAX_CANDIDATE_COUNT = 12
+MAX_COMPARED_MATCH_COUNT = 50
+
+
+def count_matches(session: Session, query: str, tier: MatchRank, limit: int) -> int:
+    return len(session.scalars(plan_matches(session, SearchCriteria(query), tier).statement.limit(limit)).all())
+
+
+def find_suspect_terms(session: Session, criteria: SearchCriteria) -> list[str]:
+    """Return the terms whose correction alone could make the query match."""
+    in_widest_tier = exists().where(JobTerm.tier == MatchRank.DESCRIPTION.value)
+    is_indexed = session.execute(select(*(in_widest_tier.where(JobTerm.term == term) for term in criteria.terms))).one()
+    unknown_terms = [term for term, is_known in zip(criteria.terms, is_indexed, strict=True) if not is_known]
+    if unknown_terms:
+        return unknown_terms if len(unknown_terms) == 1 else []
+    # If only the filters or hidden items exclude the matches, the query is spelled correctly.
+    if (criteria.filters or criteria.user_id) and count_matches(session, criteria.query, MatchRank.DESCRIPTION, 1):
+        return []
+    return criteria.terms
+
+
+def load_nearby_title_words(session: Session, terms: list[str]) -> list[str]:
+    """Return a superset of the title words one edit from `terms`: an edit leaves one side of the middle intact."""
+    has_prefix = or_(*(TitleWord.word.like(f"{term[: len(term) // 2]}%") for term in terms))
+    has_suffix = or_(*(TitleWord.reversed_word.like(f"{term[len(term) // 2 + 1 :][::-1]}%") for term in terms))
+    words = select(TitleWord.word)
+    return sorted(session.scalars(union(words.where(has_prefix), words.where(has_suffix))))
+
+
+def generate_candidates(query: str, suspect_terms: list[str], title_words: list[str]) -> Iterator[str]:
+    words = split_words(query)[:MAX_QUERY_WORD_COUNT]
+    # A term that no title has is the likeliest error.
+    for term in sorted(suspect_terms, key=lambda term: term in title_words):
+        for title_word in title_words:
+            if OSA.distance(term, title_word, score_cutoff=1) == 1:
+                yield " ".join(title_word if get_joined_form(word) == term else word for word in words)
+
+
+def correct_query(session: Session, criteria: SearchCriteria) -> str | None:
+    """Return the correction that most titles match, or else that most jobs match. `criteria` must match no job."""
+    if not criteria.terms:
+        return None
+    suspect_terms = [
+        term
+        for term in find_suspect_terms(session, criteria)
+        if sum(map(str.isalpha, term)) >= MIN_CORRECTED_WORD_LENGTH
+    ]
+    if not suspect_terms:
+        return None
+    title_words = load_nearby_title_words(session, suspect_terms)
+    candidates = list(islice(generate_candidates(criteria.query, suspect_terms, title_words), MAX_CANDIDATE_COUNT))
+    if len(candidates) == 1:
+        return candidates[0]
+    for tier in (MatchRank.TITLE_WORD, MatchRank.DESCRIPTION):
+        match_counts = [count_matches(session, query, tier, MAX_COMPARED_MATCH_COUNT) for query in candidates]
+        if any(match_counts):
+            return candidates[match_counts.index(max(match_counts))]
+    return None
