@@ -7,6 +7,7 @@ from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
 from typer.core import TyperGroup
 
+from jobfinch.catalog.commands import commands as catalog_commands
 from jobfinch.errors import ApiError
 from jobfinch.hr.commands import commands as company_commands
 
@@ -34,4 +35,5 @@ app = typer.Typer(
     add_completion=False,
     rich_markup_mode=None,
 )
+app.add_typer(catalog_commands)
 app.add_typer(company_commands)
