@@ -13,10 +13,13 @@ def upgrade() -> None:
         "categories",
         sa.Column("id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
         sa.Column("name", sa.String(length=150), nullable=False),
+        sa.Column("aliases", sa.JSON(), nullable=False),
+        sa.Column("search_text", mysql.TEXT(charset="utf8mb4", collation="utf8mb4_bin"), nullable=False),
         sa.PrimaryKeyConstraint("id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
     )
+    op.create_index(op.f("ix_categories_name"), "categories", ["name"], unique=False)
     op.create_table(
         "email_codes",
         sa.Column("email", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=254), nullable=False),
@@ -33,7 +36,20 @@ def upgrade() -> None:
         "industries",
         sa.Column("id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
         sa.Column("name", sa.String(length=150), nullable=False),
+        sa.Column("aliases", sa.JSON(), nullable=False),
+        sa.Column("search_text", mysql.TEXT(charset="utf8mb4", collation="utf8mb4_bin"), nullable=False),
         sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_industries_name"), "industries", ["name"], unique=False)
+    op.create_table(
+        "job_terms",
+        sa.Column("tier", mysql.TINYINT(), nullable=False),
+        sa.Column("term", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=30), nullable=False),
+        sa.Column("job_id", sa.Integer(), nullable=False),
+        sa.Column("match_rank", mysql.TINYINT(), nullable=False),
+        sa.PrimaryKeyConstraint("tier", "term", "job_id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
     )
@@ -51,18 +67,36 @@ def upgrade() -> None:
         "regions",
         sa.Column("id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
         sa.Column("name", sa.String(length=150), nullable=False),
+        sa.Column("aliases", sa.JSON(), nullable=False),
+        sa.Column("search_text", mysql.TEXT(charset="utf8mb4", collation="utf8mb4_bin"), nullable=False),
         sa.PrimaryKeyConstraint("id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
     )
+    op.create_index(op.f("ix_regions_name"), "regions", ["name"], unique=False)
     op.create_table(
         "skills",
+        sa.Column("needs_reindex", sa.Boolean(), nullable=False),
         sa.Column("id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
         sa.Column("name", sa.String(length=150), nullable=False),
+        sa.Column("aliases", sa.JSON(), nullable=False),
+        sa.Column("search_text", mysql.TEXT(charset="utf8mb4", collation="utf8mb4_bin"), nullable=False),
         sa.PrimaryKeyConstraint("id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
     )
+    op.create_index(op.f("ix_skills_name"), "skills", ["name"], unique=False)
+    op.create_table(
+        "title_words",
+        sa.Column("word", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=30), nullable=False),
+        sa.Column(
+            "reversed_word", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=30), nullable=False
+        ),
+        sa.PrimaryKeyConstraint("word"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_title_words_reversed_word"), "title_words", ["reversed_word"], unique=False)
     op.create_table(
         "users",
         sa.Column("id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
@@ -389,8 +423,11 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_index(op.f("ix_jobs_category_id"), "jobs", ["category_id"], unique=False)
+    op.create_index(op.f("ix_jobs_company_id"), "jobs", ["company_id"], unique=False)
     op.create_index(op.f("ix_jobs_industry_id"), "jobs", ["industry_id"], unique=False)
     op.create_index(op.f("ix_jobs_region_id"), "jobs", ["region_id"], unique=False)
+    op.create_index(op.f("ix_jobs_status_deadline"), "jobs", ["status", "deadline"], unique=False)
+    op.create_index(op.f("ix_jobs_type"), "jobs", ["type"], unique=False)
     op.create_table(
         "trainings",
         sa.Column("id", sa.Integer(), nullable=False),
@@ -479,6 +516,34 @@ def upgrade() -> None:
         op.f("ix_applications_user_id_last_activity_at"), "applications", ["user_id", "last_activity_at"], unique=False
     )
     op.create_table(
+        "hidden_items",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("user_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("job_id", sa.Integer(), nullable=True),
+        sa.Column("company_id", sa.Integer(), nullable=True),
+        sa.Column("hidden_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_hidden_items_company_id")),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_hidden_items_job_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_hidden_items_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("company_id", "user_id", name=op.f("uq_hidden_items_company_id_user_id")),
+        sa.UniqueConstraint("job_id", "user_id", name=op.f("uq_hidden_items_job_id_user_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_hidden_items_user_id"), "hidden_items", ["user_id"], unique=False)
+    op.create_table(
+        "indexed_jobs",
+        sa.Column("job_id", sa.Integer(), nullable=False),
+        sa.Column("is_stale", sa.Boolean(), nullable=False),
+        sa.Column("terms", mysql.MEDIUMTEXT(), nullable=False),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_indexed_jobs_job_id")),
+        sa.PrimaryKeyConstraint("job_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_indexed_jobs_is_stale"), "indexed_jobs", ["is_stale"], unique=False)
+    op.create_table(
         "job_skills",
         sa.Column("skill_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
         sa.Column("job_id", sa.Integer(), nullable=False),
@@ -499,6 +564,19 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
     )
+    op.create_table(
+        "saved_jobs",
+        sa.Column("user_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
+        sa.Column("job_id", sa.Integer(), nullable=False),
+        sa.Column("saved_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_saved_jobs_job_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_jobs_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "job_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_saved_jobs_job_id"), "saved_jobs", ["job_id"], unique=False)
+    op.create_index(op.f("ix_saved_jobs_user_id_saved_at"), "saved_jobs", ["user_id", "saved_at"], unique=False)
     op.create_table(
         "training_skills",
         sa.Column("skill_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
@@ -577,8 +655,11 @@ def downgrade() -> None:
     op.drop_table("application_status_changes")
     op.drop_table("application_messages")
     op.drop_table("training_skills")
+    op.drop_table("saved_jobs")
     op.drop_table("job_texts")
     op.drop_table("job_skills")
+    op.drop_table("indexed_jobs")
+    op.drop_table("hidden_items")
     op.drop_table("applications")
     op.drop_table("trainings")
     op.drop_table("jobs")
@@ -596,9 +677,11 @@ def downgrade() -> None:
     op.drop_table("cover_letters")
     op.drop_table("access_tokens")
     op.drop_table("users")
+    op.drop_table("title_words")
     op.drop_table("skills")
     op.drop_table("regions")
     op.drop_table("rate_limit_counters")
+    op.drop_table("job_terms")
     op.drop_table("industries")
     op.drop_table("email_codes")
     op.drop_table("categories")
