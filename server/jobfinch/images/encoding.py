@@ -1,6 +1,7 @@
 """Decodes an upload and encodes its pixels again, so that no metadata or foreign bytes are stored."""
 
 import io
+import struct
 from typing import BinaryIO
 
 from PIL import Image, ImageOps, UnidentifiedImageError
@@ -55,7 +56,8 @@ def decode_image(file: BinaryIO, output_side_pixels: int) -> Image.Image:
     except Image.DecompressionBombError as error:
         field_errors = {"file": "This image has too many pixels. Choose a smaller one."}
         raise InvalidInputError("too_many_pixels", str(error), field_errors) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    # Pillow has no common error type: the last three come from EXIF values of an unexpected type.
+    except (OSError, SyntaxError, ValueError, struct.error, TypeError, AttributeError) as error:
         field_errors = {"file": "This image is damaged. Choose another one."}
         raise InvalidInputError("corrupt_image", f"file cannot be decoded: {error}", field_errors) from error
 
