@@ -11,6 +11,7 @@ import { restoreCache } from './src/data/persistedCache';
 import { observeDeviceState, queryClient } from './src/data/queryClient';
 import { restoreSession } from './src/data/session';
 import { useSessionCache } from './src/data/useSessionCache';
+import { useCvSync } from './src/hooks/useCvSync';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { ServicesProvider, type AppServices } from './src/services';
 import { getUserId } from './src/stores/session';
@@ -26,6 +27,7 @@ async function restoreStoredState(services: AppServices): Promise<void> {
 /** The screens, and the work that continues whichever of them is open. */
 function AppContent(): ReactElement {
   useSessionCache();
+  useCvSync();
   return <RootNavigator />;
 }
 

@@ -1,0 +1,137 @@
+// The editor's forms. Limits come from the generated schemas; a form requires more than the server does.
+
+import * as z from 'zod';
+
+import {
+  getMaxLength,
+  zCatalogItem,
+  zCvInput,
+  zEducationInput,
+  zExperienceInput,
+  zLanguage,
+  type Education,
+  type Experience,
+  type LanguageLevel,
+} from '../api';
+import { joinFacts } from '../format';
+import { getEntryId, getLanguageId, hasEndBeforeStart, sortNewestFirst, upsertEntry } from './entries';
+import type { CvEntryFormDefinition, CvFormDefinition } from './formState';
+
+const MIN_NAME_LENGTH = 2;
+const END_BEFORE_START = { path: ['end'], error: 'The end can’t be before the start.' };
+
+export const CV_TEXT_LIMITS = {
+  fullName: getMaxLength(zCvInput.shape.fullName),
+  headline: getMaxLength(zCvInput.shape.headline),
+  phone: getMaxLength(zCvInput.shape.phone),
+  city: getMaxLength(zCvInput.shape.city),
+  about: getMaxLength(zCvInput.shape.about),
+  title: getMaxLength(zExperienceInput.shape.title),
+  company: getMaxLength(zExperienceInput.shape.company),
+  description: getMaxLength(zExperienceInput.shape.description),
+  institution: getMaxLength(zEducationInput.shape.institution),
+  degree: getMaxLength(zEducationInput.shape.degree),
+  field: getMaxLength(zEducationInput.shape.field),
+  language: getMaxLength(zLanguage.shape.name),
+};
+
+function createTextSchema(name: keyof typeof CV_TEXT_LIMITS): z.ZodString {
+  return z.string().trim().max(CV_TEXT_LIMITS[name]);
+}
+
+export type PersonalValues = Record<'fullName' | 'headline' | 'phone' | 'city', string>;
+
+export const personalForm: CvFormDefinition<PersonalValues> = {
+  schema: z.object({
+    fullName: createTextSchema('fullName').min(MIN_NAME_LENGTH, 'Enter your full name.'),
+    headline: createTextSchema('headline'),
+    phone: createTextSchema('phone').regex(/^$|\p{Nd}/u, 'Enter a phone number, such as 07700 900123.'),
+    city: createTextSchema('city'),
+  }),
+  readValues: ({ fullName, headline, phone, city }) => ({ fullName, headline, phone: phone ?? '', city: city ?? '' }),
+  writeValues: (cv, values) => ({ ...cv, ...values, phone: values.phone || null, city: values.city || null }),
+  describeValues: ({ fullName, headline, phone, city }) => joinFacts(fullName, headline, phone, city),
+};
+
+export const aboutForm: CvFormDefinition<{ about: string }> = {
+  schema: z.object({ about: createTextSchema('about') }),
+  readValues: ({ about }) => ({ about }),
+  writeValues: (cv, { about }) => ({ ...cv, about }),
+  describeValues: ({ about }) => about,
+};
+
+export function createBlankExperience(id: string): Experience {
+  const period = { start: null, end: null, current: false };
+  return { id, title: '', company: '', industryId: null, industry: null, description: '', ...period };
+}
+
+export const experienceForm: CvEntryFormDefinition<Experience> = {
+  schema: z
+    .object({
+      id: z.string(),
+      title: createTextSchema('title').min(1, 'Enter the job title.'),
+      company: createTextSchema('company').min(1, 'Enter the company, or “Self-employed”.'),
+      industryId: z.string().nullable(),
+      industry: zCatalogItem.nullable(),
+      start: zExperienceInput.shape.start.refine(Boolean, 'Choose the start month.'),
+      end: zExperienceInput.shape.end.unwrap(),
+      current: z.boolean(),
+      description: createTextSchema('description'),
+    })
+    .refine(({ current, end }) => current || end !== null, { path: ['end'], error: 'Choose the end month.' })
+    .refine((entry) => entry.current || !hasEndBeforeStart(entry), END_BEFORE_START)
+    .overwrite((entry) => ({
+      ...entry,
+      industryId: entry.industry?.id ?? null,
+      end: entry.current ? null : entry.end,
+    })),
+  readValues: (cv, { id }) => cv.experiences.find((entry) => entry.id === id),
+  writeValues: (cv, entry) => ({ ...cv, experiences: sortNewestFirst(upsertEntry(cv.experiences, entry, getEntryId)) }),
+  removeEntry: (cv, { id }) => ({ ...cv, experiences: cv.experiences.filter((entry) => entry.id !== id) }),
+  describeValues: ({ title, company, description }) => joinFacts(title, company) || description,
+};
+
+export function createBlankEducation(id: string): Education {
+  return { id, institution: '', degree: '', field: '', start: null, end: null };
+}
+
+export const educationForm: CvEntryFormDefinition<Education> = {
+  schema: z
+    .object({
+      id: z.string(),
+      institution: createTextSchema('institution').min(1, 'Enter the school, college or university.'),
+      degree: createTextSchema('degree'),
+      field: createTextSchema('field'),
+      start: zEducationInput.shape.start.refine(Boolean, 'Choose the start year.'),
+      end: zEducationInput.shape.end.unwrap(),
+    })
+    .refine((entry) => !hasEndBeforeStart(entry), END_BEFORE_START),
+  readValues: (cv, { id }) => cv.educations.find((entry) => entry.id === id),
+  writeValues: (cv, entry) => ({ ...cv, educations: sortNewestFirst(upsertEntry(cv.educations, entry, getEntryId)) }),
+  removeEntry: (cv, { id }) => ({ ...cv, educations: cv.educations.filter((entry) => entry.id !== id) }),
+  describeValues: ({ institution, degree, field }) => joinFacts(institution, degree, field),
+};
+
+export type LanguageValues = { name: string; level: LanguageLevel | null };
+
+/** `otherLanguageIds` are the CV's languages apart from the one that the form edits. */
+export function createLanguageForm(otherLanguageIds: string[]): CvEntryFormDefinition<LanguageValues> {
+  return {
+    schema: z.object({
+      name: createTextSchema('language')
+        .min(1, 'Enter the language.')
+        .refine((name) => !otherLanguageIds.includes(getLanguageId({ name })), 'This language is already on your CV.'),
+      level: zLanguage.shape.level.nullable().refine(Boolean, 'Choose your level.'),
+    }),
+    readValues: (cv, saved) => cv.languages.find((entry) => getLanguageId(entry) === getLanguageId(saved)),
+    writeValues: (cv, { name, level }, saved) =>
+      level
+        ? { ...cv, languages: upsertEntry(cv.languages, { name, level }, getLanguageId, getLanguageId(saved)) }
+        : cv,
+    removeEntry: (cv, saved) => ({
+      ...cv,
+      languages: cv.languages.filter((entry) => getLanguageId(entry) !== getLanguageId(saved)),
+    }),
+    describeValues: ({ name }) => name,
+  };
+}
