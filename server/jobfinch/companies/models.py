@@ -5,12 +5,16 @@ from jobfinch.catalog.models import Industry
 from jobfinch.images.models import Image, build_image_path
 from jobfinch.models import SHA256_HEX, Base
 
+# Normalization can expand one character to 18, so the source columns' lengths give no useful bound.
+SEARCH_TEXT = Text(collation="utf8mb4_bin")
+
 
 class Company(Base):
     __tablename__ = "companies"
 
     id: Mapped[int] = mapped_column(primary_key=True)
     name: Mapped[str] = mapped_column(String(150), index=True)
+    search_text: Mapped[str] = mapped_column(SEARCH_TEXT, deferred=True)
     industry_id: Mapped[str] = mapped_column(ForeignKey(Industry.id), index=True)
     logo_id: Mapped[str | None] = mapped_column(ForeignKey(Image.id), index=True)
     about: Mapped[str] = mapped_column(Text, default="", deferred_group="profile")

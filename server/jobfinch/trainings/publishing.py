@@ -4,31 +4,31 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from jobfinch.catalog.models import Region, Skill
+from jobfinch.catalog.service import validate_catalog_ids
 from jobfinch.companies.models import Company
-from jobfinch.errors import InvalidInputError, NotFoundError
+from jobfinch.companies.service import lock_company
+from jobfinch.companies.word_search import build_word_list
+from jobfinch.errors import NotFoundError
 from jobfinch.trainings.models import Training
 from jobfinch.trainings.schemas import TrainingInput
 
 
 def find_training_for_update(session: Session, company: Company, external_id: str) -> Training | None:
     # A training that does not exist yet has no row to lock, so concurrent writes queue on the company's.
-    session.execute(select(Company.id).where(Company.id == company.id).with_for_update())
+    lock_company(session, company)
     return session.scalar(select(Training).filter_by(company_id=company.id, external_id=external_id))
 
 
 def upsert_training(session: Session, company: Company, external_id: str, fields: TrainingInput) -> Training:
-    skills = list(session.scalars(select(Skill).where(Skill.id.in_(fields.skill_ids))))
-    if unknown_ids := set(fields.skill_ids) - {skill.id for skill in skills}:
-        raise InvalidInputError("invalid_input", f"Unknown skillIds {sorted(unknown_ids)}", {"skillIds": "Unknown id"})
-    if fields.region_id is not None and session.get(Region, fields.region_id) is None:
-        raise InvalidInputError("invalid_input", f"Unknown regionId {fields.region_id!r}", {"regionId": "Unknown id"})
-
+    validate_catalog_ids(session, {"regionId": (Region, [fields.region_id]), "skillIds": (Skill, fields.skill_ids)})
+    skills = list(session.scalars(select(Skill).where(Skill.id.in_(fields.skill_ids)).order_by(Skill.name)))
     training = find_training_for_update(session, company, external_id)
     if training is None:
         training = Training(company_id=company.id, external_id=external_id)
     for field_name, value in fields.model_dump(exclude={"skill_ids", "register_url"}, by_alias=False).items():
         setattr(training, field_name, value)
     training.register_url = str(fields.register_url)
+    training.search_text = build_word_list(fields.title, fields.provider)
     training.skills = skills
     session.add(training)
     session.flush()

@@ -1,0 +1,70 @@
+"""Companies as job seekers see them, with figures from the features above `companies`."""
+
+from pydantic import TypeAdapter
+from sqlalchemy import Integer, cast, func, literal, select, tuple_
+from sqlalchemy.orm import Session, joinedload, selectinload, undefer_group
+
+from jobfinch.accounts.models import User
+from jobfinch.applications.response_stats import get_response_stats
+from jobfinch.companies.models import Company
+from jobfinch.companies.schemas import CompanyProfile, CompanyWithIndustry
+from jobfinch.companies.search import build_name_condition, build_name_or_industry_condition
+from jobfinch.directory.schemas import CompanyDetail, CompanySummary
+from jobfinch.errors import NotFoundError
+from jobfinch.hidden_items.conditions import build_hidden_company_condition
+from jobfinch.jobs.models import Job
+from jobfinch.pagination import Page, PageRequest
+from jobfinch.subscriptions.models import Subscription
+
+COMPANY_CURSOR = TypeAdapter(tuple[int, str, int])
+
+
+def count_open_jobs(session: Session, company_ids: list[int]) -> dict[int, int]:
+    statement = select(Job.company_id, func.count()).where(Job.company_id.in_(company_ids), Job.is_open)
+    return dict.fromkeys(company_ids, 0) | dict(session.execute(statement.group_by(Job.company_id)).all())
+
+
+def list_followed_company_ids(session: Session, user: User | None) -> list[int]:
+    if user is None:
+        return []
+    return session.scalar(select(Subscription.company_ids).filter_by(user_id=user.id, is_follow_list=True)) or []
+
+
+def list_companies(session: Session, user: User | None, query: str, page: PageRequest) -> Page[CompanySummary]:
+    # A company whose name has every word comes before one that needs its industry to match.
+    rank = (cast(~build_name_condition(query), Integer) if query.strip() else literal(0)).label("match_rank")
+    sort_key = (rank, Company.name, Company.id)
+    statement = select(rank, Company).where(~Company.is_suspended, build_name_or_industry_condition(query))
+    if user:
+        statement = statement.where(~build_hidden_company_condition(user.id, Company.id))
+    if last_key := page.decode_cursor(COMPANY_CURSOR):
+        statement = statement.where(tuple_(*sort_key) > last_key)
+    statement = statement.options(selectinload(Company.industry)).order_by(*sort_key).limit(page.row_limit)
+    rows, next_page = page.split_rows(
+        session.execute(statement).all(), lambda row: (row.match_rank, row.Company.name, row.Company.id)
+    )
+
+    job_counts = count_open_jobs(session, [company.id for _, company in rows])
+    followed_ids = list_followed_company_ids(session, user)
+    items = [
+        CompanySummary(
+            **dict(CompanyWithIndustry.model_validate(company)),
+            open_jobs_count=job_counts[company.id],
+            is_followed=company.id in followed_ids,
+        )
+        for _, company in rows
+    ]
+    return Page(items=items, next_page=next_page)
+
+
+def get_company_detail(session: Session, user: User | None, company_id: int) -> CompanyDetail:
+    company = session.get(Company, company_id, options=[joinedload(Company.industry), undefer_group("profile")])
+    if company is None or company.is_suspended:
+        raise NotFoundError("Company", company_id)
+    return CompanyDetail(
+        **dict(CompanyProfile.model_validate(company)),
+        **dict(get_response_stats(session, company.id)),
+        open_jobs_count=count_open_jobs(session, [company.id])[company.id],
+        is_followed=company.id in list_followed_company_ids(session, user),
+        is_hidden=bool(user and session.scalar(select(build_hidden_company_condition(user.id, company.id)))),
+    )
