@@ -234,6 +234,7 @@ def upgrade() -> None:
         "companies",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("name", sa.String(length=150), nullable=False),
+        sa.Column("search_text", sa.Text(collation="utf8mb4_bin"), nullable=False),
         sa.Column("industry_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
         sa.Column("logo_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=True),
         sa.Column("about", sa.Text(), nullable=False),
@@ -435,6 +436,7 @@ def upgrade() -> None:
         sa.Column("external_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=100), nullable=False),
         sa.Column("title", sa.String(length=200), nullable=False),
         sa.Column("provider", sa.String(length=150), nullable=False),
+        sa.Column("search_text", sa.Text(collation="utf8mb4_bin"), nullable=False),
         sa.Column(
             "format",
             sa.Enum("online", "classroom", name="trainingformat", native_enum=False, length=32),
