@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { countCodePoints, formatCount, getInitials, joinFacts, truncateText } from './text';
+import { countCodePoints, foldText, formatCount, getInitials, joinFacts, truncateText } from './text';
 
 it('counts an emoji as one code point', () => {
   expect(countCodePoints('a🎉')).toBe(2);
@@ -33,4 +33,8 @@ it.each([
 
 it('omits empty parts when it joins facts', () => {
   expect(joinFacts('Northwave', null, '', 'Leeds')).toBe('Northwave · Leeds');
+});
+
+it('folds case and accents', () => {
+  expect(foldText('Ynys Môn')).toBe('ynys mon');
 });

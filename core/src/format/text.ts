@@ -31,3 +31,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function joinFacts(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Lowercase text without accents, for comparison: "Café" → "cafe". */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}

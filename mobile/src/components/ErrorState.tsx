@@ -1,3 +1,4 @@
+import { getErrorMessage, getErrorStatus } from '@jobfinch/core/api';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from './EmptyState';
@@ -11,12 +12,16 @@ export function ErrorState({
   error: unknown;
   onRetry: () => void;
 }): ReactElement {
+  const message = getErrorMessage(error);
+  if (getErrorStatus(error) === 404) {
+    return <EmptyState icon="help-circle" tone="gray" title={`Couldn’t find ${subject}`} message={message} />;
+  }
   return (
     <EmptyState
       icon="alert-circle"
       tone="red"
       title={`Couldn’t load ${subject}`}
-      message={String(error)}
+      message={message}
       action={{ label: 'Retry', onPress: onRetry }}
     />
   );

@@ -3,20 +3,30 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { useBottomInset } from '../hooks/useBottomInset';
-import { spacing } from '../theme';
+import { sizes, spacing } from '../theme';
 import { ScreenFooter } from './ScreenFooter';
 
 /** Space below the caret for the field's border and its error line. */
 const CARET_CLEARANCE = 56;
 
 /** A scrolling form that keeps the focused field and the footer above the keyboard. */
-export function FormScreen({ children, footer }: { children: ReactNode; footer?: ReactNode }): ReactElement {
+export function FormScreen({
+  children,
+  footer,
+  hasButtonBelowField = false,
+}: {
+  children: ReactNode;
+  footer?: ReactNode;
+  /** Also keeps a button that follows the focused field above the keyboard. */
+  hasButtonBelowField?: boolean;
+}): ReactElement {
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const buttonClearance = hasButtonBelowField ? sizes.button + spacing.page : 0;
   return (
     <View style={styles.screen}>
       <KeyboardAwareScrollView
-        bottomOffset={CARET_CLEARANCE + (footer ? footerHeight - bottomInset : 0)}
+        bottomOffset={CARET_CLEARANCE + buttonClearance + (footer ? footerHeight - bottomInset : 0)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) }]}
       >

@@ -9,6 +9,7 @@ import { Touchable } from './Touchable';
 export function IconButton({
   icon,
   label,
+  hint,
   onPress,
   color = 'text',
   variant = 'plain',
@@ -19,6 +20,7 @@ export function IconButton({
   icon: IconName;
   /** The accessible name. It should state `count`, because the badge is not announced. */
   label: string;
+  hint?: string;
   onPress: () => void;
   color?: ForegroundColor;
   variant?: 'plain' | 'outlined';
@@ -30,6 +32,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
+      accessibilityHint={hint}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, variant === 'outlined' && styles.outlined, isDisabled && styles.disabled, style]}

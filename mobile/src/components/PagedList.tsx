@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../hooks/useBottomInset';
@@ -16,6 +16,7 @@ type PagedQuery<Item> = QueryState<{ pages: { items: Item[] }[] }> & {
   isFetchNextPageError: boolean;
   fetchNextPage: () => Promise<unknown>;
   isFetchingNextPage: boolean;
+  isPlaceholderData?: boolean;
 };
 
 /** A virtualized list over an infinite query, with its loading, empty, error, offline and end states. */
@@ -30,6 +31,7 @@ export function PagedList<Item>({
   endText = 'That’s everything.',
   hasItemGap = true,
   onRefresh = query.refetch,
+  scrollResetKey,
 }: {
   query: PagedQuery<Item>;
   /** A plural noun for messages: "jobs", "your applications". */
@@ -44,12 +46,22 @@ export function PagedList<Item>({
   endText?: string;
   hasItemGap?: boolean;
   onRefresh?: () => Promise<unknown>;
+  /** The list scrolls to its top when this changes, such as for a new search. */
+  scrollResetKey?: string;
 }): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  // The previous search's rows cover a short wait, but must not pass for the answer when offline or empty.
+  const isMisleading =
+    query.isPlaceholderData && (query.fetchStatus === 'paused' || !query.data?.pages[0]?.items.length);
+  const pages = isMisleading ? undefined : query.data?.pages;
+  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
   useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) void query.fetchNextPage();
@@ -65,9 +77,7 @@ export function PagedList<Item>({
         keyExtractor={(item) => String(getKey(item))}
         ItemSeparatorComponent={hasItemGap ? ItemGap : undefined}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-        ListEmptyComponent={
-          query.data ? empty : <QueryPlaceholder query={query} subject={subject} skeleton={skeleton} />
-        }
+        ListEmptyComponent={pages ? empty : <QueryPlaceholder query={query} subject={subject} skeleton={skeleton} />}
         ListFooterComponent={
           items.length > 0 ? (
             <View style={styles.footer}>

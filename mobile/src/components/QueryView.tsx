@@ -1,8 +1,9 @@
 import { formatTimeOrDate } from '@jobfinch/core/format';
-import { onlineManager, type FetchStatus } from '@tanstack/react-query';
+import type { FetchStatus } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsOnline } from '../hooks/useIsOnline';
 import { spacing } from '../theme';
 import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
@@ -51,7 +52,7 @@ export function QueryPlaceholder({
 
 /** States the age of cached data that cannot be refreshed. Renders nothing otherwise. */
 export function StaleDataBanner({ query, subject }: QueryProps<unknown>): ReactElement | null {
-  const isOnline = onlineManager.isOnline();
+  const isOnline = useIsOnline();
   if (query.dataUpdatedAt === 0 || (isOnline && !query.isRefetchError)) return null;
   return (
     <View style={styles.banner}>

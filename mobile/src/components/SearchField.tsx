@@ -6,6 +6,9 @@ import { Icon } from './Icon';
 import { InputBox, type InputProps } from './InputBox';
 import { Touchable } from './Touchable';
 
+/** The API's limit for every `q` parameter. */
+const MAX_QUERY_LENGTH = 500;
+
 export function SearchField({
   label,
   value,
@@ -23,6 +26,7 @@ export function SearchField({
       aria-label={label}
       value={value}
       onChangeText={onChangeText}
+      maxLength={MAX_QUERY_LENGTH}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -4,10 +4,13 @@ import { useDebounce } from 'use-debounce';
 const MIN_QUERY_LENGTH = 2;
 const SEARCH_DEBOUNCE_MS = 300;
 
-/** The query to send for `text`: trimmed and debounced, or '' while `text` is shorter than `minLength`. */
-export function useDebouncedSearch(text: string, minLength = MIN_QUERY_LENGTH): string {
+/** The query to send for `text`: trimmed, or '' while it is shorter than `minLength`. */
+export function getSearchQuery(text: string, minLength = MIN_QUERY_LENGTH): string {
   const trimmedText = text.trim();
-  const query = countCodePoints(trimmedText) >= minLength ? trimmedText : '';
-  const [debouncedQuery] = useDebounce(query, SEARCH_DEBOUNCE_MS);
-  return debouncedQuery;
+  return countCodePoints(trimmedText) >= minLength ? trimmedText : '';
+}
+
+export function useDebouncedSearch(text: string, minLength = MIN_QUERY_LENGTH): string {
+  const [query] = useDebounce(getSearchQuery(text, minLength), SEARCH_DEBOUNCE_MS);
+  return query;
 }

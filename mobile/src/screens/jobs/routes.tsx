@@ -1,3 +1,6 @@
+import { CompanyJobsScreen } from './CompanyJobsScreen';
+import { HiddenItemsScreen } from './HiddenItemsScreen';
+import { JobDetailScreen } from './JobDetailScreen';
 import { Stack } from '../../navigation/stack';
 
 export type JobsParamList = {
@@ -6,4 +9,10 @@ export type JobsParamList = {
   HiddenItems: undefined;
 };
 
-export const jobsRoutes = <Stack.Group>{null}</Stack.Group>;
+export const jobsRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+    <Stack.Screen name="CompanyJobs" component={CompanyJobsScreen} options={{ title: 'Open jobs' }} />
+    <Stack.Screen name="HiddenItems" component={HiddenItemsScreen} options={{ title: 'Hidden' }} />
+  </Stack.Group>
+);

@@ -1,0 +1,96 @@
+import { formatCount, joinFacts } from '@jobfinch/core/format';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { buildCriteria } from './criteria';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { CatalogChips } from '../../components/CatalogChips';
+import { ChoiceChips, JOB_TYPE_CHOICES } from '../../components/ChoiceChips';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Sheet } from '../../components/Sheet';
+import { useJobCount } from '../../data/jobs';
+import { EMPTY_FILTERS, updateJobSearch, type JobFilters } from '../../stores/jobSearch';
+import { spacing } from '../../theme';
+
+/** The filter button opens every group; a filter chip opens its own group first and in full. */
+export type FilterScope = keyof JobFilters | 'all';
+
+const GROUP_ORDER: (keyof JobFilters)[] = ['types', 'regionIds', 'industryIds'];
+
+/** Edits a copy of `filters`, which takes effect on Apply. */
+export function FilterSheet({
+  scope,
+  query,
+  filters,
+  onClose,
+}: {
+  scope: FilterScope;
+  query: string;
+  filters: JobFilters;
+  onClose: () => void;
+}): ReactElement {
+  const [draft, setDraft] = useState(filters);
+  const { data: jobCount, isPlaceholderData } = useJobCount(buildCriteria(query, draft));
+  const groupOrder = scope === 'all' ? GROUP_ORDER : [scope, ...GROUP_ORDER.filter((group) => group !== scope)];
+
+  const groups: Record<keyof JobFilters, ReactElement> = {
+    types: (
+      <View key="types" style={styles.group}>
+        <SectionHeader variant="cardTitle" title="Job type" />
+        <ChoiceChips
+          label="Job type"
+          choices={JOB_TYPE_CHOICES}
+          selectedIds={draft.types}
+          onChange={(types) => setDraft({ ...draft, types })}
+        />
+      </View>
+    ),
+    regionIds: (
+      <CatalogChips
+        key="regions"
+        catalog="regions"
+        title="Region"
+        isInitiallyExpanded={scope === 'regionIds'}
+        selectedIds={draft.regionIds}
+        onChange={(regionIds) => setDraft({ ...draft, regionIds })}
+      />
+    ),
+    industryIds: (
+      <CatalogChips
+        key="industries"
+        catalog="industries"
+        title="Industry"
+        isInitiallyExpanded={scope === 'industryIds'}
+        selectedIds={draft.industryIds}
+        onChange={(industryIds) => setDraft({ ...draft, industryIds })}
+      />
+    ),
+  };
+
+  function applyFilters(appliedFilters: JobFilters): void {
+    updateJobSearch({ filters: appliedFilters });
+    onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title="Filters"
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          <Button variant="secondary" label="Clear" onPress={() => applyFilters(EMPTY_FILTERS)} />
+          <Button
+            label={joinFacts('Apply', jobCount !== undefined && !isPlaceholderData && formatCount(jobCount, 'job'))}
+            onPress={() => applyFilters(draft)}
+          />
+        </ButtonRow>
+      }
+    >
+      {groupOrder.map((group) => groups[group])}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ group: { gap: spacing.xs } });

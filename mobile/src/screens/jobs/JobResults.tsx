@@ -1,0 +1,116 @@
+import { formatCount } from '@jobfinch/core/format';
+import { memo, type ReactElement } from 'react';
+
+import { buildCriteria } from './criteria';
+import { getJobKey, renderJobCard } from './jobRows';
+import { ResultsHeader } from './ResultsHeader';
+import { Banner } from '../../components/Banner';
+import type { Action } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
+import { Text } from '../../components/Text';
+import { useJobs } from '../../data/jobs';
+import { invalidateTags } from '../../data/queryClient';
+import { useRequireSignIn } from '../../hooks/useRequireSignIn';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import {
+  countFilters,
+  EMPTY_FILTERS,
+  updateJobSearch,
+  useJobSearchStore,
+  type JobFilters,
+} from '../../stores/jobSearch';
+
+export function JobResults({
+  query,
+  filters,
+  suggestions,
+}: {
+  query: string;
+  filters: JobFilters;
+  suggestions: ReactElement | null;
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const requireSignIn = useRequireSignIn();
+  const selectedSort = useJobSearchStore((state) => state.sort);
+  const sort = !query && selectedSort === 'best_match' ? 'newest' : selectedSort;
+  const criteria = buildCriteria(query, filters);
+  const jobs = useJobs(criteria, sort);
+  const firstPage = jobs.isPlaceholderData && jobs.isPaused ? undefined : jobs.data?.pages[0];
+  const correctedQuery = jobs.isPlaceholderData ? null : firstPage?.correctedQuery;
+  const isNarrowed = query !== '' || countFilters(filters) > 0;
+  const hasResults = !!firstPage?.items.length;
+
+  const alertAction: Action = {
+    label: 'Create a job alert',
+    onPress: () =>
+      requireSignIn({
+        action: 'create a job alert',
+        resume: () =>
+          navigation.navigate('SubscriptionEditor', { prefill: { keywords: correctedQuery ?? query, ...filters } }),
+      }),
+  };
+
+  return (
+    <PagedList
+      query={jobs}
+      subject="jobs"
+      renderItem={renderJobCard}
+      getKey={getJobKey}
+      scrollResetKey={JSON.stringify([criteria, sort])}
+      onRefresh={() => invalidateTags('search', 'matching', 'catalog')}
+      endText={isNarrowed ? 'That’s every job for this search.' : 'That’s every open job.'}
+      empty={<NoResults query={query} filterCount={countFilters(filters)} alertAction={alertAction} />}
+      header={
+        <>
+          {suggestions}
+          {hasResults && <ResultsHeader criteria={criteria} sort={sort} />}
+          {!!correctedQuery && (
+            <Text color="muted" aria-live="polite">
+              Showing results for <Text weight="semibold">{correctedQuery}</Text>
+            </Text>
+          )}
+          {hasResults && isNarrowed && (
+            <Banner icon="notifications-outline" message="Hear about new ones" action={alertAction} />
+          )}
+        </>
+      }
+    />
+  );
+}
+
+function NoResults({
+  query,
+  filterCount,
+  alertAction,
+}: {
+  query: string;
+  filterCount: number;
+  alertAction: Action;
+}): ReactElement {
+  if (!query && filterCount === 0) {
+    return (
+      <EmptyState
+        icon="briefcase"
+        title="No open jobs right now"
+        message="We can tell you as soon as one is posted."
+        action={alertAction}
+      />
+    );
+  }
+  const filterText = filterCount === 1 ? 'this filter' : `these ${formatCount(filterCount, 'filter')}`;
+  const searchText = [query && `“${query}”`, filterCount > 0 && filterText].filter(Boolean).join(' with ');
+  return (
+    <EmptyState
+      icon="search"
+      title="No jobs found"
+      message={`Nothing matches ${searchText}.`}
+      // The search text is kept while removing the other filters could still find it.
+      action={{
+        label: 'Clear filters',
+        onPress: () => updateJobSearch(filterCount > 0 ? { filters: EMPTY_FILTERS } : { text: '' }),
+      }}
+      secondaryAction={alertAction}
+    />
+  );
+}

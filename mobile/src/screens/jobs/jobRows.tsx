@@ -1,0 +1,12 @@
+import type { JobSummary } from '@jobfinch/core/api';
+import type { ReactElement } from 'react';
+
+import { JobCard } from '../../components/JobCard';
+
+export function renderJobCard({ item }: { item: JobSummary }): ReactElement {
+  return <JobCard job={item} />;
+}
+
+export function getJobKey(job: JobSummary): number {
+  return job.id;
+}
