@@ -30,3 +30,7 @@ class NotificationSelection(Schema):
 
 class UnreadCount(Schema):
     count: int
+
+
+class StreamCredentials(Schema):
+    token: str
