@@ -2,6 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Path
 
+from jobfinch.alerts.service import enqueue_job_alerts
 from jobfinch.companies.api_keys import CurrentCompany
 from jobfinch.database import DatabaseSession
 from jobfinch.jobs import service
@@ -19,6 +20,7 @@ def publish_job(
 ) -> EmployerJob:
     """Create the job, or replace the one that has this `externalId`."""
     job = service.upsert_job(session, company, external_id, body)
+    enqueue_job_alerts(session, job)
     return EmployerJob.model_validate(job)
 
 

@@ -46,6 +46,7 @@ class Subscription(Base):
     is_follow_list: Mapped[bool] = mapped_column(default=False)
     group_count: Mapped[int] = mapped_column(SmallInteger)
     created_at: Mapped[datetime] = mapped_column(default=get_now)
+    criteria_updated_at: Mapped[datetime] = mapped_column(default=get_now)
     last_sent_at: Mapped[datetime | None]
 
     indexed_criteria: Mapped[list["IndexedCriterion"]] = relationship(

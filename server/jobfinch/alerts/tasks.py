@@ -1,0 +1,65 @@
+"""Every task here derives its work from database rows, so it can run late, twice or beside itself."""
+
+from collections.abc import Iterator
+
+from celery.schedules import crontab
+
+from jobfinch.alerts.digests import create_digests, list_digest_user_ids
+from jobfinch.alerts.new_jobs import create_job_alerts, list_unalerted_job_ids
+from jobfinch.alerts.reminders import create_reminders, list_reminder_user_ids
+from jobfinch.alerts.schedule import get_cutoffs
+from jobfinch.database import begin_transaction
+from jobfinch.task_queue import celery_app
+
+RECOVERY_INTERVAL_SECONDS = 30
+USERS_PER_TRANSACTION = 250
+
+
+def split_into_batches(user_ids: list[str]) -> Iterator[list[str]]:
+    for start_index in range(0, len(user_ids), USERS_PER_TRANSACTION):
+        yield user_ids[start_index : start_index + USERS_PER_TRANSACTION]
+
+
+@celery_app.task
+def deliver_job_alerts(job_id: int) -> None:
+    with begin_transaction() as session:
+        create_job_alerts(session, job_id)
+
+
+@celery_app.task
+def recover_job_alerts() -> None:
+    """Enqueue the jobs whose task was lost in a Redis outage or a crash."""
+    with begin_transaction() as session:
+        job_ids = list_unalerted_job_ids(session)
+    for job_id in job_ids:
+        deliver_job_alerts.delay(job_id)
+
+
+@celery_app.task
+def deliver_digests() -> None:
+    with begin_transaction() as session:
+        cutoffs = get_cutoffs(session)
+        user_ids = list_digest_user_ids(session, cutoffs)
+        unalerted_job_ids = list_unalerted_job_ids(session) if user_ids else []
+    # After an outage, the digest must include the jobs that opened during it.
+    for job_id in unalerted_job_ids:
+        deliver_job_alerts(job_id)
+    for batch in split_into_batches(user_ids):
+        with begin_transaction() as session:
+            create_digests(session, batch, cutoffs)
+
+
+@celery_app.task
+def deliver_reminders() -> None:
+    with begin_transaction() as session:
+        cutoffs = get_cutoffs(session)
+        user_ids = list_reminder_user_ids(session, cutoffs)
+    for batch in split_into_batches(user_ids):
+        with begin_transaction() as session:
+            create_reminders(session, batch, cutoffs)
+
+
+# The expiry discards the runs that accumulate while no worker is running.
+celery_app.add_periodic_task(RECOVERY_INTERVAL_SECONDS, recover_job_alerts.s(), expires=300)
+celery_app.add_periodic_task(crontab(), deliver_digests.s(), expires=300)
+celery_app.add_periodic_task(crontab(minute="*/5"), deliver_reminders.s(), expires=300)
