@@ -223,6 +223,7 @@ def upgrade() -> None:
         sa.Column("is_follow_list", sa.Boolean(), nullable=False),
         sa.Column("group_count", sa.SmallInteger(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("criteria_updated_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("last_sent_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id"),
@@ -272,6 +273,17 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_index(op.f("ix_cvs_photo_id"), "cvs", ["photo_id"], unique=False)
+    op.create_table(
+        "digests",
+        sa.Column("notification_id", sa.BigInteger(), nullable=False),
+        sa.Column("job_ids", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notification_id"], ["notifications.id"], name=op.f("fk_digests_notification_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("notification_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
     op.create_table(
         "pending_notification_emails",
         sa.Column("notification_id", sa.BigInteger(), nullable=False),
@@ -546,6 +558,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_indexed_jobs_is_stale"), "indexed_jobs", ["is_stale"], unique=False)
     op.create_table(
+        "job_openings",
+        sa.Column("job_id", sa.Integer(), nullable=False),
+        sa.Column("opened_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("alerted_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_job_openings_job_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("job_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_job_openings_alerted_at"), "job_openings", ["alerted_at"], unique=False)
+    op.create_table(
         "job_skills",
         sa.Column("skill_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
         sa.Column("job_id", sa.Integer(), nullable=False),
@@ -565,6 +588,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("job_id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "pending_digest_jobs",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("subscription_id", sa.Integer(), nullable=False),
+        sa.Column("job_id", sa.Integer(), nullable=False),
+        sa.Column("opened_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["jobs.id"], name=op.f("fk_pending_digest_jobs_job_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["subscription_id"],
+            ["subscriptions.id"],
+            name=op.f("fk_pending_digest_jobs_subscription_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_pending_digest_jobs_job_id"), "pending_digest_jobs", ["job_id"], unique=False)
+    op.create_index(
+        op.f("ix_pending_digest_jobs_subscription_id_opened_at"),
+        "pending_digest_jobs",
+        ["subscription_id", "opened_at"],
+        unique=False,
     )
     op.create_table(
         "saved_jobs",
@@ -658,8 +707,10 @@ def downgrade() -> None:
     op.drop_table("application_messages")
     op.drop_table("training_skills")
     op.drop_table("saved_jobs")
+    op.drop_table("pending_digest_jobs")
     op.drop_table("job_texts")
     op.drop_table("job_skills")
+    op.drop_table("job_openings")
     op.drop_table("indexed_jobs")
     op.drop_table("hidden_items")
     op.drop_table("applications")
@@ -671,6 +722,7 @@ def downgrade() -> None:
     op.drop_table("application_feeds")
     op.drop_table("subscription_criteria")
     op.drop_table("pending_notification_emails")
+    op.drop_table("digests")
     op.drop_table("cvs")
     op.drop_table("companies")
     op.drop_table("subscriptions")
