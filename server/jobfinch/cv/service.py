@@ -1,11 +1,12 @@
-from typing import Any, TypeVar
+from typing import Any
 
 from sqlalchemy import select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
 from jobfinch.accounts.models import User
-from jobfinch.catalog.models import CatalogEntry, Industry, Skill
+from jobfinch.catalog.models import Industry, Skill
+from jobfinch.catalog.service import CatalogReference, validate_catalog_ids
 from jobfinch.clock import get_now
 from jobfinch.cv.completeness import (
     REQUIRED_COMPLETENESS,
@@ -17,8 +18,6 @@ from jobfinch.cv.models import CvEducation, CvExperience, CvRecord, CvSkill
 from jobfinch.cv.schemas import Cv, CvInput, CvSection, CvSnapshot
 from jobfinch.errors import ConflictError, InvalidInputError
 from jobfinch.images.models import build_image_path
-
-CatalogEntryT = TypeVar("CatalogEntryT", bound=CatalogEntry)
 
 
 def get_cv(session: Session, user: User) -> Cv:
@@ -35,30 +34,14 @@ def save_cv(session: Session, user: User, body: CvInput) -> Cv:
     if body.version != record.version:
         message = f"version {body.version} is stale; the current version is {record.version}"
         raise ConflictError("cv_version_conflict", message, cv=build_cv(record, user))
+    validate_references(session, body)
 
-    skills = load_catalog_entries(
-        session, Skill, {f"skillIds.{index}": skill_id for index, skill_id in enumerate(body.skill_ids)}
-    )
-    industries = load_catalog_entries(
-        session,
-        Industry,
-        {
-            f"experiences.{index}.industryId": entry.industry_id
-            for index, entry in enumerate(body.experiences)
-            if entry.industry_id is not None
-        },
-    )
     # In a single flush, a new object with the key of a removed one becomes an UPDATE of that row.
     with session.no_autoflush:
-        record.skills = [
-            CvSkill(position=index, skill_id=skill_id, skill=skills[skill_id])
-            for index, skill_id in enumerate(dict.fromkeys(body.skill_ids))
-        ]
-        record.experiences = [
-            CvExperience(position=index, industry=industries.get(entry.industry_id), **dict(entry))
-            for index, entry in enumerate(body.experiences)
-        ]
-        record.educations = [CvEducation(position=index, **dict(entry)) for index, entry in enumerate(body.educations)]
+        skill_ids = dict.fromkeys(body.skill_ids)
+        record.skills = [CvSkill(position=index, skill_id=skill_id) for index, skill_id in enumerate(skill_ids)]
+        record.experiences = [CvExperience(position=index, **dict(item)) for index, item in enumerate(body.experiences)]
+        record.educations = [CvEducation(position=index, **dict(item)) for index, item in enumerate(body.educations)]
     record.full_name = body.full_name
     record.headline = body.headline
     record.phone = body.phone
@@ -67,7 +50,19 @@ def save_cv(session: Session, user: User, body: CvInput) -> Cv:
     record.languages = [language.model_dump() for language in body.languages]
     record.section_order = list(body.section_order)
     increment_version(record)
+    session.flush()
+    # Reloading the lists joins the catalog names in one query each.
+    session.expire(record, ["skills", "experiences"])
     return build_cv(record, user)
+
+
+def validate_references(session: Session, body: CvInput) -> None:
+    references: dict[str, CatalogReference] = {}
+    for index, skill_id in enumerate(body.skill_ids):
+        references[f"skillIds.{index}"] = (Skill, [skill_id])
+    for index, experience in enumerate(body.experiences):
+        references[f"experiences.{index}.industryId"] = (Industry, [experience.industry_id])
+    validate_catalog_ids(session, references)
 
 
 def lock_cv(session: Session, user: User) -> CvRecord:
@@ -123,21 +118,3 @@ def build_empty_columns(user: User) -> dict[str, Any]:
         "section_order": list(CvSection),
         "updated_at": user.created_at,
     }
-
-
-def load_catalog_entries(
-    session: Session, model: type[CatalogEntryT], ids_by_field_path: dict[str, str]
-) -> dict[str | None, CatalogEntryT]:
-    """Return the `model` entries by id, or raise an error for each field path whose id is unknown."""
-    if not ids_by_field_path:
-        return {}
-    rows = session.scalars(select(model).where(model.id.in_(ids_by_field_path.values())))
-    entries: dict[str | None, CatalogEntryT] = {entry.id: entry for entry in rows}
-    unknown_paths = [path for path, entry_id in ids_by_field_path.items() if entry_id not in entries]
-    if unknown_paths:
-        raise InvalidInputError(
-            "invalid_input",
-            f"Unknown {model.__name__} id at {', '.join(unknown_paths)}",
-            dict.fromkeys(unknown_paths, f"This {model.__name__.lower()} is no longer in our list"),
-        )
-    return entries
