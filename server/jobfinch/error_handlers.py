@@ -6,12 +6,19 @@ from collections.abc import Mapping
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from pydantic_core import ErrorDetails
 from sqlalchemy.exc import InterfaceError, OperationalError
 from starlette.exceptions import HTTPException
 
 from jobfinch.errors import REDIS_ERRORS, ApiError, InvalidInputError, NotFoundError, UnavailableError
 
 HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "too_large"}
+# The app shows field errors to its users, so Pydantic's most common ones are reworded.
+FIELD_ERROR_TEMPLATES = {
+    "missing": "Fill this in.",
+    "string_too_short": "Use at least {min_length} characters.",
+    "string_too_long": "Use at most {max_length:,} characters.",
+}
 
 logger = logging.getLogger(__name__)
 
@@ -23,6 +30,13 @@ def build_error_response(error: ApiError) -> JSONResponse:
     for name, resource in error.resources.items():
         body[name] = resource.model_dump(mode="json")
     return JSONResponse(body, error.status_code, error.headers)
+
+
+def describe_field_error(detail: ErrorDetails) -> str:
+    error_type = "missing" if detail["input"] == "" and detail["type"] == "string_too_short" else detail["type"]
+    if template := FIELD_ERROR_TEMPLATES.get(error_type):
+        return template.format_map(detail.get("ctx", {}))
+    return detail["msg"].removeprefix("Value error, ")
 
 
 def register_error_handlers(app: FastAPI) -> None:
@@ -39,7 +53,7 @@ def register_error_handlers(app: FastAPI) -> None:
             if source == "path" and detail["type"].startswith("int_parsing"):
                 return build_error_response(NotFoundError(path[0], detail["input"]))
             field_path = source if detail["type"] == "json_invalid" or not path else ".".join(map(str, path))
-            field_errors[field_path] = detail["msg"].removeprefix("Value error, ")
+            field_errors[field_path] = describe_field_error(detail)
         message = "; ".join(f"{field_path}: {text}" for field_path, text in field_errors.items())
         return build_error_response(InvalidInputError("invalid_input", message, field_errors))
 

@@ -4,6 +4,7 @@ from importlib.metadata import version
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from starlette.middleware.sessions import SessionMiddleware
 
 from jobfinch.alerts.router import router as alerts_router
 from jobfinch.applications.router import router as applications_router
@@ -45,6 +46,14 @@ app = FastAPI(
     redoc_url=None,
 )
 app.add_middleware(BodyLimitMiddleware)
+# Holds the state, nonce and PKCE verifier of a Google sign-in between its two browser requests.
+app.add_middleware(
+    SessionMiddleware,
+    secret_key=get_settings().secret_key.get_secret_value(),
+    session_cookie="google_sign_in",
+    max_age=30 * 60,
+    https_only=get_settings().public_url.startswith("https://"),
+)
 app.add_middleware(
     CORSMiddleware,
     allow_origins=get_settings().cors_origins,

@@ -4,7 +4,7 @@ from functools import cache
 from typing import Annotated, Literal
 from zoneinfo import ZoneInfo
 
-from pydantic import AfterValidator, BeforeValidator, Field, SecretStr, field_validator
+from pydantic import AfterValidator, BeforeValidator, Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -40,9 +40,9 @@ class Settings(BaseSettings):
     support_email: str
 
     google_client_id: str | None = None
-    google_client_secret: SecretStr | None = None
+    google_client_secret: SecretStr = SecretStr("")
     google_discovery_url: str = "https://accounts.google.com/.well-known/openid-configuration"
-    oauth_redirect_uris: CommaSeparated = ["jobfinch://auth/google"]
+    oauth_redirect_uris: CommaSeparated = ["jobfinch://oauth"]
 
     @field_validator("secret_key")
     @classmethod
@@ -57,4 +57,8 @@ class Settings(BaseSettings):
 
 @cache
 def get_settings() -> Settings:
-    return Settings()
+    try:
+        return Settings()
+    except ValidationError as error:
+        problems = [f"{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()]
+        raise SystemExit(f"Invalid settings. {'; '.join(problems)}") from None

@@ -1,11 +1,14 @@
 import uuid
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from sqlalchemy import String
 from sqlalchemy.orm import Mapped, mapped_column
 
 from jobfinch.clock import get_now
 from jobfinch.models import EMAIL_ADDRESS, STRING_ID, Base, create_exact_string_type
+
+# Two days short of the promised 30, which leaves time to retry a failed purge.
+PURGE_DELAY = timedelta(days=28)
 
 
 class User(Base):
@@ -20,3 +23,7 @@ class User(Base):
     email_updates_enabled: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     deletion_requested_at: Mapped[datetime | None] = mapped_column(index=True)
+
+    @property
+    def purge_at(self) -> datetime | None:
+        return self.deletion_requested_at + PURGE_DELAY if self.deletion_requested_at else None

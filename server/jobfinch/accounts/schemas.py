@@ -23,6 +23,7 @@ class Account(Schema):
     email_updates_enabled: bool
     created_at: datetime
     deletion_requested_at: datetime | None
+    purge_at: datetime | None
 
 
 class AccountUpdate(Schema):

@@ -1,4 +1,5 @@
 from sqlalchemy import select
+from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
 from jobfinch.accounts.models import User
@@ -7,12 +8,17 @@ from jobfinch.settings import get_settings
 
 
 def get_or_create_user(session: Session, email: str) -> User:
-    user = session.scalar(select(User).where(User.email == email))
-    if user is None:
-        user = User(email=email, time_zone=get_settings().board_time_zone.key)
-        session.add(user)
-        session.flush()
-    return user
+    # An upsert, because two first sign-ins of one address can be concurrent.
+    session.execute(
+        insert(User)
+        .values(email=email, time_zone=get_settings().board_time_zone.key)
+        .on_duplicate_key_update(email=email)
+    )
+    return session.scalars(select(User).where(User.email == email)).one()
+
+
+def find_user(session: Session, email: str) -> User | None:
+    return session.scalar(select(User).where(User.email == email))
 
 
 def update_user(user: User, update: AccountUpdate) -> None:

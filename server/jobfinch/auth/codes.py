@@ -25,7 +25,11 @@ CODES_PER_CLIENT = RateLimit("codes_per_client", 600, timedelta(hours=1))
 FAILURES_PER_EMAIL_AND_CLIENT = RateLimit("code_failures_per_email_and_client", 15, timedelta(hours=1))
 FAILURES_PER_EMAIL = RateLimit("code_failures_per_email", 100, timedelta(days=1))
 
-CODE_ACTIONS = {CodePurpose.SIGN_IN: "sign in to Jobfinch"}
+CODE_ACTIONS = {
+    CodePurpose.SIGN_IN: "sign in to Jobfinch",
+    CodePurpose.CHANGE_EMAIL: "use this address for your Jobfinch account",
+    CodePurpose.DELETE_ACCOUNT: "delete your Jobfinch account",
+}
 
 
 def build_code_email(email: str, purpose: CodePurpose, code: str) -> Email:

@@ -7,11 +7,13 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from jobfinch.accounts.models import User
 from jobfinch.clock import get_now
-from jobfinch.models import EMAIL_ADDRESS, SHA256_HEX, STRING_ID, Base
+from jobfinch.models import EMAIL_ADDRESS, SHA256_HEX, STRING_ID, Base, create_exact_string_type
 
 
 class CodePurpose(StrEnum):
     SIGN_IN = auto()
+    CHANGE_EMAIL = auto()
+    DELETE_ACCOUNT = auto()
 
 
 class EmailCode(Base):
@@ -23,6 +25,19 @@ class EmailCode(Base):
     purpose: Mapped[CodePurpose] = mapped_column(primary_key=True)
     code_hash: Mapped[str] = mapped_column(SHA256_HEX)
     failure_count: Mapped[int]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class GoogleGrant(Base):
+    """An identity that Google has confirmed, until the app exchanges its single-use code for a token."""
+
+    __tablename__ = "google_grants"
+
+    code_hash: Mapped[str] = mapped_column(SHA256_HEX, primary_key=True)
+    code_challenge: Mapped[str] = mapped_column(create_exact_string_type(43))
+    auth_id: Mapped[str] = mapped_column(create_exact_string_type(255))
+    email: Mapped[str] = mapped_column(EMAIL_ADDRESS)
+    is_email_authoritative: Mapped[bool]
     expires_at: Mapped[datetime] = mapped_column(index=True)
 
 

@@ -3,7 +3,7 @@
 from datetime import timedelta
 
 import jwt
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from jobfinch.accounts.models import User
@@ -43,3 +43,8 @@ def authenticate_token(session: Session, token: str) -> AccessToken:
 def revoke_token(session: Session, token_id: str) -> None:
     session.execute(delete(AccessToken).where(AccessToken.id == token_id))
     run_after_commit(session, lambda: redis_client.publish(REVOKED_TOKENS_CHANNEL, token_id))
+
+
+def revoke_all_tokens(session: Session, user: User) -> None:
+    for token_id in session.scalars(select(AccessToken.id).where(AccessToken.user_id == user.id)).all():
+        revoke_token(session, token_id)

@@ -10,4 +10,4 @@ def deliver_email(email: Email) -> None:
 def enqueue_email(email: Email) -> None:
     """Send `email` from a worker, which retries for several minutes. Raise one of `REDIS_ERRORS` in an outage."""
     # argsrepr keeps the address and the content out of the worker's log.
-    deliver_email.s(email).set(argsrepr="(<email>,)").delay()
+    deliver_email.apply_async((email,), argsrepr="(<email>,)")  # type: ignore[call-arg]
