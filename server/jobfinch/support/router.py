@@ -1,3 +1,19 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, status
+
+from jobfinch.auth.dependencies import OptionalUser
+from jobfinch.database import DatabaseSession, run_after_commit
+from jobfinch.rate_limits.dependencies import ClientAddress
+from jobfinch.support.schemas import SupportReceipt, SupportRequest
+from jobfinch.support.service import create_support_message
+from jobfinch.support.tasks import mail_support_message
 
 router = APIRouter(tags=["support"])
+
+
+@router.post("/support", status_code=status.HTTP_201_CREATED)
+def send_support_message(
+    body: SupportRequest, session: DatabaseSession, user: OptionalUser, client_address: ClientAddress
+) -> SupportReceipt:
+    message = create_support_message(session, body, user, client_address)
+    run_after_commit(session, lambda: mail_support_message.delay(message.id))
+    return SupportReceipt(id=message.id)

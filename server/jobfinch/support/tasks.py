@@ -1,0 +1,23 @@
+from datetime import timedelta
+
+from jobfinch.database import begin_transaction
+from jobfinch.support.service import forward_to_support, list_unmailed_message_ids
+from jobfinch.task_queue import celery_app
+
+
+@celery_app.task
+def mail_support_message(message_id: int) -> None:
+    with begin_transaction() as session:
+        forward_to_support(session, message_id)
+
+
+@celery_app.task
+def enqueue_unmailed_messages() -> None:
+    """Recover the messages that a Redis, worker or SMTP outage left unsent."""
+    with begin_transaction() as session:
+        message_ids = list_unmailed_message_ids(session)
+    for message_id in message_ids:
+        mail_support_message.delay(message_id)
+
+
+celery_app.add_periodic_task(timedelta(minutes=1).total_seconds(), enqueue_unmailed_messages.s())
