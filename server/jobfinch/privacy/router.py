@@ -1,3 +1,7 @@
 from fastapi import APIRouter
 
-router = APIRouter(tags=["privacy"])
+from jobfinch.privacy import account_router, deletion_page_router
+
+router = APIRouter()
+router.include_router(account_router.router)
+router.include_router(deletion_page_router.router)

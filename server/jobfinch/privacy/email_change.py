@@ -1,0 +1,29 @@
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm import Session
+
+from jobfinch.accounts.models import User
+from jobfinch.applications.applicants import mark_applications_updated
+from jobfinch.database import run_after_commit
+from jobfinch.errors import ConflictError
+from jobfinch.mail.service import Email
+from jobfinch.mail.tasks import enqueue_email
+from jobfinch.settings import get_settings
+
+
+def change_user_email(session: Session, user: User, new_email: str) -> None:
+    """Move `user` to `new_email`, which the caller has verified, and notify the previous address."""
+    if new_email == user.email:
+        return
+    notice = Email(
+        recipient=user.email,
+        subject="Your Jobfinch email address was changed",
+        paragraphs=[f"Your Jobfinch account now uses {new_email}.", "If this wasn’t you, reply to this email."],
+        reply_to=get_settings().support_email,
+    )
+    user.email = new_email
+    try:
+        session.flush()
+    except IntegrityError as error:
+        raise ConflictError("email_taken", "email belongs to another account") from error
+    mark_applications_updated(session, user)
+    run_after_commit(session, lambda: enqueue_email(notice))
