@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { useAccountSync } from './src/data/account';
 import { restoreCache } from './src/data/persistedCache';
 import { observeDeviceState, queryClient } from './src/data/queryClient';
 import { restoreSession } from './src/data/session';
@@ -27,6 +28,7 @@ async function restoreStoredState(services: AppServices): Promise<void> {
 /** The screens, and the work that continues whichever of them is open. */
 function AppContent(): ReactElement {
   useSessionCache();
+  useAccountSync();
   useCvSync();
   return <RootNavigator />;
 }

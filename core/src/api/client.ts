@@ -16,7 +16,11 @@ export function configureApi({
   getToken: () => string | null;
   onUnauthorized: () => void;
 }): void {
-  client.setConfig({ axios: axiosInstance, baseURL: baseUrl, auth: () => getToken() ?? undefined });
+  client.setConfig({
+    axios: axiosInstance,
+    baseURL: baseUrl,
+    auth: ({ scheme }) => (scheme === 'bearer' ? (getToken() ?? undefined) : undefined),
+  });
   axiosInstance.interceptors.response.clear();
   axiosInstance.interceptors.response.use(undefined, (error: unknown) => {
     // A late 401 for an earlier token must not end the session that replaced it.

@@ -23,6 +23,8 @@ export const queryClient = new QueryClient({
 export const pagingOptions = {
   initialPageParam: {},
   getNextPageParam: ({ nextPage }: { nextPage: string | null }): string | null => nextPage,
+  // The generated options give `select` an unresolved type, which would become the type of `data`.
+  select: undefined,
 };
 
 /** Refetches the queries whose OpenAPI operations have one of `tags`. */

@@ -20,6 +20,7 @@ export const TEST_ACCOUNT: Account = {
   emailUpdatesEnabled: true,
   createdAt: '2027-01-01T09:00:00Z',
   deletionRequestedAt: null,
+  purgeAt: null,
 };
 
 /**

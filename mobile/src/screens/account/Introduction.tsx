@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../components/Text';
+import { spacing } from '../../theme';
+
+/** The picture, title and explanation at the top of an account screen. */
+export function Introduction({
+  picture,
+  title,
+  message,
+}: {
+  picture: ReactElement;
+  title: string;
+  message: string;
+}): ReactElement {
+  return (
+    <View style={styles.introduction}>
+      {picture}
+      <Text role="heading" variant="title" style={styles.title}>
+        {title}
+      </Text>
+      <Text color="muted">{message}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ introduction: { gap: spacing.sm }, title: { marginTop: spacing.xs } });
