@@ -23,7 +23,11 @@ def upgrade() -> None:
     op.create_table(
         "email_codes",
         sa.Column("email", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=254), nullable=False),
-        sa.Column("purpose", sa.Enum("sign_in", name="codepurpose", native_enum=False, length=32), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("sign_in", "change_email", "delete_account", name="codepurpose", native_enum=False, length=32),
+            nullable=False,
+        ),
         sa.Column("code_hash", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=64), nullable=False),
         sa.Column("failure_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
@@ -32,6 +36,21 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_index(op.f("ix_email_codes_expires_at"), "email_codes", ["expires_at"], unique=False)
+    op.create_table(
+        "google_grants",
+        sa.Column("code_hash", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=64), nullable=False),
+        sa.Column(
+            "code_challenge", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=43), nullable=False
+        ),
+        sa.Column("auth_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=255), nullable=False),
+        sa.Column("email", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=254), nullable=False),
+        sa.Column("is_email_authoritative", sa.Boolean(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("code_hash"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_google_grants_expires_at"), "google_grants", ["expires_at"], unique=False)
     op.create_table(
         "industries",
         sa.Column("id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
@@ -231,6 +250,39 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
+    op.create_table(
+        "support_messages",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("user_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=True),
+        sa.Column("email", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=254), nullable=False),
+        sa.Column(
+            "topic",
+            sa.Enum(
+                "account",
+                "application",
+                "report_job",
+                "suggest_skill",
+                "feedback",
+                "other",
+                name="supporttopic",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("mailed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_support_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_support_messages_email"), "support_messages", ["email"], unique=False)
+    op.create_index(op.f("ix_support_messages_mailed_at"), "support_messages", ["mailed_at"], unique=False)
+    op.create_index(op.f("ix_support_messages_user_id"), "support_messages", ["user_id"], unique=False)
     op.create_table(
         "companies",
         sa.Column("id", sa.Integer(), nullable=False),
@@ -725,6 +777,7 @@ def downgrade() -> None:
     op.drop_table("digests")
     op.drop_table("cvs")
     op.drop_table("companies")
+    op.drop_table("support_messages")
     op.drop_table("subscriptions")
     op.drop_table("notifications")
     op.drop_table("images")
@@ -737,5 +790,6 @@ def downgrade() -> None:
     op.drop_table("rate_limit_counters")
     op.drop_table("job_terms")
     op.drop_table("industries")
+    op.drop_table("google_grants")
     op.drop_table("email_codes")
     op.drop_table("categories")
