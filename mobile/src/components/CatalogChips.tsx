@@ -12,8 +12,8 @@ import { useCatalog, type ListedCatalog } from '../data/catalog';
 import { radius, spacing } from '../theme';
 
 const COLLAPSED_ITEM_COUNT = 6;
-/** A larger catalog gets a search field. */
-const EXPANDED_ITEM_COUNT = 30;
+const EXPANDED_ITEM_COUNT = 40;
+const MIN_SEARCHABLE_ITEM_COUNT = 12;
 
 /** A titled multi-select over a catalog: its first entries, and "All N" for the rest. */
 export function CatalogChips({
@@ -35,7 +35,7 @@ export function CatalogChips({
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const [searchText, setSearchText] = useState('');
 
-  const isSearchable = isExpanded && items.length > EXPANDED_ITEM_COUNT;
+  const isSearchable = isExpanded && items.length >= MIN_SEARCHABLE_ITEM_COUNT;
   const searchTerm = isSearchable ? foldText(searchText.trim()) : '';
   const matches = searchTerm ? items.filter((item) => foldText(item.name).includes(searchTerm)) : items;
   const listedItems = matches.slice(0, isExpanded ? EXPANDED_ITEM_COUNT : COLLAPSED_ITEM_COUNT);

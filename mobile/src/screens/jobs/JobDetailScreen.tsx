@@ -1,7 +1,6 @@
 import type { JobDetail } from '@jobfinch/core/api';
 import { describeResponseStats } from '@jobfinch/core/format';
 import { useLayoutEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { JobFacts } from './JobFacts';
 import { JobHeaderActions } from './JobHeaderActions';
@@ -9,17 +8,15 @@ import { JobHeading } from './JobHeading';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { HiddenBanner } from '../../components/HiddenBanner';
 import { IconLine } from '../../components/IconLine';
-import { LongText } from '../../components/LongText';
 import { QueryView } from '../../components/QueryView';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { SectionHeader } from '../../components/SectionHeader';
 import { SimilarJobs } from '../../components/SimilarJobs';
-import { useHideToggle, type HideTarget } from '../../components/useHideToggle';
 import { useSaveToggle } from '../../components/useSaveToggle';
+import { TextSection } from '../../components/TextSection';
 import { useJob } from '../../data/jobs';
 import type { RootScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme';
 
 export function JobDetailScreen({ navigation, route }: RootScreenProps<'JobDetail'>): ReactElement {
   const jobQuery = useJob(route.params.jobId);
@@ -72,13 +69,6 @@ function SaveButton({ job }: { job: JobDetail }): ReactElement {
   );
 }
 
-function HiddenBanner({ target, message }: { target: HideTarget; message: string }): ReactElement {
-  const { showItem } = useHideToggle(target);
-  return (
-    <Banner tone="gray" icon="eye-off-outline" message={message} action={{ label: 'Show again', onPress: showItem }} />
-  );
-}
-
 function ResponseLine({ job }: { job: JobDetail }): ReactElement | null {
   const stats = describeResponseStats(job);
   if (!stats) return null;
@@ -90,15 +80,3 @@ function ResponseLine({ job }: { job: JobDetail }): ReactElement | null {
     />
   );
 }
-
-function TextSection({ title, text }: { title: string; text: string }): ReactElement | null {
-  if (!text.trim()) return null;
-  return (
-    <View style={styles.section}>
-      <SectionHeader title={title} />
-      <LongText text={text} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({ section: { gap: spacing.sm, marginTop: spacing.xs } });

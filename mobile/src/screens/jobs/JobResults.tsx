@@ -1,5 +1,5 @@
 import { formatCount } from '@jobfinch/core/format';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { buildCriteria } from './criteria';
 import { getJobKey, renderJobCard } from './jobRows';
