@@ -4,7 +4,7 @@ import io
 import struct
 from typing import BinaryIO
 
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
 
 from jobfinch.errors import InvalidInputError, TooLargeError
 
@@ -15,6 +15,15 @@ MAX_PNG_PIXEL_COUNT = 16_000_000
 PHOTO_SIDE_PIXELS = 512
 LOGO_SIDE_PIXELS = 256
 JPEG_QUALITY = 85
+TRANSPOSITION_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 def encode_photo(file: BinaryIO) -> bytes:
@@ -48,16 +57,18 @@ def decode_image(file: BinaryIO, output_side_pixels: int) -> Image.Image:
         image = Image.open(io.BytesIO(content), formats=("JPEG", "PNG"))
         check_pixel_count(image)
         image.draft(None, (output_side_pixels, output_side_pixels))
-        ImageOps.exif_transpose(image, in_place=True)
-        return image.convert("RGBA")
+        pixels = image.convert("RGBA")
+        # ImageOps.exif_transpose serializes all tags again, and fails on any malformed one.
+        transposition = TRANSPOSITION_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
+        return pixels if transposition is None else pixels.transpose(transposition)
     except UnidentifiedImageError as error:
         field_errors = {"file": "Choose a JPEG or PNG image."}
         raise InvalidInputError("unsupported_image", "file is not a JPEG or PNG image", field_errors) from error
     except Image.DecompressionBombError as error:
         field_errors = {"file": "This image has too many pixels. Choose a smaller one."}
         raise InvalidInputError("too_many_pixels", str(error), field_errors) from error
-    # Pillow has no common error type: the last three come from EXIF values of an unexpected type.
-    except (OSError, SyntaxError, ValueError, struct.error, TypeError, AttributeError) as error:
+    # Pillow has no common error type for malformed content.
+    except (OSError, SyntaxError, ValueError, IndexError, struct.error) as error:
         field_errors = {"file": "This image is damaged. Choose another one."}
         raise InvalidInputError("corrupt_image", f"file cannot be decoded: {error}", field_errors) from error
 
