@@ -1,0 +1,63 @@
+import type { Cv } from '@jobfinch/core/api';
+import { isCvEmpty } from '@jobfinch/core/cv';
+import { CV_TEMPLATES } from '@jobfinch/core/cvDocument';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CvDocumentView } from './CvDocumentView';
+import { SharePdfButton } from './SharePdfButton';
+import { CreateCvPrompt } from '../../components/CreateCvPrompt';
+import { QueryView } from '../../components/QueryView';
+import { ScreenFooter } from '../../components/ScreenFooter';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useCv } from '../../data/cv';
+import { setCvTemplate, useCvTemplateStore } from '../../stores/cvTemplate';
+import { spacing } from '../../theme';
+
+export function CvPreviewScreen(): ReactElement {
+  return (
+    <QueryView query={useCv()} subject="your CV">
+      {(cv) =>
+        isCvEmpty(cv) ? (
+          <ScrollScreen>
+            <CreateCvPrompt />
+          </ScrollScreen>
+        ) : (
+          <CvPreview cv={cv} />
+        )
+      }
+    </QueryView>
+  );
+}
+
+function CvPreview({ cv }: { cv: Cv }): ReactElement {
+  const template = useCvTemplateStore((state) => state.template);
+  return (
+    <>
+      <View style={styles.content}>
+        <SegmentedControl
+          role="radio"
+          label="Template"
+          options={CV_TEMPLATES}
+          value={template}
+          onChange={setCvTemplate}
+        />
+        <CvDocumentView cv={cv} />
+      </View>
+      <ScreenFooter>
+        <SharePdfButton cv={cv} template={template} />
+      </ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    gap: spacing.gap,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.gap,
+  },
+});
