@@ -13,6 +13,7 @@ import { observeDeviceState, queryClient } from './src/data/queryClient';
 import { restoreSession } from './src/data/session';
 import { useSessionCache } from './src/data/useSessionCache';
 import { useCvSync } from './src/hooks/useCvSync';
+import { useLetterSync } from './src/hooks/useLetterSync';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { ServicesProvider, type AppServices } from './src/services';
 import { getUserId } from './src/stores/session';
@@ -30,6 +31,7 @@ function AppContent(): ReactElement {
   useSessionCache();
   useAccountSync();
   useCvSync();
+  useLetterSync();
   return <RootNavigator />;
 }
 

@@ -7,7 +7,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { usePhotoDataUri } from '../../data/photos';
 import { useServices } from '../../services';
 import { useCvTemplateStore } from '../../stores/cvTemplate';
-import { createStyles, lightTheme, radius } from '../../theme';
+import { createStyles, lightTheme, radius, spacing } from '../../theme';
 
 /** `cv` in the selected template. The view fills its parent and scrolls by itself. */
 export function CvDocumentView({ cv }: { cv: CvSnapshot }): ReactElement {
@@ -29,6 +29,8 @@ export function CvDocumentView({ cv }: { cv: CvSnapshot }): ReactElement {
 const useStyles = createStyles(({ colors }) => ({
   page: {
     flex: 1,
+    marginHorizontal: spacing.page,
+    marginBottom: spacing.gap,
     overflow: 'hidden',
     borderRadius: radius.card,
     borderWidth: 1,

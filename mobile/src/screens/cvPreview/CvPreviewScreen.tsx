@@ -35,7 +35,7 @@ function CvPreview({ cv }: { cv: Cv }): ReactElement {
   const template = useCvTemplateStore((state) => state.template);
   return (
     <>
-      <View style={styles.content}>
+      <View style={styles.templates}>
         <SegmentedControl
           role="radio"
           label="Template"
@@ -43,8 +43,8 @@ function CvPreview({ cv }: { cv: Cv }): ReactElement {
           value={template}
           onChange={setCvTemplate}
         />
-        <CvDocumentView cv={cv} />
       </View>
+      <CvDocumentView cv={cv} />
       <ScreenFooter>
         <SharePdfButton cv={cv} template={template} />
       </ScreenFooter>
@@ -53,11 +53,5 @@ function CvPreview({ cv }: { cv: Cv }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flex: 1,
-    gap: spacing.gap,
-    paddingHorizontal: spacing.page,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.gap,
-  },
+  templates: { paddingHorizontal: spacing.page, paddingTop: spacing.sm, paddingBottom: spacing.gap },
 });

@@ -1,7 +1,6 @@
 import type { CvSnapshot } from '@jobfinch/core/api';
 import { getCvFileName, renderCvHtml, type CvTemplate } from '@jobfinch/core/cvDocument';
-import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { showToast } from '../../components/toast';
@@ -17,20 +16,19 @@ const MISSING_PHOTO_PROMPT = {
 export function SharePdfButton({ cv, template }: { cv: CvSnapshot; template: CvTemplate }): ReactElement {
   const { confirmAction, sharePdf } = useServices();
   const photo = usePhotoDataUri(cv.photoUrl);
-  const sharing = useMutation({
-    mutationFn: async () => {
-      if (cv.photoUrl && !photo.data && !(await confirmAction(MISSING_PHOTO_PROMPT))) return;
-      await sharePdf({ fileName: getCvFileName(cv.fullName), html: renderCvHtml(cv, template, photo.data) });
-    },
-    onError: () => showToast({ tone: 'error', title: 'Couldn’t create the PDF', message: 'Please try again.' }),
-  });
+  const [isSharing, setIsSharing] = useState(false);
 
-  return (
-    <Button
-      icon="share-outline"
-      label="Share as PDF"
-      isBusy={sharing.isPending || photo.isLoading}
-      onPress={sharing.mutate}
-    />
-  );
+  async function shareCv(): Promise<void> {
+    if (cv.photoUrl && !photo.data && !(await confirmAction(MISSING_PHOTO_PROMPT))) return;
+    setIsSharing(true);
+    try {
+      await sharePdf({ fileName: getCvFileName(cv.fullName), html: renderCvHtml(cv, template, photo.data) });
+    } catch {
+      showToast({ tone: 'error', title: 'Couldn’t create the PDF', message: 'Please try again.' });
+    } finally {
+      setIsSharing(false);
+    }
+  }
+
+  return <Button icon="share-outline" label="Share as PDF" isBusy={isSharing || photo.isLoading} onPress={shareCv} />;
 }

@@ -1,8 +1,17 @@
+import { CoverLetterEditorScreen } from './CoverLetterEditorScreen';
+import { CoverLettersScreen } from './CoverLettersScreen';
 import { Stack } from '../../navigation/stack';
 
 export type LettersParamList = {
   CoverLetters: undefined;
-  CoverLetterEditor: { letterId?: number; returnToJobId?: number } | undefined;
+  /** Without `letterId` and `draftKey`, the editor starts a new letter with `suggestedTitle`. */
+  CoverLetterEditor:
+    { letterId?: number; draftKey?: string; suggestedTitle?: string; returnToJobId?: number } | undefined;
 };
 
-export const lettersRoutes = <Stack.Group>{null}</Stack.Group>;
+export const lettersRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="CoverLetters" component={CoverLettersScreen} options={{ title: 'Cover letters' }} />
+    <Stack.Screen name="CoverLetterEditor" component={CoverLetterEditorScreen} options={{ title: 'Cover letter' }} />
+  </Stack.Group>
+);

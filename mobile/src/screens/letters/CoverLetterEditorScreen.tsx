@@ -1,0 +1,74 @@
+import { truncateText } from '@jobfinch/core/format';
+import { getLetterExcerpt, isWithinLetterLimits, MAX_LETTER_TITLE_LENGTH } from '@jobfinch/core/letters';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { LetterForm } from './LetterForm';
+import { LetterSaveStatus } from './LetterSaveStatus';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryView } from '../../components/QueryView';
+import { useCoverLetters, useSaveLetter } from '../../data/coverLetters';
+import { syncLetterDrafts } from '../../data/letterSync';
+import type { RootScreenProps } from '../../navigation/types';
+import { editLetterDraft, findDirtyDraftKey, useLetterDraft } from '../../stores/letterDrafts';
+import { useUserId } from '../../stores/session';
+
+export function CoverLetterEditorScreen({ navigation, route }: RootScreenProps<'CoverLetterEditor'>): ReactElement {
+  const { letterId, returnToJobId, suggestedTitle = '' } = route.params ?? {};
+  const [draftKey] = useState(() => route.params?.draftKey ?? findDirtyDraftKey(letterId) ?? randomUUID());
+  const userId = useUserId();
+  const query = useCoverLetters();
+  const saving = useSaveLetter();
+  const draft = useLetterDraft(draftKey);
+  const letter = query.data?.find(({ id }) => id === letterId);
+
+  useEffect(() => {
+    navigation.setOptions({ headerRight: () => <LetterSaveStatus draftKey={draftKey} /> });
+    return () => void syncLetterDrafts();
+  }, [navigation, draftKey]);
+
+  if (letterId && !letter && !draft) {
+    return (
+      <QueryView query={query} subject="this letter">
+        {() => (
+          <EmptyState
+            icon="mail"
+            title="This letter is gone"
+            message="It was deleted, perhaps on another device."
+            action={{ label: 'Go back', onPress: navigation.goBack }}
+          />
+        )}
+      </QueryView>
+    );
+  }
+
+  const { title, body } = draft?.content ??
+    letter ?? { title: truncateText(suggestedTitle, MAX_LETTER_TITLE_LENGTH), body: '' };
+
+  function attachLetter(jobId: number): void {
+    function returnToJob(coverLetterId: number | undefined): void {
+      navigation.popTo('JobDetail', { jobId, isApplying: true, coverLetterId });
+    }
+    if (draft) saving.mutate(draftKey, { onSuccess: returnToJob });
+    else returnToJob(letterId);
+  }
+
+  const action = returnToJobId
+    ? {
+        label: 'Use this letter',
+        onPress: () => attachLetter(returnToJobId),
+        isBusy: saving.isPending,
+        isDisabled: !getLetterExcerpt(body) || !isWithinLetterLimits({ title, body }),
+      }
+    : { label: 'Done', onPress: navigation.goBack };
+
+  return (
+    <LetterForm
+      // The rich text editor holds its own copy of the text, which the next account to sign in must not see.
+      key={userId}
+      content={{ title, body }}
+      onChange={(changes) => editLetterDraft(draftKey, { title, ...changes }, letter)}
+      action={action}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { isWithinLetterLimits } from '@jobfinch/core/letters';
+import type { ReactElement } from 'react';
+
+import { SaveStatus } from '../../components/SaveStatus';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLetterDraft, useLetterSyncStore } from '../../stores/letterDrafts';
+
+export function LetterSaveStatus({ draftKey }: { draftKey: string }): ReactElement | null {
+  const draft = useLetterDraft(draftKey);
+  const isOnline = useIsOnline();
+  const { hasSyncError, hasStorageError } = useLetterSyncStore();
+
+  if (!draft) return null;
+  if (!draft.isDirty) return <SaveStatus status="saved" />;
+  if (isOnline && !hasSyncError && isWithinLetterLimits(draft.content)) return <SaveStatus status="saving" />;
+  return <SaveStatus status={hasStorageError ? 'notSaved' : 'savedLocally'} />;
+}
