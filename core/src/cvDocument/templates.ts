@@ -27,7 +27,7 @@ section { margin-top: 1.8rem; }
 .headline { margin-top: 0.3rem; font-size: 1.25rem; line-height: 1.35; }
 .contacts { margin-top: 0.7rem; }
 .contact, .skill, .language { display: inline-block; }
-.contact:not(:last-child) { margin-inline-end: 1.1rem; }
+.contact:not(:last-child)::after { content: '·'; margin-inline: 0.5rem 0.25rem; }
 .contacts, .period, .level { color: #565e72; }
 .block { break-inside: avoid; page-break-inside: avoid; }
 .block + .block { margin-top: 1.15rem; }
@@ -48,6 +48,7 @@ ${NARROW_SCREEN} {
   .name { font-size: 1.7rem; }
   .headline { font-size: 1.05rem; }
   .contacts { font-size: 0.93rem; }
+  .contact:not(:last-child)::after { content: ''; }
   .entry { display: block; }
 }`;
 
@@ -75,7 +76,9 @@ h2 { font-size: 1rem; letter-spacing: 0.06em; text-transform: uppercase; }
 .title { font-weight: 700; }
 .skill:not(:last-child)::after { content: '·'; margin-inline: 0.55rem 0.3rem; }`;
 
+// Floats are painted before other text. Positioning each block keeps the PDF's text in reading order.
 const BOLD_CSS = `
+.block { position: relative; }
 header { padding: 2rem; border-radius: 0.9rem; background: #10403a; color: #fff; }
 .photo { border-radius: 0.6rem; }
 .name { font-weight: 800; letter-spacing: -0.025em; }

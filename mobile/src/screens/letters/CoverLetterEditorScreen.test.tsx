@@ -1,0 +1,114 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import type { LettersParamList } from './routes';
+import { navigationRef } from '../../navigation/navigationRef';
+import { useLetterDraftStore } from '../../stores/letterDrafts';
+import { buildLetter, createLetterReply } from '../../testing/letterFixtures';
+import { setNetworkConnected } from '../../testing/networkMock';
+import { api, renderApp } from '../../testing/renderApp';
+
+// The real editor needs a DOM, so the browser tests cover it.
+jest.mock('./richText/RichTextEditor', () => {
+  const { TextInput } = jest.requireActual('react-native');
+  return function HtmlInput({ html, onChange }: { html: string; onChange: (html: string) => void }) {
+    return <TextInput aria-label="Letter" value={html} onChangeText={onChange} />;
+  };
+});
+
+const AUTOSAVE_WAIT = { timeout: 10_000 };
+
+async function openEditor(params: LettersParamList['CoverLetterEditor']): Promise<void> {
+  api.onGet('/cover-letters').reply(200, { items: [buildLetter()], nextPage: null });
+  await renderApp({ route: { name: 'CoverLetterEditor', params } });
+}
+
+async function typeBody(text: string): Promise<void> {
+  const input = await screen.findByLabelText('Letter');
+  await act(async () => fireEvent.changeText(input, `<p>${text}</p>`));
+}
+
+beforeEach(() => {
+  useLetterDraftStore.setState({ drafts: [] });
+  jest.mocked(useKeyboardState).mockReturnValue(false);
+});
+
+test('an edit is saved without a button', async () => {
+  api.onPut('/cover-letters/7').reply(createLetterReply(7));
+  await openEditor({ letterId: 7 });
+
+  await typeBody('Hello');
+
+  await screen.findByRole('status', { name: 'Saved' }, AUTOSAVE_WAIT);
+  expect(JSON.parse(api.history.put[0]?.data)).toEqual({ title: 'Analyst roles', body: '<p>Hello</p>', version: 1 });
+});
+
+test('an offline edit is written to storage', async () => {
+  setNetworkConnected(false);
+  await openEditor(undefined);
+
+  await typeBody('Hello');
+
+  expect(screen.getByRole('status', { name: 'Saved on this phone' })).toBeOnTheScreen();
+  expect(await AsyncStorage.getItem('letterDrafts')).toContain('<p>Hello</p>');
+});
+
+test('an offline edit that storage refuses is reported as not saved', async () => {
+  setNetworkConnected(false);
+  await openEditor(undefined);
+  const input = screen.getByLabelText('Letter');
+
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  fireEvent.changeText(input, '<p>Hello</p>');
+
+  expect(await screen.findByRole('status', { name: 'Not saved' })).toBeOnTheScreen();
+});
+
+test('a conflicting edit continues as a copy', async () => {
+  api.onPut('/cover-letters/7').reply(409, { code: 'version_conflict' });
+  api.onPost('/cover-letters').reply(createLetterReply(8));
+  await openEditor({ letterId: 7 });
+
+  await typeBody('Hello');
+
+  await screen.findByText('Kept as a copy', {}, AUTOSAVE_WAIT);
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Analyst roles (copy)');
+});
+
+test('a letter over the limit states the excess and cannot be attached', async () => {
+  await openEditor({ returnToJobId: 5 });
+
+  await typeBody('x'.repeat(5002));
+
+  expect(screen.getByRole('alert', { name: 'Remove 2 characters to use this letter.' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Use this letter' })).toBeDisabled();
+});
+
+test('attaching a new letter returns to the Apply sheet with its id', async () => {
+  api.onPost('/cover-letters').reply(createLetterReply(8));
+  await openEditor({ returnToJobId: 5, suggestedTitle: 'Baker at Crumbs' });
+  await typeBody('Hello');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Use this letter' }));
+
+  await waitFor(() =>
+    expect(navigationRef.getCurrentRoute()?.params).toEqual({ jobId: 5, isApplying: true, coverLetterId: 8 }),
+  );
+  expect(JSON.parse(api.history.post[0]?.data)).toMatchObject({ title: 'Baker at Crumbs', body: '<p>Hello</p>' });
+});
+
+test('with the keyboard open, the title is hidden and the action stays reachable', async () => {
+  jest.mocked(useKeyboardState).mockReturnValue(true);
+
+  await openEditor(undefined);
+
+  expect(screen.queryByLabelText('Title')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+});
+
+test('a letter that no longer exists is explained', async () => {
+  await openEditor({ letterId: 99 });
+
+  expect(await screen.findByText('This letter is gone')).toBeOnTheScreen();
+});

@@ -1,0 +1,119 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { useLetterDraftStore } from '../../stores/letterDrafts';
+import type { FakeServices } from '../../testing/fakeServices';
+import { buildLetter, createLetterReply } from '../../testing/letterFixtures';
+import { setNetworkConnected } from '../../testing/networkMock';
+import { api, renderApp, TEST_ACCOUNT } from '../../testing/renderApp';
+
+async function openList(letters = [buildLetter()]): Promise<FakeServices> {
+  api.onGet('/cover-letters').reply(200, { items: letters, nextPage: null });
+  return renderApp({ route: { name: 'CoverLetters' } });
+}
+
+async function chooseOption(name: string): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name: 'Options for Analyst roles' }));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+}
+
+function storeNewDraft(userId: string): void {
+  const content = { title: 'Unsent', body: '<p>Private</p>' };
+  const target = { letterId: null, clientId: 'client-1' };
+  useLetterDraftStore.setState({
+    drafts: [{ key: 'key-1', userId, content, target, unconfirmedContent: null, isDirty: true }],
+  });
+}
+
+beforeEach(() => void useLetterDraftStore.setState({ drafts: [] }));
+
+test('lists the letters of every page, most recently edited first', async () => {
+  api.onGet('/cover-letters').replyOnce(200, { items: [buildLetter()], nextPage: 'next' });
+  await openList([buildLetter({ id: 3, title: 'Retail', updatedAt: '2027-01-06T09:00:00Z' })]);
+
+  const buttons = await screen.findAllByRole('button', { name: /^Options for/ });
+
+  expect(buttons).toHaveLength(2);
+  expect(buttons[0]).toHaveAccessibleName('Options for Retail');
+});
+
+test('the empty state opens the editor', async () => {
+  await openList([]);
+  await screen.findByText('No cover letters yet');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Write a new letter' }));
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+});
+
+test('renaming keeps the body', async () => {
+  api.onPut('/cover-letters/7').reply(createLetterReply(7));
+  await openList();
+  await chooseOption('Rename');
+
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Data roles');
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByRole('button', { name: /^Data roles. Edited/ })).toBeOnTheScreen();
+  expect(JSON.parse(api.history.put[0]?.data)).toEqual({ title: 'Data roles', body: '<p>Dear team,</p>', version: 1 });
+});
+
+test('a title over 60 characters is not saved', async () => {
+  await openList();
+  await chooseOption('Rename');
+
+  fireEvent.changeText(screen.getByLabelText('Title'), 'x'.repeat(61));
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(screen.getByRole('alert', { name: 'Use at most 60 characters.' })).toBeOnTheScreen();
+});
+
+test('duplicating adds a copy', async () => {
+  api.onPost('/cover-letters').reply(createLetterReply(8));
+  await openList();
+
+  await chooseOption('Duplicate');
+
+  expect(await screen.findByRole('button', { name: /^Analyst roles \(copy\). Edited/ })).toBeOnTheScreen();
+});
+
+test('a confirmed deletion removes the letter', async () => {
+  api.onDelete('/cover-letters/7').reply(204);
+  await openList();
+
+  await chooseOption('Delete');
+
+  expect(await screen.findByText('No cover letters yet')).toBeOnTheScreen();
+});
+
+test('a cancelled deletion sends nothing', async () => {
+  const services = await openList();
+  services.confirmAction.mockResolvedValue(false);
+
+  await chooseOption('Delete');
+
+  expect(api.history.delete).toHaveLength(0);
+});
+
+test('a stored draft is sent when the connection returns', async () => {
+  api.onPost('/cover-letters').reply(createLetterReply(8));
+  storeNewDraft(TEST_ACCOUNT.id);
+  setNetworkConnected(false);
+  await openList([]);
+  await screen.findByRole('button', { name: 'Unsent. Saved on this phone' });
+
+  await act(async () => setNetworkConnected(true));
+
+  await waitFor(() => expect(api.history.post.map(({ url }) => url)).toEqual(['/cover-letters']));
+});
+
+test('the draft of another account is neither shown nor sent', async () => {
+  api.onPost('/cover-letters').reply(createLetterReply(8));
+  storeNewDraft('user-2');
+  await openList();
+
+  await chooseOption('Duplicate');
+  await screen.findByRole('button', { name: /^Analyst roles \(copy\). Edited/ });
+
+  expect(screen.queryByText('Unsent')).toBeNull();
+  expect(api.history.post).toHaveLength(1);
+});
