@@ -19,6 +19,7 @@ export type CvContent = Pick<
 export type CvLocation = { section: CvSection | 'personal'; entryId?: string; field?: string };
 
 export const MAX_SKILL_COUNT = getMaxLength(zCvInput.shape.skillIds);
+export const MAX_ENTRY_COUNT = getMaxLength(zCvInput.shape.experiences);
 
 export function getCvContent(cv: Cv): CvContent {
   const { fullName, headline, phone, city, about, skills, experiences, educations, languages, sectionOrder } = cv;
@@ -48,4 +49,9 @@ export function isCvEmpty(cv: CvContent): boolean {
 
 export function getLocationKey({ section, entryId }: CvLocation): string {
   return entryId ? `${section}:${entryId}` : section;
+}
+
+export function moveSection(order: CvSection[], section: CvSection, index: number): CvSection[] {
+  const otherSections = order.filter((other) => other !== section);
+  return [...otherSections.slice(0, index), section, ...otherSections.slice(index)];
 }

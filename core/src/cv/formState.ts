@@ -6,15 +6,13 @@ import { isDeepEqual, mergeFields } from './merge';
 /** Binds a form's values to their part of the CV. `saved`, the values last written, identifies an entry. */
 export type CvFormDefinition<Values extends object> = {
   schema: z.ZodType<Values, Values>;
+  createBlankValues: (entryId: string) => Values;
   /** Returns undefined for an entry that is not in `cv`. */
   readValues: (cv: CvContent, saved: Values) => Values | undefined;
   writeValues: (cv: CvContent, values: Values, saved: Values) => CvContent;
   /** The text by which the user recognizes unfinished input. */
   describeValues: (values: Values) => string;
-};
-
-export type CvEntryFormDefinition<Values extends object> = CvFormDefinition<Values> & {
-  removeEntry: (cv: CvContent, saved: Values) => CvContent;
+  removeEntry?: (cv: CvContent, saved: Values) => CvContent;
 };
 
 /** `typed` is the form's input, which can be invalid. `saved` is what the form last read from or wrote to the CV. */

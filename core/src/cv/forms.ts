@@ -11,11 +11,12 @@ import {
   zLanguage,
   type Education,
   type Experience,
+  type Language,
   type LanguageLevel,
 } from '../api';
 import { joinFacts } from '../format';
 import { getEntryId, getLanguageId, hasEndBeforeStart, sortNewestFirst, upsertEntry } from './entries';
-import type { CvEntryFormDefinition, CvFormDefinition } from './formState';
+import type { CvFormDefinition } from './formState';
 
 const MIN_NAME_LENGTH = 2;
 const END_BEFORE_START = { path: ['end'], error: 'The end can’t be before the start.' };
@@ -48,6 +49,7 @@ export const personalForm: CvFormDefinition<PersonalValues> = {
     phone: createTextSchema('phone').regex(/^$|\p{Nd}/u, 'Enter a phone number, such as 07700 900123.'),
     city: createTextSchema('city'),
   }),
+  createBlankValues: () => ({ fullName: '', headline: '', phone: '', city: '' }),
   readValues: ({ fullName, headline, phone, city }) => ({ fullName, headline, phone: phone ?? '', city: city ?? '' }),
   writeValues: (cv, values) => ({ ...cv, ...values, phone: values.phone || null, city: values.city || null }),
   describeValues: ({ fullName, headline, phone, city }) => joinFacts(fullName, headline, phone, city),
@@ -55,17 +57,13 @@ export const personalForm: CvFormDefinition<PersonalValues> = {
 
 export const aboutForm: CvFormDefinition<{ about: string }> = {
   schema: z.object({ about: createTextSchema('about') }),
+  createBlankValues: () => ({ about: '' }),
   readValues: ({ about }) => ({ about }),
   writeValues: (cv, { about }) => ({ ...cv, about }),
   describeValues: ({ about }) => about,
 };
 
-export function createBlankExperience(id: string): Experience {
-  const period = { start: null, end: null, current: false };
-  return { id, title: '', company: '', industryId: null, industry: null, description: '', ...period };
-}
-
-export const experienceForm: CvEntryFormDefinition<Experience> = {
+export const experienceForm: CvFormDefinition<Experience> = {
   schema: z
     .object({
       id: z.string(),
@@ -85,17 +83,24 @@ export const experienceForm: CvEntryFormDefinition<Experience> = {
       industryId: entry.industry?.id ?? null,
       end: entry.current ? null : entry.end,
     })),
+  createBlankValues: (id) => ({
+    id,
+    title: '',
+    company: '',
+    industryId: null,
+    industry: null,
+    start: null,
+    end: null,
+    current: false,
+    description: '',
+  }),
   readValues: (cv, { id }) => cv.experiences.find((entry) => entry.id === id),
   writeValues: (cv, entry) => ({ ...cv, experiences: sortNewestFirst(upsertEntry(cv.experiences, entry, getEntryId)) }),
   removeEntry: (cv, { id }) => ({ ...cv, experiences: cv.experiences.filter((entry) => entry.id !== id) }),
   describeValues: ({ title, company, description }) => joinFacts(title, company) || description,
 };
 
-export function createBlankEducation(id: string): Education {
-  return { id, institution: '', degree: '', field: '', start: null, end: null };
-}
-
-export const educationForm: CvEntryFormDefinition<Education> = {
+export const educationForm: CvFormDefinition<Education> = {
   schema: z
     .object({
       id: z.string(),
@@ -106,6 +111,7 @@ export const educationForm: CvEntryFormDefinition<Education> = {
       end: zEducationInput.shape.end.unwrap(),
     })
     .refine((entry) => !hasEndBeforeStart(entry), END_BEFORE_START),
+  createBlankValues: (id) => ({ id, institution: '', degree: '', field: '', start: null, end: null }),
   readValues: (cv, { id }) => cv.educations.find((entry) => entry.id === id),
   writeValues: (cv, entry) => ({ ...cv, educations: sortNewestFirst(upsertEntry(cv.educations, entry, getEntryId)) }),
   removeEntry: (cv, { id }) => ({ ...cv, educations: cv.educations.filter((entry) => entry.id !== id) }),
@@ -114,8 +120,10 @@ export const educationForm: CvEntryFormDefinition<Education> = {
 
 export type LanguageValues = { name: string; level: LanguageLevel | null };
 
-/** `otherLanguageIds` are the CV's languages apart from the one that the form edits. */
-export function createLanguageForm(otherLanguageIds: string[]): CvEntryFormDefinition<LanguageValues> {
+/** Returns the form of the entry of `languages` called `editedName`, or of a new language if there is none. */
+export function createLanguageForm(languages: Language[], editedName: string): CvFormDefinition<LanguageValues> {
+  const edited = languages.find((entry) => getLanguageId(entry) === getLanguageId({ name: editedName }));
+  const otherLanguageIds = languages.filter((entry) => entry !== edited).map(getLanguageId);
   return {
     schema: z.object({
       name: createTextSchema('language')
@@ -123,6 +131,7 @@ export function createLanguageForm(otherLanguageIds: string[]): CvEntryFormDefin
         .refine((name) => !otherLanguageIds.includes(getLanguageId({ name })), 'This language is already on your CV.'),
       level: zLanguage.shape.level.nullable().refine(Boolean, 'Choose your level.'),
     }),
+    createBlankValues: () => edited ?? { name: '', level: null },
     readValues: (cv, saved) => cv.languages.find((entry) => getLanguageId(entry) === getLanguageId(saved)),
     writeValues: (cv, { name, level }, saved) =>
       level

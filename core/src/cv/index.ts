@@ -3,6 +3,7 @@ export * from './draft';
 export * from './entries';
 export * from './forms';
 export * from './formState';
+export * from './importItems';
 export * from './labels';
 export { isDeepEqual } from './merge';
 export type { CvProblem } from './problems';

@@ -1,4 +1,4 @@
-import type { CvSection, Education, Experience, LanguageLevel } from '../api';
+import type { CvSection, Education, Experience, Language, LanguageLevel } from '../api';
 import { formatMonth, joinFacts } from '../format';
 
 export const CV_SECTION_LABELS: Record<CvSection | 'personal', string> = {
@@ -47,4 +47,8 @@ export function summarizeEducation(entry: Education): EntrySummary {
     title: qualification || entry.institution,
     subtitle: joinFacts(qualification && entry.institution, formatEducationPeriod(entry)),
   };
+}
+
+export function summarizeLanguage({ name, level }: Language): EntrySummary {
+  return { title: name, subtitle: LANGUAGE_LEVEL_LABELS[level] };
 }

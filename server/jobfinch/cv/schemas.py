@@ -145,6 +145,15 @@ class CvInput(Schema):
             raise ValueError(f"Enter at least {MIN_NAME_LENGTH} characters")
         return full_name
 
+    @field_validator("skill_ids", "experiences", "educations", "languages", mode="before")
+    @classmethod
+    def reject_long_list(cls, items: object, info: ValidationInfo) -> object:
+        """Replaces the message of `max_length`, because users read it when a merge of two devices overfills a list."""
+        max_count = MAX_SKILL_COUNT if info.field_name == "skill_ids" else MAX_ENTRY_COUNT
+        if isinstance(items, list) and len(items) > max_count:
+            raise ValueError(f"Remove {len(items) - max_count} to get back to the limit of {max_count}")
+        return items
+
     @field_validator("experiences", "educations")
     @classmethod
     def reject_repeated_id(

@@ -1,6 +1,5 @@
 from typing import Any
 
-from sqlalchemy import select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
@@ -16,7 +15,7 @@ from jobfinch.cv.completeness import (
 )
 from jobfinch.cv.models import CvEducation, CvExperience, CvRecord, CvSkill
 from jobfinch.cv.schemas import Cv, CvInput, CvSection, CvSnapshot
-from jobfinch.errors import ConflictError, InvalidInputError
+from jobfinch.errors import ConflictError
 from jobfinch.images.models import build_image_path
 
 
