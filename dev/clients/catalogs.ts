@@ -2,6 +2,8 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import type { CatalogItem } from '@jobfinch/core/api';
+
 import { createApiClient, fetchAllItems } from './http';
 import type { StackConfig } from '../stack/config';
 import { ROOT_DIRECTORY } from '../stack/paths';
@@ -10,7 +12,6 @@ import { runOperatorCommands } from '../stack/serverCommand';
 const SAMPLE_REGIONS_PATH = path.join(ROOT_DIRECTORY, 'dev/sample/data/regions.csv');
 
 export type CatalogKind = 'skills' | 'industries' | 'regions' | 'categories';
-export type CatalogItem = { id: string; name: string };
 
 // A process talks to one installation, so the kind is a sufficient key.
 const cachedCatalogs = new Map<CatalogKind, Promise<CatalogItem[]>>();

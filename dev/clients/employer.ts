@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { ApplicationStatus, CvSnapshot, JobReference } from '@jobfinch/core/api';
 import type { AxiosInstance } from 'axios';
 
 import { getCatalogId, getCatalogIds } from './catalogs';
@@ -47,6 +48,16 @@ export type CompanyProfile = {
   about: string;
   benefits: string[];
   testimonials: { quote: string; authorRole: string }[];
+};
+
+export type EmployerApplication = {
+  id: number;
+  jobId: number;
+  status: ApplicationStatus;
+  isAnonymized: boolean;
+  applicantEmail: string | null;
+  cvSnapshot: CvSnapshot | null;
+  coverLetterSnapshot: string | null;
 };
 
 export type PostedJob = JobFields & { id: number; externalId: string };
@@ -115,7 +126,11 @@ export class Employer {
     return { ...fields, id: data.id, externalId };
   }
 
-  listApplications(): Promise<{ id: number }[]> {
+  listJobs(): Promise<JobReference[]> {
+    return fetchAllItems(this.api, '/hr/jobs');
+  }
+
+  listApplications(): Promise<EmployerApplication[]> {
     return fetchAllItems(this.api, '/hr/applications');
   }
 

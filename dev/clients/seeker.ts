@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { CvInput, EducationInput, ExperienceInput, SignInResult } from '@jobfinch/core/api';
 import type { AxiosInstance } from 'axios';
 
 import { getCatalogId, getCatalogIds } from './catalogs';
@@ -9,16 +10,10 @@ import { waitForCode } from './inbox';
 import type { StackConfig } from '../stack/config';
 
 /** Skills and industries are given by name. */
-export type CvFields = {
-  fullName?: string;
-  headline?: string;
-  phone?: string | null;
-  city?: string | null;
-  about?: string;
+export type CvFields = Omit<CvInput, 'version' | 'skillIds' | 'experiences' | 'educations'> & {
   skills?: string[];
-  experiences?: ({ industry?: string } & Record<string, unknown>)[];
-  educations?: Record<string, unknown>[];
-  languages?: Record<string, unknown>[];
+  experiences?: (Omit<ExperienceInput, 'id' | 'industryId'> & { industry?: string })[];
+  educations?: Omit<EducationInput, 'id'>[];
 };
 
 /** Catalog entries are given by name. */
@@ -35,8 +30,6 @@ export type SubscriptionFields = {
   types?: (typeof JOB_TYPES)[number][];
 };
 
-export type SeekerAccount = { id: string; email: string; token: string };
-
 function addEntryId<Entry>(entry: Entry): Entry & { id: string } {
   return { id: randomUUID(), ...entry };
 }
@@ -48,15 +41,15 @@ export class Seeker {
 
   constructor(
     private readonly config: StackConfig,
-    readonly account: SeekerAccount,
+    readonly session: SignInResult,
   ) {
-    this.email = account.email;
-    this.api = createApiClient(config, { Authorization: `Bearer ${account.token}` });
+    this.email = session.user.email;
+    this.api = createApiClient(config, { Authorization: `Bearer ${session.token}` });
   }
 
   /** Replaces the whole CV. */
-  async saveCv({ skills = [], experiences = [], educations = [], languages = [], ...body }: CvFields): Promise<void> {
-    const { version, sectionOrder } = (await this.api.get('/cv')).data;
+  async saveCv({ skills = [], experiences = [], educations = [], ...body }: CvFields): Promise<void> {
+    const { version } = (await this.api.get('/cv')).data;
     const experiencesWithIndustryIds = await Promise.all(
       experiences.map(async ({ industry, ...experience }) => ({
         ...experience,
@@ -66,12 +59,10 @@ export class Seeker {
     await this.api.put('/cv', {
       ...body,
       version,
-      sectionOrder,
       skillIds: await getCatalogIds(this.config, 'skills', skills),
       experiences: experiencesWithIndustryIds.map(addEntryId),
       educations: educations.map(addEntryId),
-      languages: languages.map(addEntryId),
-    });
+    } satisfies CvInput);
   }
 
   async createCoverLetter(title: string, bodyHtml: string): Promise<{ id: number }> {
@@ -106,5 +97,5 @@ export async function signInSeeker(config: StackConfig, email: string): Promise<
   const api = createApiClient(config);
   await api.post('/auth/register', { email });
   const { data } = await api.post('/auth/verify', { email, code: await waitForCode(config, email) });
-  return new Seeker(config, { id: data.user.id, email, token: data.token });
+  return new Seeker(config, data);
 }

@@ -5,7 +5,7 @@ import pRetry from 'p-retry';
 import { getLoopbackUrl, LOOPBACK_HOST, type StackConfig } from './config';
 import { NODE_BIN_DIRECTORY, ROOT_DIRECTORY } from './paths';
 import type { ProcessGroup } from './processGroup';
-import { buildServerCommand, migrateDatabase } from './serverCommand';
+import { buildServerCommand, runServerProgram } from './serverCommand';
 import { createDatabase } from './storage';
 import { createHttpClient } from '../clients/http';
 
@@ -34,7 +34,7 @@ export async function startBackend(
 ): Promise<void> {
   const { api, inbox, smtp } = config.ports;
   await createDatabase(config);
-  await migrateDatabase(config);
+  await runServerProgram(config, 'alembic', ['upgrade', 'head']);
 
   processGroup.startProcess('mail', {
     file: path.join(NODE_BIN_DIRECTORY, 'maildev'),

@@ -6,6 +6,7 @@ import getPort from 'get-port';
 import type { StackConfig } from './config';
 import { VENV_BIN_DIRECTORY } from './paths';
 import { runOnMysql, runOnRedis } from './storage';
+import { createApiClient } from '../clients/http';
 
 const SERVER_INSTALL_COMMAND =
   'python3 -m venv server/.venv && server/.venv/bin/pip install -r server/requirements-dev.lock -e server';
@@ -39,5 +40,13 @@ export async function checkPortsAreFree(ports: number[]): Promise<void> {
     if ((await getPort({ port })) !== port) {
       throw new Error(`Port ${port} is in use. Stop its process, or set PORT_BASE to move all ports.`);
     }
+  }
+}
+
+export async function checkApiIsRunning(config: StackConfig): Promise<void> {
+  try {
+    await createApiClient(config).get('/health');
+  } catch {
+    throw new Error(`No API answers at ${config.publicUrl}. Start it with \`npm run dev\`, using the same PORT_BASE.`);
   }
 }

@@ -17,14 +17,18 @@ export function buildServerCommand(config: StackConfig, program: string, args: s
   };
 }
 
-export async function migrateDatabase(config: StackConfig): Promise<void> {
-  const { file, args, options } = buildServerCommand(config, 'alembic', ['upgrade', 'head']);
-  await execa(file, args, options);
+/** Runs a program of `server/.venv` to its end, and returns its standard output. */
+export async function runServerProgram(
+  config: StackConfig,
+  program: string,
+  args: string[],
+  input = '',
+): Promise<string> {
+  const { file, options } = buildServerCommand(config, program, args);
+  return (await execa(file, args, { ...options, input })).stdout;
 }
 
 /** Runs `jobfinch` once per argument list, and returns the last output line of each run. */
 export async function runOperatorCommands(config: StackConfig, argumentLists: string[][]): Promise<string[]> {
-  const { file, args, options } = buildServerCommand(config, 'python', [CLI_BATCH_SCRIPT]);
-  const { stdout } = await execa(file, args, { ...options, input: JSON.stringify(argumentLists) });
-  return JSON.parse(stdout);
+  return JSON.parse(await runServerProgram(config, 'python', [CLI_BATCH_SCRIPT], JSON.stringify(argumentLists)));
 }

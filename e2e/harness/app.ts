@@ -1,10 +1,8 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { createUniqueEmail, waitForCode } from './data';
 import { getApiUrl, getPreviewUrl } from './stack';
 import type { Seeker } from '../../dev/clients/seeker';
-
-const SWIPE_STEP_COUNT = 12;
 
 type TabName = 'Jobs' | 'Companies' | 'Trainings' | 'My Activity' | 'Profile';
 
@@ -15,7 +13,10 @@ export async function openApp(
 ): Promise<void> {
   const storedItems = {
     'jobfinch.preview.apiUrl': getApiUrl(),
-    ...(seeker && { 'jobfinch.preview.token': seeker.account.token }),
+    ...(seeker && {
+      'jobfinch.preview.token': seeker.session.token,
+      session: JSON.stringify({ state: { account: (await seeker.api.get('/me')).data }, version: 0 }),
+    }),
   };
   // A static file of the same origin gives access to localStorage before the app starts.
   await page.goto(`${getPreviewUrl()}/metadata.json`);
@@ -34,19 +35,4 @@ export async function signInWithEmail(page: Page, email = createUniqueEmail()): 
   const codeField = page.getByRole('textbox', { name: /code/i });
   await codeField.fill(await waitForCode(email));
   await expect(codeField).toBeHidden();
-}
-
-/** Drags a finger across `target`. A mouse drag would also fire the row's `onPress`. */
-export async function swipeLeft(target: Locator): Promise<void> {
-  await target.scrollIntoViewIfNeeded();
-  const { x, y, width, height } = (await target.boundingBox())!;
-  const session = await target.page().context().newCDPSession(target.page());
-  for (let step = 0; step <= SWIPE_STEP_COUNT; step += 1) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: x + width * (0.8 - (0.75 * step) / SWIPE_STEP_COUNT), y: y + height / 2 }],
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await session.detach();
 }

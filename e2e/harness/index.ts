@@ -7,6 +7,7 @@ export { SAMPLE_CV } from '../../dev/sample/cv';
 export { SUPPORT_EMAIL } from '../../dev/stack/config';
 export * from './app';
 export * from './data';
+export * from './gestures';
 export * from './network';
 export * from './sampleData';
 export { scene } from './scene';

@@ -3,13 +3,13 @@ import path from 'node:path';
 
 import { getStackConfig, OUTPUT_DIRECTORY } from './stack';
 import { Employer, type EmployerAccount, type PostedJob, type PostedTraining } from '../../dev/clients/employer';
-import { Seeker, type SeekerAccount } from '../../dev/clients/seeker';
+import { Seeker } from '../../dev/clients/seeker';
 
 export const SAMPLE_INDEX_PATH = path.join(OUTPUT_DIRECTORY, 'sample-data.json');
 
 /** What the `sample-data` project loaded. Scenes can rely on it; cases cannot. */
 export type SampleIndex = {
-  seeker: SeekerAccount;
+  seeker: Seeker['session'];
   employers: EmployerAccount[];
   jobs: PostedJob[];
   trainings: PostedTraining[];
