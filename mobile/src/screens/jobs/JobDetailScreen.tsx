@@ -17,6 +17,7 @@ import { useSaveToggle } from '../../components/useSaveToggle';
 import { TextSection } from '../../components/TextSection';
 import { useJob } from '../../data/jobs';
 import type { RootScreenProps } from '../../navigation/types';
+import { SkillGapCard } from '../matches/SkillGapCard';
 
 export function JobDetailScreen({ navigation, route }: RootScreenProps<'JobDetail'>): ReactElement {
   const jobQuery = useJob(route.params.jobId);
@@ -47,6 +48,7 @@ export function JobDetailScreen({ navigation, route }: RootScreenProps<'JobDetai
             <HiddenBanner target={{ company: job.company }} message={`You hid jobs from ${job.company.name}.`} />
           )}
           <JobFacts job={job} />
+          <SkillGapCard job={job} />
           <ResponseLine job={job} />
           <TextSection title="About the job" text={job.description} />
           <TextSection title="Requirements" text={job.requirements} />

@@ -20,6 +20,7 @@ import {
   useJobSearchStore,
   type JobFilters,
 } from '../../stores/jobSearch';
+import { JobMatchStrip } from '../matches/JobMatchStrip';
 
 export function JobResults({
   query,
@@ -64,6 +65,7 @@ export function JobResults({
       header={
         <>
           {suggestions}
+          {hasResults && !isNarrowed && <JobMatchStrip />}
           {hasResults && <ResultsHeader criteria={criteria} sort={sort} />}
           {!!correctedQuery && (
             <Text color="muted" aria-live="polite">

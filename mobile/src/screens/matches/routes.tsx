@@ -1,3 +1,5 @@
+import { JobMatchesScreen } from './JobMatchesScreen';
+import { TrainingMatchesScreen } from './TrainingMatchesScreen';
 import { Stack } from '../../navigation/stack';
 
 export type MatchesParamList = {
@@ -5,4 +7,9 @@ export type MatchesParamList = {
   TrainingMatches: undefined;
 };
 
-export const matchesRoutes = <Stack.Group>{null}</Stack.Group>;
+export const matchesRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="JobMatches" component={JobMatchesScreen} options={{ title: 'Matching jobs' }} />
+    <Stack.Screen name="TrainingMatches" component={TrainingMatchesScreen} options={{ title: 'Matching trainings' }} />
+  </Stack.Group>
+);

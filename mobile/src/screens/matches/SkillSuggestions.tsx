@@ -1,0 +1,65 @@
+import type { SkillSuggestion } from '@jobfinch/core/api';
+import { formatCount } from '@jobfinch/core/format';
+import { describeTrainingStart } from '@jobfinch/core/matching';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CardStrip, STRIP_CARD_WIDTH } from './CardStrip';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { IconTile } from '../../components/IconTile';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
+import { useSkillSuggestions } from '../../data/matches';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { spacing } from '../../theme';
+
+/** An optional section: it renders nothing until there is a skill to suggest. */
+export function SkillSuggestions(): ReactElement | null {
+  const { data } = useSkillSuggestions();
+  if (!data?.items.length) return null;
+  return (
+    <>
+      <SectionHeader title="Skills worth learning" />
+      <CardStrip label="Skills worth learning">
+        {data.items.map((suggestion) => (
+          <SuggestionCard key={suggestion.skill.id} {...suggestion} />
+        ))}
+      </CardStrip>
+    </>
+  );
+}
+
+function SuggestionCard({ skill, jobCount, training }: SkillSuggestion): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Card onPress={() => navigation.navigate('TrainingDetail', { trainingId: training.id })} style={styles.card}>
+      <View style={styles.heading}>
+        <IconTile icon="trending-up" tone="violet" size={40} />
+        <View style={styles.text}>
+          <Text variant="cardTitle" numberOfLines={1}>
+            {skill.name}
+          </Text>
+          <Text variant="caption" weight="semibold" color="violet">
+            In {formatCount(jobCount, 'job')} in your field
+          </Text>
+        </View>
+      </View>
+      <Divider />
+      <View>
+        <Text variant="label" numberOfLines={1}>
+          {training.title}
+        </Text>
+        <Text variant="caption" color="muted">
+          {describeTrainingStart(training)}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { width: STRIP_CARD_WIDTH },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  text: { flex: 1 },
+});

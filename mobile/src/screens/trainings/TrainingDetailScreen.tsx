@@ -1,0 +1,104 @@
+import type { TrainingDetail } from '@jobfinch/core/api';
+import { formatDate, TRAINING_FORMAT_LABELS } from '@jobfinch/core/format';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DateTile } from './DateTile';
+import { TRAINING_FORMAT_ICONS } from './TrainingCard';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Fact, FactCard } from '../../components/FactCard';
+import { QueryView } from '../../components/QueryView';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
+import { TextSection } from '../../components/TextSection';
+import { useTraining } from '../../data/trainings';
+import { requireConnection } from '../../data/useWriteMutation';
+import type { RootScreenProps } from '../../navigation/types';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { spacing } from '../../theme';
+import { SkillBadges } from '../matches/SkillBadges';
+
+const LONG_TITLE_LENGTH = 60;
+
+export function TrainingDetailScreen({ route }: RootScreenProps<'TrainingDetail'>): ReactElement {
+  const query = useTraining(route.params.trainingId);
+  return (
+    <QueryView query={query} subject="this training">
+      {(training) => (
+        <ScrollScreen
+          onRefresh={query.refetch}
+          footer={!training.hasEnded && <RegisterButton url={training.registerUrl} />}
+        >
+          <View style={styles.heading}>
+            <DateTile date={training.startDate} size={56} />
+            <View style={styles.titles}>
+              <Text
+                role="heading"
+                selectable
+                variant={training.title.length > LONG_TITLE_LENGTH ? 'section' : 'heading'}
+              >
+                {training.title}
+              </Text>
+              <Text color="muted">{training.provider}</Text>
+            </View>
+          </View>
+          <ScheduleBanner training={training} />
+          <TrainingFacts training={training} />
+          {training.skills.length > 0 && (
+            <Card>
+              <SectionHeader variant="cardTitle" title="Skills covered" />
+              <SkillBadges skills={training.skills} />
+            </Card>
+          )}
+          <TextSection title="About the training" text={training.description} />
+        </ScrollScreen>
+      )}
+    </QueryView>
+  );
+}
+
+function ScheduleBanner({ training }: { training: TrainingDetail }): ReactElement | null {
+  if (training.hasEnded) return <Banner tone="red" icon="lock-closed" message="This training has ended." />;
+  if (!training.hasStarted) return null;
+  return <Banner tone="amber" icon="time-outline" message="Already started. Ask the provider if you can still join." />;
+}
+
+function TrainingFacts({ training }: { training: TrainingDetail }): ReactElement {
+  const isSingleDay = training.startDate === training.endDate;
+  return (
+    <FactCard>
+      <Fact icon="calendar-outline" label={isSingleDay ? 'Date' : 'First day'} value={formatDate(training.startDate)} />
+      {!isSingleDay && <Fact icon="flag-outline" label="Last day" value={formatDate(training.endDate)} />}
+      <Fact
+        icon={TRAINING_FORMAT_ICONS[training.format]}
+        label="Format"
+        value={TRAINING_FORMAT_LABELS[training.format]}
+      />
+      {training.region && <Fact icon="location-outline" label="Region" value={training.region.name} />}
+      <Fact icon="cash-outline" label="Price" value={training.priceText || 'Not stated'} />
+    </FactCard>
+  );
+}
+
+function RegisterButton({ url }: { url: string }): ReactElement {
+  const navigation = useAppNavigation();
+  function openRegistration(): void {
+    if (requireConnection('register')) navigation.navigate('TrainingRegistration', { url });
+  }
+  return (
+    <>
+      <Text variant="caption" color="muted" align="center" numberOfLines={2}>
+        You register with the provider at {new URL(url).hostname}
+      </Text>
+      <Button label="Register" icon="open-outline" onPress={openRegistration} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', gap: spacing.gap },
+  titles: { flex: 1, justifyContent: 'center' },
+});
