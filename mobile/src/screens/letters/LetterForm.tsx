@@ -73,12 +73,11 @@ export function LetterForm({
               <FieldError message={`Remove ${formatCount(excessCount, 'character')} to use this letter.`} />
             )}
           </View>
-          {isKeyboardVisible && (
-            <>
-              <IconButton icon="chevron-down" label="Hide keyboard" onPress={KeyboardController.dismiss} />
-              <Button size="small" {...action} />
-            </>
+          {/* Android closes the keyboard with its back gesture; iOS has no such control. */}
+          {isKeyboardVisible && Platform.OS === 'ios' && (
+            <IconButton icon="chevron-down" label="Hide keyboard" onPress={KeyboardController.dismiss} />
           )}
+          {isKeyboardVisible && <Button size="small" {...action} />}
         </View>
       </View>
       {!isKeyboardVisible && (
