@@ -72,7 +72,7 @@ def index_criteria(subscription: Subscription) -> None:
 
 
 def select_matching_subscription_ids(session: Session, job: Job) -> Select[int]:
-    value_conditions = {
+    value_conditions: dict[CriterionKind, ColumnElement[bool]] = {
         CriterionKind.KEYWORD: IndexedCriterion.value.in_(get_job_terms(session, job.id)),
         CriterionKind.SKILL: IndexedCriterion.value.in_(job.skill_ids),
     }

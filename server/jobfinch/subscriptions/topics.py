@@ -7,6 +7,7 @@ from jobfinch.catalog.models import Category, Skill
 from jobfinch.catalog.service import search_catalog
 from jobfinch.companies.models import Company
 from jobfinch.companies.schemas import CompanyReference
+from jobfinch.companies.search import build_name_condition
 from jobfinch.pagination import PageRequest
 from jobfinch.subscriptions.schemas import SubscriptionTopics
 
@@ -17,7 +18,7 @@ def find_topics(session: Session, query: str) -> SubscriptionTopics:
     page = PageRequest(size=RESULTS_PER_KIND)
     companies = session.scalars(
         select(Company)
-        .where(~Company.is_suspended, Company.name.contains(query, autoescape=True))
+        .where(~Company.is_suspended, build_name_condition(query))
         .order_by(Company.name)
         .limit(page.size)
     )
