@@ -14,6 +14,7 @@ import { restoreSession } from './src/data/session';
 import { useSessionCache } from './src/data/useSessionCache';
 import { useCvSync } from './src/hooks/useCvSync';
 import { useLetterSync } from './src/hooks/useLetterSync';
+import { useNotificationDelivery } from './src/hooks/useNotificationDelivery';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { ServicesProvider, type AppServices } from './src/services';
 import { getUserId } from './src/stores/session';
@@ -30,6 +31,7 @@ async function restoreStoredState(services: AppServices): Promise<void> {
 function AppContent(): ReactElement {
   useSessionCache();
   useAccountSync();
+  useNotificationDelivery();
   useCvSync();
   useLetterSync();
   return <RootNavigator />;

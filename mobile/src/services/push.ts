@@ -1,8 +1,8 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
-import type { PushMessage, PushPermission, PushService } from './pushTypes';
-
-const CHANNEL_ID = 'alerts';
+import { setBackgroundPollEnabled } from './backgroundPoll';
+import type { PushChannel, PushMessage, PushPermission, PushService } from './pushTypes';
 
 /** Presents local notifications only. No push token is requested, so no vendor is involved. */
 export function createPushService(): PushService {
@@ -18,16 +18,21 @@ export function createPushService(): PushService {
   return {
     async register() {
       // Android 13 shows the permission prompt only after a channel exists.
-      await createChannel();
+      await createChannels();
       return convertPermission(await Notifications.requestPermissionsAsync());
     },
-    async getPermission() {
-      return convertPermission(await Notifications.getPermissionsAsync());
+    getPermission,
+    async presentNotification({ id, ...content }, channelId) {
+      if ((await getPermission()) !== 'granted') return;
+      await createChannels();
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { ...content, sound: true },
+        trigger: { channelId },
+      });
     },
-    async presentNotification({ id, ...content }) {
-      await createChannel();
-      await Notifications.scheduleNotificationAsync({ identifier: id, content, trigger: { channelId: CHANNEL_ID } });
-    },
+    dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+    setBackgroundPollEnabled,
     onReceive(listener) {
       const subscription = Notifications.addNotificationReceivedListener((notification) =>
         listener(convertNotification(notification)),
@@ -49,11 +54,17 @@ export function createPushService(): PushService {
   };
 }
 
-async function createChannel(): Promise<void> {
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: 'Job alerts and application updates',
-    importance: Notifications.AndroidImportance.HIGH,
-  });
+async function createChannels(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  const channels: Record<PushChannel, Notifications.NotificationChannelInput> = {
+    applications: { name: 'Application updates and messages', importance: Notifications.AndroidImportance.HIGH },
+    jobs: { name: 'Job alerts', importance: Notifications.AndroidImportance.HIGH },
+  };
+  for (const [id, channel] of Object.entries(channels)) await Notifications.setNotificationChannelAsync(id, channel);
+}
+
+async function getPermission(): Promise<PushPermission> {
+  return convertPermission(await Notifications.getPermissionsAsync());
 }
 
 function convertPermission({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): PushPermission {

@@ -11,7 +11,11 @@ export function createFakePushService(): FakePushService {
   return {
     register: jest.fn(async (): Promise<PushPermission> => 'granted'),
     getPermission: jest.fn(async (): Promise<PushPermission> => 'granted'),
-    presentNotification: jest.fn(async (message) => receiveListeners.forEach((listener) => listener(message))),
+    presentNotification: jest.fn(async (message, _channel) =>
+      receiveListeners.forEach((listener) => listener(message)),
+    ),
+    dismissAll: jest.fn(async () => {}),
+    setBackgroundPollEnabled: jest.fn(async (_isEnabled) => {}),
     onReceive: jest.fn((listener) => addListener(receiveListeners, listener)),
     onOpen: jest.fn((listener) => addListener(openListeners, listener)),
     emitOpen: (message) => openListeners.forEach((listener) => listener(message)),

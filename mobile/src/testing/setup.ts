@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { FakeWebSocket } from './fakeWebSocket';
 import { setNetworkConnected } from './networkMock';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -44,7 +45,10 @@ jest.mock('expo-network', () => jest.requireActual('./networkMock'));
 // An icon whose font is not loaded sets state after the test's render has returned.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
+Object.assign(globalThis, { WebSocket: FakeWebSocket });
+
 beforeEach(async () => {
+  FakeWebSocket.instances = [];
   setNetworkConnected(true);
   await AsyncStorage.clear();
 });

@@ -1,7 +1,12 @@
+import { DigestJobsScreen } from './DigestJobsScreen';
 import { Stack } from '../../navigation/stack';
 
 export type AlertsParamList = {
   DigestJobs: { notificationId: number };
 };
 
-export const alertsRoutes = <Stack.Group>{null}</Stack.Group>;
+export const alertsRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="DigestJobs" component={DigestJobsScreen} options={{ title: 'Daily digest' }} />
+  </Stack.Group>
+);

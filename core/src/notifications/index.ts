@@ -1,0 +1,3 @@
+export * from './banners';
+export * from './selection';
+export * from './target';

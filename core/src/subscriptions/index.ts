@@ -1,0 +1,3 @@
+export * from './description';
+export * from './form';
+export * from './topics';
