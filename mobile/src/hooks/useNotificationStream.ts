@@ -47,6 +47,16 @@ export function useNotificationStream(): void {
 
   useEffect(() => {
     if (!token || !isSignedIn || !isOnline || !isInForeground) return;
+
+    function fetchMissedNotifications(): void {
+      refetchQueries();
+      // A failed poll claims nothing, so the next one presents its banners.
+      pollNotifications().then(
+        (notifications) => enqueueBanners(notifications),
+        () => undefined,
+      );
+    }
+
     const closeStream = openNotificationStream({
       apiUrl,
       token,
@@ -54,16 +64,9 @@ export function useNotificationStream(): void {
         refetchQueries();
         if (await claimNotification(notification)) enqueueBanners([notification]);
       },
-      onResync: () => {
-        refetchQueries();
-        // A failed poll claims nothing, so the next one presents its banners.
-        pollNotifications().then(
-          (notifications) => enqueueBanners(notifications),
-          () => undefined,
-        );
-      },
-      // The refetch gets a 401, on which the API client ends the session.
-      onUnauthorized: () => refetchQueries(),
+      onResync: fetchMissedNotifications,
+      // The poll gets a 401, on which the API client ends the session.
+      onUnauthorized: fetchMissedNotifications,
     });
     return () => {
       closeStream();
