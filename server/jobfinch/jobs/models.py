@@ -11,6 +11,7 @@ from jobfinch.clock import get_board_date, get_now
 from jobfinch.companies.models import Company
 from jobfinch.models import Base, create_exact_string_type
 
+MAX_TITLE_LENGTH = 200
 TERM = create_exact_string_type(MAX_WORD_LENGTH)
 
 
@@ -34,7 +35,7 @@ class Job(Base):
     id: Mapped[int] = mapped_column(primary_key=True)
     company_id: Mapped[int] = mapped_column(ForeignKey(Company.id), index=True)
     external_id: Mapped[str] = mapped_column(create_exact_string_type(100))
-    title: Mapped[str] = mapped_column(String(200))
+    title: Mapped[str] = mapped_column(String(MAX_TITLE_LENGTH))
     industry_id: Mapped[str] = mapped_column(ForeignKey(Industry.id), index=True)
     region_id: Mapped[str] = mapped_column(ForeignKey(Region.id), index=True)
     category_id: Mapped[str | None] = mapped_column(ForeignKey(Category.id), index=True)

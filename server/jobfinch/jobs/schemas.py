@@ -4,7 +4,7 @@ from pydantic import Field
 
 from jobfinch.catalog.schemas import CatalogId, CatalogItem
 from jobfinch.companies.schemas import CompanyReference
-from jobfinch.jobs.models import JobStatus, JobType
+from jobfinch.jobs.models import MAX_TITLE_LENGTH, JobStatus, JobType
 from jobfinch.schemas import Schema
 
 
@@ -52,7 +52,7 @@ class EmployerJob(JobPosting):
 class JobInput(Schema):
     """A posting. All text is plain text."""
 
-    title: str = Field(min_length=1, max_length=200)
+    title: str = Field(min_length=1, max_length=MAX_TITLE_LENGTH)
     description: str = Field(min_length=1, max_length=50_000)
     requirements: str = Field(default="", max_length=20_000)
     industry_id: CatalogId
