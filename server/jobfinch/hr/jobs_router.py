@@ -11,10 +11,13 @@ from jobfinch.pagination import Page, PageQuery
 
 router = APIRouter(prefix="/jobs")
 
-ExternalId = Annotated[str, Path(alias="externalId", max_length=100, description="The employer's own id.")]
+ExternalId = Annotated[
+    str, Path(alias="externalId", min_length=1, max_length=100, description="The employer's own id.")
+]
 
 
-@router.put("/{externalId}")
+# The `path` converter admits references such as "HR/2027/14".
+@router.put("/{externalId:path}")
 def publish_job(
     external_id: ExternalId, body: JobInput, company: CurrentCompany, session: DatabaseSession
 ) -> EmployerJob:

@@ -8,3 +8,7 @@ def get_catalog_id(model, name, aliases=None):
     with begin_transaction() as session:
         import_catalog_rows(session, model, [CatalogRow(name, aliases)])
     return compute_entry_id(name)
+
+
+def list_catalog_names(client, catalog="skills", **params):
+    return [item["name"] for item in client.get(f"/catalog/{catalog}", params=params).json()["items"]]
