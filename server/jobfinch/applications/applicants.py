@@ -1,14 +1,12 @@
 """What a change to an account does to its applications."""
 
 from sqlalchemy import delete, select, update
-from sqlalchemy.orm import Session, selectinload, undefer_group
+from sqlalchemy.orm import Session
 
 from jobfinch.accounts.models import User
 from jobfinch.accounts.service import lock_user
 from jobfinch.applications.changes import mark_updated
 from jobfinch.applications.models import Application, HrMessage
-from jobfinch.applications.schemas import ApplicationContent
-from jobfinch.applications.service import JOB_OPTION
 
 
 def mark_applications_updated(session: Session, user: User) -> None:
@@ -40,10 +38,3 @@ def anonymize_applications(session: Session, user: User) -> None:
             note="",
         )
     )
-
-
-def export_applications(session: Session, user: User) -> list[ApplicationContent]:
-    statement = select(Application).filter_by(user_id=user.id)
-    options = (undefer_group("content"), selectinload(Application.history), selectinload(Application.messages))
-    applications = session.scalars(statement.options(JOB_OPTION, *options))
-    return [ApplicationContent.model_validate(application) for application in applications]
