@@ -25,6 +25,9 @@ class ApplicationStatus(StrEnum):
     WITHDRAWN = auto()
 
 
+FINISHED_STATUSES = (ApplicationStatus.REJECTED, ApplicationStatus.HIRED, ApplicationStatus.WITHDRAWN)
+
+
 class Application(Base):
     __tablename__ = "applications"
     __table_args__ = (
@@ -72,6 +75,10 @@ class Application(Base):
     @property
     def message_count(self) -> int:
         return len(self.messages)
+
+    @property
+    def is_in_progress(self) -> bool:
+        return self.status not in FINISHED_STATUSES
 
     @property
     def can_withdraw(self) -> bool:

@@ -65,6 +65,7 @@ class ApplicationContent(ApplicationSummary):
     history: list[HistoryEntry] = Field(description="Oldest first.")
     messages: list[ApplicationMessage] = Field(description="Oldest first.")
     answered_at: datetime | None = Field(description="The time of the first message or status beyond `viewed`.")
+    is_in_progress: bool
     can_withdraw: bool
     note: str
 

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session, joinedload, selectinload, undefer_group
 from jobfinch.accounts.models import User
 from jobfinch.accounts.service import lock_user
 from jobfinch.applications.changes import append_status, mark_updated
-from jobfinch.applications.models import Application, ApplicationStatus, HrMessage
+from jobfinch.applications.models import FINISHED_STATUSES, Application, ApplicationStatus, HrMessage
 from jobfinch.applications.response_stats import get_response_stats
 from jobfinch.applications.schemas import (
     ApplicationContent,
@@ -23,7 +23,6 @@ from jobfinch.errors import ConflictError, ForbiddenError, NotFoundError
 from jobfinch.jobs.models import Job
 from jobfinch.pagination import Page, PageRequest
 
-FINISHED_STATUSES = (ApplicationStatus.REJECTED, ApplicationStatus.HIRED, ApplicationStatus.WITHDRAWN)
 ACTIVITY_CURSOR = TypeAdapter(tuple[UtcInstant, int])
 JOB_REFERENCE_OPTIONS = (joinedload(Job.company), joinedload(Job.region))
 JOB_OPTION = joinedload(Application.job).options(*JOB_REFERENCE_OPTIONS)
