@@ -20,12 +20,11 @@ from jobfinch.applications.schemas import (
 from jobfinch.cover_letters.service import get_cover_letter
 from jobfinch.cv.service import build_cv, build_cv_snapshot, lock_cv
 from jobfinch.errors import ConflictError, ForbiddenError, NotFoundError
-from jobfinch.jobs.models import Job
+from jobfinch.jobs.service import REFERENCE_OPTIONS, get_job
 from jobfinch.pagination import Page, PageRequest
 
 ACTIVITY_CURSOR = TypeAdapter(tuple[UtcInstant, int])
-JOB_REFERENCE_OPTIONS = (joinedload(Job.company), joinedload(Job.region))
-JOB_OPTION = joinedload(Application.job).options(*JOB_REFERENCE_OPTIONS)
+JOB_OPTION = joinedload(Application.job).options(*REFERENCE_OPTIONS)
 
 
 def submit_application(session: Session, user: User, body: ApplicationInput) -> Application:
@@ -35,7 +34,10 @@ def submit_application(session: Session, user: User, body: ApplicationInput) -> 
         message = f"The user already applied to job {body.job_id}"
         raise ConflictError("already_applied", message, application=build_application_detail(session, existing))
 
-    job = get_open_job(session, body.job_id)
+    job = get_job(session, body.job_id)
+    if not job.is_open:
+        raise ForbiddenError("job_closed", f"Job {job.id} is closed or past its deadline")
+
     # The lock keeps a concurrent save from mixing two versions of the CV, or from deleting its photo.
     cv_record = lock_cv(session, user)
     cv = build_cv(cv_record, user)
@@ -63,15 +65,6 @@ def submit_application(session: Session, user: User, body: ApplicationInput) -> 
     session.add(application)
     session.flush()
     return application
-
-
-def get_open_job(session: Session, job_id: int) -> Job:
-    job = session.get(Job, job_id, options=JOB_REFERENCE_OPTIONS)
-    if job is None:
-        raise NotFoundError("Job", job_id)
-    if not job.is_open:
-        raise ForbiddenError("job_closed", f"Job {job_id} is closed or past its deadline")
-    return job
 
 
 def get_own_application(session: Session, user: User, application_id: int) -> Application:

@@ -22,8 +22,9 @@ from tests.companies.factories import create_employer
 from tests.cover_letters.factories import create_letter
 from tests.jobs.factories import post_job
 
-WAITING_LOCK_COUNT = text(
-    "SELECT COUNT(*) FROM performance_schema.data_locks WHERE object_schema = DATABASE() AND lock_status = 'WAITING'"
+BLOCKED_QUERY_COUNT = text(
+    "SELECT COUNT(*) FROM information_schema.processlist"
+    " WHERE db = DATABASE() AND id != CONNECTION_ID() AND info LIKE '%application_feeds%'"
 )
 
 
@@ -33,7 +34,7 @@ def run_during_uncommitted_update(application, send_request):
         with begin_transaction() as session:
             mark_updated(session, session.get_one(Application, application["id"]))
             request = executor.submit(send_request)
-            while not request.done() and not session.scalar(WAITING_LOCK_COUNT):
+            while not request.done() and not session.scalar(BLOCKED_QUERY_COUNT):
                 pass
         return request.result()
 
