@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { ListRow, RowGroup } from '../../components/ListRow';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useRequireSignIn } from '../../hooks/useRequireSignIn';
+
+export function GuestActivity(): ReactElement {
+  const requireSignIn = useRequireSignIn();
+  return (
+    <ScrollScreen>
+      <SectionHeader title="Your job search, in one place" />
+      <RowGroup>
+        <ListRow
+          icon="paper-plane"
+          title="Follow every application"
+          subtitle="See when it’s viewed or shortlisted, and read the employer’s messages."
+        />
+        <ListRow
+          icon="bookmark"
+          tone="violet"
+          title="Save jobs for later"
+          subtitle="We remind you two days before a saved job closes."
+        />
+        <ListRow
+          icon="notifications"
+          tone="green"
+          title="Hear about new jobs first"
+          subtitle="Get an alert at once, or a digest each morning."
+        />
+      </RowGroup>
+      <Button label="Sign in or register" onPress={() => requireSignIn({ action: 'see your activity' })} />
+    </ScrollScreen>
+  );
+}

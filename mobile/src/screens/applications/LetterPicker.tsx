@@ -1,0 +1,73 @@
+import type { CoverLetter } from '@jobfinch/core/api';
+import { Fragment, type ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Divider } from '../../components/Divider';
+import { Icon } from '../../components/Icon';
+import { ListRow, RadioRow, RowGroup } from '../../components/ListRow';
+import type { QueryState } from '../../components/QueryView';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useTheme } from '../../theme';
+
+const ICON_SIZE = 24;
+
+export function LetterPicker({
+  query,
+  jobId,
+  selectedId,
+  onSelect,
+}: {
+  query: QueryState<CoverLetter[]>;
+  jobId: number;
+  selectedId: number | undefined;
+  onSelect: (letterId: number | undefined) => void;
+}): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <SectionHeader title="Cover letter" variant="cardTitle" />
+      <RowGroup>
+        <View role="radiogroup" aria-label="Cover letter">
+          <RadioRow title="No cover letter" isSelected={selectedId === undefined} onPress={() => onSelect(undefined)} />
+          {query.data?.map(({ id, title, excerpt }) => (
+            <Fragment key={id}>
+              <Divider />
+              <RadioRow title={title} subtitle={excerpt} isSelected={id === selectedId} onPress={() => onSelect(id)} />
+            </Fragment>
+          ))}
+        </View>
+        {!query.data && <LettersPlaceholder query={query} />}
+        <ListRow
+          leading={<Icon name="add-circle-outline" size={ICON_SIZE} color="accent" />}
+          title="Write a new letter"
+          titleColor="accent"
+          hasChevron={false}
+          onPress={() => navigation.navigate('CoverLetterEditor', { returnToJobId: jobId })}
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+function LettersPlaceholder({ query }: { query: QueryState<CoverLetter[]> }): ReactElement {
+  const { colors } = useTheme();
+  if (query.fetchStatus === 'fetching') {
+    return (
+      <ListRow
+        leading={<ActivityIndicator aria-hidden size={ICON_SIZE} color={colors.muted} />}
+        title="Loading your letters…"
+        titleColor="muted"
+      />
+    );
+  }
+  return (
+    <ListRow
+      leading={<Icon name="alert-circle-outline" size={ICON_SIZE} color="amber" />}
+      title="Couldn’t load your letters"
+      titleColor="amber"
+      control={<Button variant="link" size="small" label="Retry" onPress={query.refetch} />}
+    />
+  );
+}
