@@ -5,10 +5,7 @@ from sqlalchemy.exc import OperationalError
 
 from tests.applications.factories import post_message, post_status, post_withdrawal, send_application
 from tests.jobs.factories import post_job
-
-
-def list_notifications(client, seeker):
-    return client.get("/notifications", headers=seeker.headers).raise_for_status().json()["items"]
+from tests.notifications.factories import list_notifications
 
 
 @pytest.mark.parametrize("status", ["viewed", "in_review", "shortlisted", "rejected", "hired"])
