@@ -58,7 +58,7 @@ export function ApplySheet({
       {cv ? (
         <>
           <CvCard cv={cv} />
-          <LetterPicker query={lettersQuery} jobId={job.id} selectedId={selectedId} onSelect={onSelectLetter} />
+          <LetterPicker query={lettersQuery} job={job} selectedId={selectedId} onSelect={onSelectLetter} />
           <Text variant="caption" color="muted">
             {job.company.name} gets your {selectedId === undefined ? 'CV as it is' : 'CV and letter as they are'} now.
             Later edits won’t change this application.

@@ -10,7 +10,15 @@ import { Sheet } from '../../components/Sheet';
 import { useHasUnsyncedCvEdits } from '../../data/cv';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
-export function IncompleteCvSheet({ cv, jobId, onClose }: { cv: Cv; jobId: number; onClose: () => void }): ReactElement {
+export function IncompleteCvSheet({
+  cv,
+  jobId,
+  onClose,
+}: {
+  cv: Cv;
+  jobId: number;
+  onClose: () => void;
+}): ReactElement {
   const navigation = useAppNavigation();
   const hasUnsyncedEdits = useHasUnsyncedCvEdits();
   const isEmpty = cv.completeness === 0;

@@ -1,4 +1,4 @@
-import type { CoverLetter } from '@jobfinch/core/api';
+import type { CoverLetter, JobDetail } from '@jobfinch/core/api';
 import { Fragment, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -15,12 +15,12 @@ const ICON_SIZE = 24;
 
 export function LetterPicker({
   query,
-  jobId,
+  job,
   selectedId,
   onSelect,
 }: {
   query: QueryState<CoverLetter[]>;
-  jobId: number;
+  job: JobDetail;
   selectedId: number | undefined;
   onSelect: (letterId: number | undefined) => void;
 }): ReactElement {
@@ -44,7 +44,12 @@ export function LetterPicker({
           title="Write a new letter"
           titleColor="accent"
           hasChevron={false}
-          onPress={() => navigation.navigate('CoverLetterEditor', { returnToJobId: jobId })}
+          onPress={() =>
+            navigation.navigate('CoverLetterEditor', {
+              returnToJobId: job.id,
+              suggestedTitle: `${job.title} at ${job.company.name}`,
+            })
+          }
         />
       </RowGroup>
     </>

@@ -10,6 +10,7 @@ import { LetterText } from '../../components/LetterText';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { CvDocumentView } from '../cvPreview/CvDocumentView';
@@ -25,15 +26,16 @@ function SentCaption({ application }: { application: ApplicationDetail }): React
 }
 
 export function SentCvScreen({ route }: RootScreenProps<'SentCv'>): ReactElement {
+  const bottomInset = useBottomInset();
   return (
     <ApplicationLoader applicationId={route.params.applicationId}>
       {(application) => (
-        <>
+        <View style={[styles.screen, { paddingBottom: bottomInset }]}>
           <View style={styles.caption}>
             <SentCaption application={application} />
           </View>
           <CvDocumentView cv={application.cvSnapshot} />
-        </>
+        </View>
       )}
     </ApplicationLoader>
   );
@@ -59,4 +61,7 @@ export function SentLetterScreen({ route }: RootScreenProps<'SentLetter'>): Reac
   );
 }
 
-const styles = StyleSheet.create({ caption: { paddingHorizontal: spacing.page, paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  caption: { paddingHorizontal: spacing.page, paddingVertical: spacing.sm },
+});

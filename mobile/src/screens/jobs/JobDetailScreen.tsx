@@ -17,6 +17,7 @@ import { useSaveToggle } from '../../components/useSaveToggle';
 import { TextSection } from '../../components/TextSection';
 import { useJob } from '../../data/jobs';
 import type { RootScreenProps } from '../../navigation/types';
+import { ApplyButton } from '../applications/ApplyButton';
 import { SkillGapCard } from '../matches/SkillGapCard';
 
 export function JobDetailScreen({ navigation, route }: RootScreenProps<'JobDetail'>): ReactElement {
@@ -36,6 +37,7 @@ export function JobDetailScreen({ navigation, route }: RootScreenProps<'JobDetai
           footer={
             <ButtonRow>
               <SaveButton job={job} />
+              <ApplyButton job={job} />
             </ButtonRow>
           }
         >
