@@ -1,0 +1,162 @@
+import type { Page } from '@playwright/test';
+
+import {
+  createEmployer,
+  createSeeker,
+  expect,
+  failRequests,
+  getRelativeDate,
+  getSampleEmployer,
+  getSampleJob,
+  getSampleSeeker,
+  goOffline,
+  holdRequests,
+  openApp,
+  scene,
+  type JobFields,
+} from '../harness';
+
+const SAVED_PATH = '/activity?segment=saved';
+
+const LONG_JOB: JobFields = {
+  title:
+    'Senior Deputy Director of Regional Infrastructure Planning, Capital Programme Delivery and Community Engagement for the Northern Water and Wastewater Operations Division',
+  salaryText:
+    '£78,574 to £202,744 a year, depending on experience, plus a car allowance, relocation support and a bonus',
+  description:
+    'You will lead a team of forty.\n\nWhat you will do:\n- Plan the five-year capital programme and report on it to the board\n- Meet residents',
+  requirements: '1. A degree in civil engineering; or\n2. Ten years of comparable work',
+  deadline: getRelativeDate(2),
+};
+
+async function openJobs(page: Page, options?: Parameters<typeof openApp>[1]): Promise<void> {
+  await openApp(page, options);
+  await expect(page.getByRole('heading', { name: /\d open jobs/ })).toBeVisible();
+}
+
+async function selectFilters(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Filters' }).tap();
+  for (const name of ['Full-time', 'Part-time', 'Bristol']) await page.getByRole('checkbox', { name }).tap();
+  await expect(page.getByRole('button', { name: /^Apply · / })).toBeVisible();
+}
+
+scene('list', async ({ page }) => {
+  await openJobs(page, { seeker: getSampleSeeker() });
+  await expect(page.getByText(/skills? match/).first()).toBeVisible();
+});
+
+scene('list loading', async ({ page }) => {
+  await holdRequests(page, '/jobs');
+  await openApp(page);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
+scene('list error', async ({ page }) => {
+  await failRequests(page, '/jobs');
+  await openApp(page);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
+scene('list offline', async ({ page }) => {
+  await openJobs(page);
+  await goOffline(page);
+  await expect(page.getByText(/^Offline/)).toBeVisible();
+  await page.getByRole('button', { name: 'Save job' }).first().tap();
+  await expect(page.getByRole('alert')).toBeVisible();
+});
+
+scene('suggestions', async ({ page }) => {
+  await openJobs(page);
+  await page.getByRole('searchbox').fill('dat');
+  await expect(page.getByRole('menu', { name: 'Suggestions' })).toBeVisible();
+});
+
+scene('recent searches', async ({ page }) => {
+  await openJobs(page);
+  for (const text of ['nurse', 'data analyst', '']) {
+    await page.getByRole('searchbox').press('Enter');
+    await page.getByRole('searchbox').fill(text);
+  }
+  await expect(page.getByRole('menu', { name: 'Recent searches' })).toBeVisible();
+});
+
+scene('corrected search', async ({ page }) => {
+  await openJobs(page);
+  await page.getByRole('searchbox').fill('anaylst');
+  await expect(page.getByText(/^Showing results for/)).toBeVisible();
+});
+
+scene('no results', async ({ page }) => {
+  await openJobs(page);
+  await selectFilters(page);
+  await page.getByRole('button', { name: /^Apply/ }).tap();
+  await page.getByRole('searchbox', { name: 'Search jobs' }).fill('glassblower');
+  await expect(page.getByText(/^Nothing matches “glassblower”/)).toBeVisible();
+});
+
+scene('filter sheet', async ({ page }) => {
+  await openJobs(page);
+  await selectFilters(page);
+});
+
+scene('filter sheet for industries', async ({ page }) => {
+  await openJobs(page);
+  await page.getByRole('button', { name: 'Industry', exact: true }).tap();
+  await expect(page.getByRole('checkbox', { name: 'Technology' })).toBeVisible();
+});
+
+scene('sort sheet', async ({ page }) => {
+  await openJobs(page);
+  await page.getByRole('button', { name: /^Sort/ }).tap();
+  await expect(page.getByRole('radio', { name: 'Closing soon' })).toBeInViewport();
+});
+
+scene('detail', { tag: '@tall' }, async ({ page }) => {
+  await openApp(page, { seeker: getSampleSeeker(), path: `/jobs/${getSampleJob('Insight Analyst').id}` });
+  await expect(page.getByRole('heading', { name: 'Similar jobs' })).toBeVisible();
+});
+
+scene('detail loading', async ({ page }) => {
+  await holdRequests(page, '/jobs');
+  await openApp(page, { path: `/jobs/${getSampleJob('Insight Analyst').id}` });
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
+scene('detail menu for a guest', async ({ page }) => {
+  await openApp(page, { path: `/jobs/${getSampleJob('Data Analyst').id}` });
+  await page.getByRole('button', { name: 'More options' }).tap();
+  await expect(page.getByRole('button', { name: 'Report this job' })).toBeInViewport();
+});
+
+scene('detail closed and hidden with long text', { tag: '@tall' }, async ({ page }) => {
+  const [employer, seeker] = await Promise.all([createEmployer(), createSeeker()]);
+  const job = await employer.updateJob(await employer.postJob(LONG_JOB), { status: 'closed' });
+  await seeker.saveJob(job.id);
+  await seeker.api.put(`/hidden/jobs/${job.id}`);
+  await openApp(page, { seeker, path: `/jobs/${job.id}` });
+  await expect(page.getByText('You hid this job.')).toBeVisible();
+});
+
+scene('saved', async ({ page }) => {
+  const [employer, seeker] = await Promise.all([createEmployer(), createSeeker()]);
+  const closedJob = await employer.updateJob(await employer.postJob(LONG_JOB), { status: 'closed' });
+  for (const job of [getSampleJob('Data Analyst'), closedJob, getSampleJob('Insight Analyst')])
+    await seeker.saveJob(job.id);
+  await openApp(page, { seeker, path: SAVED_PATH });
+  await expect(page.getByText('Closed', { exact: true })).toBeVisible();
+});
+
+scene('saved empty', async ({ page }) => {
+  await openApp(page, { seeker: await createSeeker(), path: SAVED_PATH });
+  await expect(page.getByRole('heading', { name: 'No saved jobs' })).toBeVisible();
+});
+
+scene('hidden items', async ({ page }) => {
+  const seeker = await createSeeker();
+  await seeker.api.put(`/hidden/jobs/${getSampleJob('Insight Analyst').id}`);
+  await seeker.api.put(`/hidden/companies/${getSampleEmployer('Northwave').id}`);
+  await openApp(page, { seeker, path: '/profile' });
+  await page.getByRole('button', { name: 'Settings' }).tap();
+  await page.getByRole('button', { name: /^Hidden/ }).tap();
+  await expect(page.getByText('All its jobs')).toBeVisible();
+});

@@ -1,0 +1,53 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { useSaveToggle } from '../../components/useSaveToggle';
+import { queryClient } from '../../data/queryClient';
+import { discardJobSearches } from '../../stores/jobSearch';
+import { buildJobSummary } from '../../testing/jobFactories';
+import { api, renderApp } from '../../testing/renderApp';
+
+// A card calls this hook once on each render, so the calls record which cards rendered.
+jest.mock('../../components/useSaveToggle', () => ({
+  useSaveToggle: jest.fn(jest.requireActual('../../components/useSaveToggle').useSaveToggle),
+}));
+
+function getRenderedJobIds(): number[] {
+  return [...new Set(jest.mocked(useSaveToggle).mock.calls.map(([job]) => job.id))];
+}
+
+async function renderJobs(jobCount: number): Promise<void> {
+  const items = Array.from({ length: jobCount }, (_, index) =>
+    buildJobSummary({ id: index + 1, title: `Job ${index + 1}` }),
+  );
+  api.onGet('/jobs').reply(200, { items, nextPage: null, correctedQuery: null });
+  await renderApp();
+  await screen.findByText('Job 3');
+  jest.mocked(useSaveToggle).mockClear();
+}
+
+beforeEach(discardJobSearches);
+
+it('re-renders no card on a keystroke', async () => {
+  await renderJobs(3);
+
+  fireEvent.changeText(screen.getByLabelText('Search jobs'), 'nurse');
+
+  expect(getRenderedJobIds()).toEqual([]);
+});
+
+it('re-renders only the saved card on a save', async () => {
+  api.onPut('/saved/2').reply(204);
+  await renderJobs(3);
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Save job' })[1]!);
+  await screen.findByRole('button', { name: 'Remove from saved' });
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+
+  expect(getRenderedJobIds()).toEqual([2]);
+});
+
+it('mounts a bounded number of 2,000 rows', async () => {
+  await renderJobs(2000);
+
+  expect(screen.getAllByRole('button', { name: 'Save job' }).length).toBeLessThan(30);
+});
