@@ -16,12 +16,15 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, radius, spacing } from '../theme';
 import { IconButton } from './IconButton';
+import { SheetContainer } from './SheetProvider';
 import { Text } from './Text';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 export const IsInSheetContext = createContext(false);
 
@@ -134,17 +137,6 @@ function PresentedSheet({
   );
 }
 
-const FULL_HEIGHT_SNAP_POINTS = ['100%'];
-
-function SheetContainer({ children }: { children?: ReactNode }): ReactElement {
-  const styles = useStyles();
-  return (
-    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
-      {children}
-    </View>
-  );
-}
-
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel="Dismiss" />;
 }
@@ -161,7 +153,6 @@ function SheetHandle(): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
-  container: { pointerEvents: 'box-none' },
   background: {
     pointerEvents: 'none',
     borderTopLeftRadius: radius.sheet,

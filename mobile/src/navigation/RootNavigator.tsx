@@ -1,9 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../components/IconButton';
+import { SheetProvider } from '../components/SheetProvider';
 import { ToastHost } from '../components/toast';
 import { accountRoutes } from '../screens/account/routes';
 import { alertsRoutes } from '../screens/alerts/routes';
@@ -55,38 +54,35 @@ export function RootNavigator({ onReady }: { onReady?: () => void }): ReactEleme
       documentTitle={{ formatter: () => 'Jobfinch' }}
       onReady={onReady}
     >
-      <View style={styles.screens}>
-        <BottomSheetModalProvider>
-          <Stack.Navigator
-            screenOptions={({ navigation }) => ({
-              title: '',
-              headerTitleAlign: 'center',
-              headerShadowVisible: false,
-              headerStyle: { backgroundColor: theme.colors.background },
-              headerTitleStyle: { fontFamily: fonts.semibold, fontSize: typography.cardTitle.fontSize },
-              headerBackVisible: false,
-              headerLeft: () => <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />,
-            })}
-          >
-            <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
-            {accountRoutes}
-            {alertsRoutes}
-            {applicationsRoutes}
-            {companiesRoutes}
-            {cvRoutes}
-            {cvImportRoutes}
-            {cvPreviewRoutes}
-            {jobsRoutes}
-            {lettersRoutes}
-            {matchesRoutes}
-            {subscriptionsRoutes}
-            {trainingsRoutes}
-          </Stack.Navigator>
-        </BottomSheetModalProvider>
-      </View>
+      <SheetProvider>
+        <Stack.Navigator
+          screenOptions={({ navigation }) => ({
+            title: '',
+            headerTitleAlign: 'center',
+            headerShadowVisible: false,
+            headerStyle: { backgroundColor: theme.colors.background },
+            headerTitleStyle: { fontFamily: fonts.semibold, fontSize: typography.cardTitle.fontSize },
+            headerBackVisible: false,
+            headerLeft: () => <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />,
+          })}
+        >
+          <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+          {accountRoutes}
+          {alertsRoutes}
+          {applicationsRoutes}
+          {companiesRoutes}
+          {cvRoutes}
+          {cvImportRoutes}
+          {cvPreviewRoutes}
+          {jobsRoutes}
+          {lettersRoutes}
+          {matchesRoutes}
+          {subscriptionsRoutes}
+          {trainingsRoutes}
+        </Stack.Navigator>
+      </SheetProvider>
+
       <ToastHost />
     </NavigationContainer>
   );
 }
-
-const styles = StyleSheet.create({ screens: { flex: 1 } });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
+import { useUnreadCount } from '../data/notifications';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { ActivityScreen } from '../screens/activity/ActivityScreen';
 import { CompaniesScreen } from '../screens/companies/CompaniesScreen';
@@ -12,6 +13,7 @@ import { createStyles, fonts, typography, useTheme } from '../theme';
 import type { TabParamList } from './types';
 
 const TAB_BAR_HEIGHT = 56;
+const MAX_BADGE_COUNT = 99;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -28,10 +30,19 @@ function getTabOptions(
   };
 }
 
+function getUnreadOptions(unreadCount: number): BottomTabNavigationOptions {
+  if (unreadCount === 0) return {};
+  return {
+    tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+    tabBarAccessibilityLabel: `My Activity, ${unreadCount} unread`,
+  };
+}
+
 export function Tabs(): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const unreadCount = useUnreadCount();
   return (
     <Tab.Navigator
       screenOptions={{
@@ -49,7 +60,11 @@ export function Tabs(): ReactElement {
       <Tab.Screen name="Jobs" component={JobsScreen} options={getTabOptions('Jobs', 'briefcase')} />
       <Tab.Screen name="Companies" component={CompaniesScreen} options={getTabOptions('Companies', 'business')} />
       <Tab.Screen name="Trainings" component={TrainingsScreen} options={getTabOptions('Trainings', 'school')} />
-      <Tab.Screen name="Activity" component={ActivityScreen} options={getTabOptions('My Activity', 'pulse')} />
+      <Tab.Screen
+        name="Activity"
+        component={ActivityScreen}
+        options={{ ...getTabOptions('My Activity', 'pulse'), ...getUnreadOptions(unreadCount) }}
+      />
       <Tab.Screen name="Profile" component={ProfileScreen} options={getTabOptions('Profile', 'person-circle')} />
     </Tab.Navigator>
   );

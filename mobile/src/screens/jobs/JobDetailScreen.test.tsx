@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '../../navigation/navigationRef';
 import type { FakeServices } from '../../testing/fakeServices';
+import { pressButton } from '../../testing/interactions';
 import { buildJobDetail, buildJobSummary } from '../../testing/jobFactories';
 import { api, renderApp } from '../../testing/renderApp';
 
@@ -13,10 +14,6 @@ async function renderJob(overrides: Partial<JobDetail> = {}): Promise<FakeServic
   const services = await renderApp({ route: ROUTE });
   await screen.findByRole('heading', { name: 'Data Analyst' });
   return services;
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('omits the Requirements section when there are none', async () => {

@@ -1,5 +1,5 @@
 import { formatCount } from '@jobfinch/core/format';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { buildCriteria } from './criteria';
 import { getJobKey, renderJobCard } from './jobRows';
@@ -21,6 +21,9 @@ import {
   type JobFilters,
 } from '../../stores/jobSearch';
 import { JobMatchStrip } from '../matches/JobMatchStrip';
+
+// The list header re-renders on every keystroke.
+const MemoizedMatchStrip = memo(JobMatchStrip);
 
 export function JobResults({
   query,
@@ -65,7 +68,7 @@ export function JobResults({
       header={
         <>
           {suggestions}
-          {hasResults && !isNarrowed && <JobMatchStrip />}
+          {hasResults && !isNarrowed && <MemoizedMatchStrip />}
           {hasResults && <ResultsHeader criteria={criteria} sort={sort} />}
           {!!correctedQuery && (
             <Text color="muted" aria-live="polite">

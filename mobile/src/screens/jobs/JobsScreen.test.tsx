@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '../../navigation/navigationRef';
 import { discardJobSearches, EMPTY_FILTERS, updateJobSearch } from '../../stores/jobSearch';
+import { pressButton } from '../../testing/interactions';
 import { buildJobSummary } from '../../testing/jobFactories';
 import { setNetworkConnected } from '../../testing/networkMock';
 import { api, renderApp } from '../../testing/renderApp';
@@ -18,10 +19,6 @@ function getLastListParams(): URLSearchParams {
 
 function typeSearch(text: string): void {
   fireEvent.changeText(screen.getByLabelText('Search jobs'), text);
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function renderJobs(): Promise<void> {

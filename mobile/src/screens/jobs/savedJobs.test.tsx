@@ -1,13 +1,10 @@
 import type { JobSummary } from '@jobfinch/core/api';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../testing/interactions';
 import { buildJobDetail, buildJobSummary } from '../../testing/jobFactories';
 import { setNetworkConnected } from '../../testing/networkMock';
 import { api, renderApp } from '../../testing/renderApp';
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('saving', () => {
   beforeEach(() => {
