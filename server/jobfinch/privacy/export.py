@@ -1,6 +1,6 @@
 """Builds the ZIP archive of everything that is stored about a user.
 
-Tables are found through their foreign key to `users`, so a new personal table is exported without a change here.
+Tables are found by their `user_id` column, so a new personal table is exported without a change here.
 """
 
 import io
@@ -13,10 +13,12 @@ from sqlalchemy import ColumnElement, Table, select
 from sqlalchemy.orm import Session
 
 from jobfinch.accounts.models import User
+from jobfinch.alerts.models import Digest
 from jobfinch.applications.models import Application, HrMessage, StatusChange
 from jobfinch.clock import get_now
 from jobfinch.images.models import Image
 from jobfinch.models import Base
+from jobfinch.notifications.models import Notification
 from jobfinch.support.models import SupportMessage
 from jobfinch.templating import render_template
 
@@ -27,12 +29,11 @@ NAME_COLUMNS = {"jobs": "title", "companies": "name", "skills": "name", "industr
 def build_owner_conditions(user: User) -> dict[str, ColumnElement[bool]]:
     """Return, by table name, the condition that selects the rows about `user`."""
     conditions = {
-        table.name: foreign_key.parent == user.id
-        for table in Base.metadata.tables.values()
-        for foreign_key in table.foreign_keys
-        if foreign_key.column.table is User.__table__
+        name: table.c.user_id == user.id for name, table in Base.metadata.tables.items() if "user_id" in table.c
     }
     application_ids = select(Application.id).where(Application.user_id == user.id)
+    notification_ids = select(Notification.id).where(Notification.user_id == user.id)
+    conditions[Digest.__tablename__] = Digest.notification_id.in_(notification_ids)
     conditions[User.__tablename__] = User.id == user.id
     conditions[StatusChange.__tablename__] = StatusChange.application_id.in_(application_ids)
     conditions[HrMessage.__tablename__] = HrMessage.application_id.in_(application_ids)
@@ -52,14 +53,13 @@ def fetch_rows(session: Session, table: Table, condition: ColumnElement[bool]) -
 
 
 def build_export_archive(session: Session, user: User) -> bytes:
-    conditions = build_owner_conditions(user)
-    photos = session.scalars(select(Image).where(conditions.pop(Image.__tablename__))).all()
+    photos = session.scalars(select(Image).where(Image.owner_id == user.id)).all()
     buffer = io.BytesIO()
     with ZipFile(buffer, "w", ZIP_DEFLATED) as archive:
         archive.writestr("README.txt", render_template("privacy/export_readme.txt", email=user.email, now=get_now()))
         for photo in photos:
             archive.writestr(f"photos/{photo.id}{mimetypes.guess_extension(photo.media_type)}", photo.content)
-        for table_name, condition in sorted(conditions.items()):
+        for table_name, condition in sorted(build_owner_conditions(user).items()):
             if rows := fetch_rows(session, Base.metadata.tables[table_name], condition):
                 archive.writestr(f"{table_name}.json", to_json(rows, indent=2))
     return buffer.getvalue()
