@@ -9,6 +9,7 @@ import {
 
 import { showToast } from '../components/toast';
 import { setPendingAction } from '../stores/pendingAction';
+import { getUserId } from '../stores/session';
 
 type WriteOptions<Data, Variables, Context> = UseMutationOptions<Data, Error, Variables, Context> & {
   /** Completes "Connect to …", "Couldn’t …" and "Sign in to …": "save this job". */
@@ -41,7 +42,11 @@ export function useWriteMutation<Data, Variables = void, Context = unknown>({
 
   function runMutation(variables: Variables, callbacks?: MutateOptions<Data, Error, Variables>): void {
     if (!requireConnection(action)) return;
-    const retryMutation = (): void => runMutation(variables, callbacks);
+    const userId = getUserId();
+    const retryMutation = (): void => {
+      // Another account can sign in before the retry.
+      if (getUserId() === userId) runMutation(variables, callbacks);
+    };
     mutation.mutateAsync(variables, callbacks).catch((error: Error) => {
       if (getErrorStatus(error) === 401) {
         // The API client has already opened Sign in.

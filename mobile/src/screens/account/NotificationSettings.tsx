@@ -1,25 +1,14 @@
 import type { Account } from '@jobfinch/core/api';
-import { useEffect, useState, type ReactElement } from 'react';
-import { AppState } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { RowGroup, SwitchRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useUpdateAccount } from '../../data/account';
-import { useServices, type PushPermission } from '../../services';
+import { usePushPermission } from '../../hooks/usePushPermission';
 
 function PermissionBanner(): ReactElement | null {
-  const { push, openSettings } = useServices();
-  const [permission, setPermission] = useState<PushPermission>();
-
-  useEffect(() => {
-    const readPermission = (): void => void push.getPermission().then(setPermission);
-    readPermission();
-    // The user changes the permission in the system settings, while the app is in the background.
-    const subscription = AppState.addEventListener('change', readPermission);
-    return () => subscription.remove();
-  }, [push]);
-
+  const { permission, enablePush } = usePushPermission();
   if (permission === undefined) return null;
   if (permission === 'granted') {
     return <Banner tone="green" icon="checkmark-circle" message="This phone allows notifications." />;
@@ -30,7 +19,7 @@ function PermissionBanner(): ReactElement | null {
         tone="amber"
         icon="notifications-off"
         message="This phone blocks notifications. Alerts still appear in My Activity."
-        action={{ label: 'Open Settings', onPress: openSettings }}
+        action={{ label: 'Open Settings', onPress: enablePush }}
       />
     );
   }
@@ -38,7 +27,7 @@ function PermissionBanner(): ReactElement | null {
     <Banner
       icon="notifications"
       message="Jobfinch needs your permission to notify you."
-      action={{ label: 'Allow', onPress: () => void push.register().then(setPermission) }}
+      action={{ label: 'Allow', onPress: enablePush }}
     />
   );
 }
