@@ -6,8 +6,8 @@ import type { CatalogItem } from '@jobfinch/core/api';
 
 import { createApiClient, fetchAllItems } from './http';
 import type { StackConfig } from '../stack/config';
+import { runOperatorCommand } from '../stack/operatorSession';
 import { ROOT_DIRECTORY } from '../stack/paths';
-import { runOperatorCommands } from '../stack/serverCommand';
 
 const SAMPLE_REGIONS_PATH = path.join(ROOT_DIRECTORY, 'dev/sample/data/regions.csv');
 
@@ -35,7 +35,8 @@ export function getCatalogIds(config: StackConfig, kind: CatalogKind, names: str
 
 /** Loads the starter catalogs and the sample regions. */
 export async function loadBaseCatalogs(config: StackConfig): Promise<void> {
-  await runOperatorCommands(config, [['load-starter-catalogs'], ['import-catalog', 'regions', SAMPLE_REGIONS_PATH]]);
+  await runOperatorCommand(config, ['load-starter-catalogs']);
+  await runOperatorCommand(config, ['import-catalog', 'regions', SAMPLE_REGIONS_PATH]);
   cachedCatalogs.clear();
 }
 
@@ -44,7 +45,7 @@ export async function addCatalogEntries(config: StackConfig, kind: CatalogKind, 
   const csvPath = path.join(temporaryDirectory, `${kind}.csv`);
   try {
     await writeFile(csvPath, ['name', ...names.map((name) => `"${name.replaceAll('"', '""')}"`)].join('\n'));
-    await runOperatorCommands(config, [['import-catalog', kind, csvPath]]);
+    await runOperatorCommand(config, ['import-catalog', kind, csvPath]);
   } finally {
     await rm(temporaryDirectory, { recursive: true });
   }

@@ -7,7 +7,7 @@ import { getCatalogId, getCatalogIds } from './catalogs';
 import { getRelativeDate } from './dates';
 import { createApiClient, fetchAllItems } from './http';
 import type { StackConfig } from '../stack/config';
-import { runOperatorCommands } from '../stack/serverCommand';
+import { runOperatorCommand } from '../stack/operatorSession';
 
 export const JOB_TYPES = ['full_time', 'part_time', 'internship', 'remote', 'freelance'] as const;
 export const HR_STATUSES = ['viewed', 'in_review', 'shortlisted', 'rejected', 'hired'] as const;
@@ -143,27 +143,10 @@ export class Employer {
   }
 }
 
-/** Creates each company with `jobfinch create-company`. */
-export async function createEmployers(
-  config: StackConfig,
-  companies: { name: string; industry: string }[],
-): Promise<Employer[]> {
-  const argumentLists = [];
-  for (const { name, industry } of companies) {
-    argumentLists.push([
-      'create-company',
-      '--industry',
-      await getCatalogId(config, 'industries', industry),
-      '--',
-      name,
-    ]);
-  }
-  const apiKeys = await runOperatorCommands(config, argumentLists);
-  return Promise.all(
-    companies.map(async ({ name, industry }, index) => {
-      const apiKey = apiKeys[index]!;
-      const { data } = await createApiClient(config, { 'X-API-Key': apiKey }).get('/hr/company');
-      return new Employer(config, { id: data.id, name, industry, apiKey });
-    }),
-  );
+/** Creates a company with `jobfinch create-company`. */
+export async function registerEmployer(config: StackConfig, name: string, industry: string): Promise<Employer> {
+  const industryId = await getCatalogId(config, 'industries', industry);
+  const apiKey = await runOperatorCommand(config, ['create-company', '--industry', industryId, '--', name]);
+  const { data } = await createApiClient(config, { 'X-API-Key': apiKey }).get('/hr/company');
+  return new Employer(config, { id: data.id, name, industry, apiKey });
 }

@@ -11,6 +11,7 @@ import { ACTIVE_SEEKER_EMAIL, loadSampleData, NEW_SEEKER_EMAIL } from '../sample
 import { getLanHost, getMetroPort, startMetro, startPreview } from '../stack/appServers';
 import { startBackend } from '../stack/backend';
 import { getDevConfig, getLoopbackUrl } from '../stack/config';
+import { endOperatorSession } from '../stack/operatorSession';
 import { STATE_DIRECTORY } from '../stack/paths';
 import { checkPortsAreFree, checkPrerequisites } from '../stack/prerequisites';
 import { ProcessGroup } from '../stack/processGroup';
@@ -38,6 +39,7 @@ async function loadSampleDataOnce(): Promise<void> {
     deleteEmployerStore(config);
     await loadBaseCatalogs(config);
     storeEmployers(config, (await loadSampleData(config)).market.employers);
+    endOperatorSession();
   } else if (readEmployers(config).length === 0) {
     console.warn(
       'The database holds data that this checkout did not finish loading. `npm run dev -- --reset` replaces it.',

@@ -5,7 +5,7 @@ import { resolveCatalogNames } from './catalogNames';
 import { chooseDeadline, createSkillTagger, extractTown, inferJobType } from './jobFields';
 import type { Posting, Refusal } from './readPostings';
 import { addCatalogEntries, type CatalogKind, fetchCatalog } from '../clients/catalogs';
-import { createEmployers, type Employer, type JobFields } from '../clients/employer';
+import { type Employer, type JobFields, registerEmployer } from '../clients/employer';
 import { readEmployers, storeEmployers } from '../clients/employerStore';
 import type { StackConfig } from '../stack/config';
 
@@ -71,11 +71,14 @@ async function convertPostings(
 
 /** Returns the employers by name, after creating those of `jobs` that dev/ holds no key for. */
 async function ensureEmployers(config: StackConfig, jobs: CompanyJob[]): Promise<Map<string, Employer>> {
-  const industriesByCompany = new Map(jobs.map(({ company, fields }) => [company, fields.industry]));
-  for (const { name } of readEmployers(config)) industriesByCompany.delete(name);
-  const newCompanies = [...industriesByCompany].map(([name, industry]) => ({ name, industry }));
-  storeEmployers(config, await createEmployers(config, newCompanies));
-  return new Map(readEmployers(config).map((employer) => [employer.name, employer]));
+  const employers = new Map(readEmployers(config).map((employer) => [employer.name, employer]));
+  for (const { company, fields } of jobs) {
+    if (employers.has(company)) continue;
+    const employer = await registerEmployer(config, company, fields.industry);
+    storeEmployers(config, [employer]);
+    employers.set(company, employer);
+  }
+  return employers;
 }
 
 /** Posts `postings` through the employer API, and returns those that it refused as invalid. */

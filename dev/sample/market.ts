@@ -4,7 +4,7 @@ import { readSampleCompanies, readSampleTrainings, type SampleCompany, type Samp
 import { renderLogo } from './logos';
 import { getPastTime, type PastEvent } from './timeline';
 import { getRelativeDate } from '../clients/dates';
-import { createEmployers, type Employer, type PostedJob, type PostedTraining } from '../clients/employer';
+import { type Employer, type PostedJob, type PostedTraining, registerEmployer } from '../clients/employer';
 import type { StackConfig } from '../stack/config';
 
 function formatBullets(lines: string[]): string {
@@ -31,10 +31,11 @@ export class Market {
   }
 
   async createCompanies(config: StackConfig): Promise<void> {
-    this.employers.push(...(await createEmployers(config, this.companies)));
-    for (const { name, about, benefits, testimonials, logo } of this.companies) {
-      await this.getEmployer(name).updateProfile({ about, benefits, testimonials });
-      if (logo) await this.getEmployer(name).uploadLogo(await renderLogo(logo));
+    for (const { name, industry, about, benefits, testimonials, logo } of this.companies) {
+      const employer = await registerEmployer(config, name, industry);
+      await employer.updateProfile({ about, benefits, testimonials });
+      if (logo) await employer.uploadLogo(await renderLogo(logo));
+      this.employers.push(employer);
     }
   }
 

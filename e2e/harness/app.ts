@@ -36,3 +36,8 @@ export async function signInWithEmail(page: Page, email = createUniqueEmail()): 
   await codeField.fill(await waitForCode(email));
   await expect(codeField).toBeHidden();
 }
+
+/** Waits until the persisted query cache contains `text`. The app writes it some time after a response. */
+export async function waitForCachedText(page: Page, text: string): Promise<void> {
+  await page.waitForFunction((expectedText) => localStorage.getItem('queryCache')?.includes(expectedText), text);
+}

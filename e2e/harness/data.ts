@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import { getStackConfig } from './stack';
 import * as catalogs from '../../dev/clients/catalogs';
-import { createEmployers, type Employer } from '../../dev/clients/employer';
+import { type Employer, registerEmployer } from '../../dev/clients/employer';
 import * as inbox from '../../dev/clients/inbox';
 import { type CvFields, type Seeker, signInSeeker } from '../../dev/clients/seeker';
 
@@ -24,9 +24,8 @@ export function createUniqueEmail(): string {
   return `${createUniqueWord().toLowerCase()}@example.com`;
 }
 
-export async function createEmployer({ name = createUniqueWord(), industry = 'Technology' } = {}): Promise<Employer> {
-  const [employer] = await createEmployers(getStackConfig(), [{ name, industry }]);
-  return employer!;
+export function createEmployer({ name = createUniqueWord(), industry = 'Technology' } = {}): Promise<Employer> {
+  return registerEmployer(getStackConfig(), name, industry);
 }
 
 /** Registers a job seeker through the API. The CV stays empty unless `cv` is given. */

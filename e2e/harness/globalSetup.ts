@@ -11,6 +11,7 @@ import { startOpenIdProvider } from '../../dev/openid/provider';
 import { startBackend } from '../../dev/stack/backend';
 import type { StackConfig } from '../../dev/stack/config';
 import { startHttpServer } from '../../dev/stack/httpServer';
+import { endOperatorSession } from '../../dev/stack/operatorSession';
 import { checkPrerequisites } from '../../dev/stack/prerequisites';
 import { ProcessGroup } from '../../dev/stack/processGroup';
 import { deleteStoredData } from '../../dev/stack/storage';
@@ -23,6 +24,7 @@ async function startEmptyBackend(config: StackConfig, processGroup: ProcessGroup
     throw new Error(`The server did not start. Its log is ${LOG_PATH}.`, { cause });
   });
   await loadBaseCatalogs(config);
+  endOperatorSession();
 }
 
 /** Starts one installation for the whole run, and returns the function that stops it. */
