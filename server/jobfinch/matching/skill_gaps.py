@@ -1,6 +1,6 @@
 """The skills that jobs request and the CV lacks, each with a training that teaches it."""
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import Select, exists, func, select
 from sqlalchemy.orm import Session
 
 from jobfinch.accounts.models import User
@@ -44,31 +44,38 @@ def find_skill_gap(session: Session, user: User, job_id: int) -> SkillGap:
     )
 
 
-def suggest_skills(session: Session, user: User) -> list[SkillSuggestion]:
-    cv_skill_ids = load_cv_skill_ids(session, user)
+def select_skill_demand(user: User, cv_skill_ids: set[str]) -> Select[str, int]:
+    """Return each skill id with the number of open jobs that request it and share a skill with the CV."""
     related_jobs = (
         select(JobSkill.job_id)
         .distinct()
-        .join(Job)
-        .where(JobSkill.skill_id.in_(cv_skill_ids), Job.is_open, build_visible_condition(user.id))
+        .where(JobSkill.skill_id.in_(cv_skill_ids))
         .order_by(JobSkill.job_id.desc())
         .limit(MAX_RELATED_JOB_COUNT)
         .subquery()
     )
-    demand = (
+    return (
         select(JobSkill.skill_id, func.count().label("job_count"))
-        .join(related_jobs, related_jobs.c.job_id == JobSkill.job_id)
+        .join_from(related_jobs, Job)
+        .join(JobSkill)
+        .where(Job.is_open, build_visible_condition(user.id))
         .group_by(JobSkill.skill_id)
-        .subquery()
     )
+
+
+def suggest_skills(session: Session, user: User) -> list[SkillSuggestion]:
+    cv_skill_ids = load_cv_skill_ids(session, user)
+    demand = select_skill_demand(user, cv_skill_ids).subquery()
     is_taught = exists().where(
         TrainingSkill.skill_id == Skill.id, TrainingSkill.training_id == Training.id, IS_UPCOMING
     )
     rows = session.execute(
         select(Skill.id, Skill.name, demand.c.job_count)
-        .join(demand)
+        # With the sorted counts as the outer table, trainings are looked up only until the limit is reached.
+        .prefix_with("STRAIGHT_JOIN")
+        .join_from(demand, Skill)
         .where(Skill.id.not_in(cv_skill_ids), is_taught)
-        .order_by(demand.c.job_count.desc(), Skill.name)
+        .order_by(demand.c.job_count.desc(), demand.c.skill_id)
         .limit(MAX_SUGGESTION_COUNT)
     ).all()
     trainings = find_next_trainings(session, [row.id for row in rows])
