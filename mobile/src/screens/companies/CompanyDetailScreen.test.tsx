@@ -1,0 +1,94 @@
+import type { CompanyDetail } from '@jobfinch/core/api';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { navigationRef } from '../../navigation/navigationRef';
+import { buildCompany } from '../../testing/companyFactories';
+import { buildJobSummary } from '../../testing/jobFactories';
+import { api, renderApp } from '../../testing/renderApp';
+
+async function renderCompany(overrides: Partial<CompanyDetail> = {}): Promise<void> {
+  const company = buildCompany(overrides);
+  const jobs = company.openJobsCount > 0 ? [buildJobSummary()] : [];
+  api.onGet('/companies/7').reply(() => [200, company]);
+  api
+    .onGet('/jobs')
+    .reply(({ params }) => [200, { items: params.get('companyId') === '7' ? jobs : [], nextPage: null }]);
+  api.onAny('/hidden/companies/7').reply(({ method }) => {
+    company.isHidden = method === 'put';
+    return [204];
+  });
+  await renderApp({ route: { name: 'CompanyDetail', params: { companyId: 7 } } });
+  await screen.findByRole('heading', { name: 'Northwave' });
+}
+
+it.each(['28 days of holiday', '“People use my reports.”', 'Data Analyst'])('shows %s', async (text) => {
+  await renderCompany();
+
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+it('shows how often and how fast the company answers', async () => {
+  await renderCompany();
+
+  expect(screen.getByLabelText('Answered: 92%')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Typical reply: 3 days')).toBeOnTheScreen();
+});
+
+it('shows a response rate of zero', async () => {
+  await renderCompany({ responseRate: 0, medianResponseDays: null });
+
+  expect(screen.getByLabelText('Answered: 0%')).toBeOnTheScreen();
+});
+
+it('explains a missing response rate', async () => {
+  await renderCompany({ responseRate: null, medianResponseDays: null });
+
+  expect(screen.getByText(/Too few applications/)).toBeOnTheScreen();
+});
+
+it('omits the sections that the company left empty', async () => {
+  await renderCompany({ about: '', benefits: [], testimonials: [] });
+
+  expect(screen.queryByRole('heading', { name: /About|Benefits|What people say/ })).toBeNull();
+});
+
+it('suggests following a company without open jobs', async () => {
+  await renderCompany({ openJobsCount: 0 });
+
+  expect(await screen.findByText(/^Follow this company/)).toBeOnTheScreen();
+});
+
+it('shows further testimonials on request', async () => {
+  await renderCompany({
+    testimonials: ['Nurse', 'Porter', 'Midwife'].map((authorRole) => ({ quote: 'Good.', authorRole })),
+  });
+  expect(screen.queryByText('Midwife')).toBeNull();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Read all 3' }));
+
+  expect(screen.getByText('Midwife')).toBeOnTheScreen();
+});
+
+it('opens all of the company’s jobs', async () => {
+  await renderCompany();
+
+  fireEvent.press(screen.getByRole('button', { name: 'See all 12' }));
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'CompanyJobs', params: { companyId: 7 } });
+});
+
+it('hides the company', async () => {
+  await renderCompany();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Hide this company' }));
+
+  expect(await screen.findByText('Hidden from your lists, matches and alerts.')).toBeOnTheScreen();
+});
+
+it('unhides the company', async () => {
+  await renderCompany({ isHidden: true });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Show again' }));
+
+  expect(await screen.findByRole('button', { name: 'Hide this company' })).toBeOnTheScreen();
+});

@@ -1,0 +1,89 @@
+import type { CompanyDetail, Testimonial } from '@jobfinch/core/api';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CompanyHeading } from './CompanyHeading';
+import { CompanyJobs } from './CompanyJobs';
+import { CompanyStats } from './CompanyStats';
+import { IconButton } from '../../components/IconButton';
+import { Card } from '../../components/Card';
+import { HiddenBanner } from '../../components/HiddenBanner';
+import { IconLine } from '../../components/IconLine';
+import { QueryView } from '../../components/QueryView';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
+import { TextSection } from '../../components/TextSection';
+import { useHideToggle } from '../../components/useHideToggle';
+import { useCompany } from '../../data/companies';
+import { invalidateTags } from '../../data/queryClient';
+import type { RootScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
+
+const COLLAPSED_TESTIMONIAL_COUNT = 2;
+
+export function CompanyDetailScreen({ navigation, route }: RootScreenProps<'CompanyDetail'>): ReactElement {
+  const query = useCompany(route.params.companyId);
+  const loadedCompany = query.data;
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ headerRight: loadedCompany && (() => <HideButton company={loadedCompany} />) });
+  }, [loadedCompany, navigation]);
+
+  return (
+    <QueryView query={query} subject="this company">
+      {(company) => (
+        <ScrollScreen onRefresh={() => invalidateTags('directory', 'search')}>
+          <CompanyHeading company={company} />
+          {company.isHidden && (
+            <HiddenBanner target={{ company }} message="Hidden from your lists, matches and alerts." />
+          )}
+          <CompanyStats company={company} />
+          <TextSection title="About" text={company.about} />
+          {company.benefits.length > 0 && (
+            <>
+              <SectionHeader title="Benefits" />
+              <Card>
+                {company.benefits.map((benefit, index) => (
+                  <IconLine key={index} variant="body" icon="checkmark-circle" iconColor="green" text={benefit} />
+                ))}
+              </Card>
+            </>
+          )}
+          {company.testimonials.length > 0 && <Testimonials testimonials={company.testimonials} />}
+          <CompanyJobs key={company.id} company={company} />
+        </ScrollScreen>
+      )}
+    </QueryView>
+  );
+}
+
+function HideButton({ company }: { company: CompanyDetail }): ReactElement | null {
+  const { hideItem, isPending } = useHideToggle({ company });
+  if (company.isHidden) return null;
+  return <IconButton icon="eye-off-outline" label="Hide this company" isDisabled={isPending} onPress={hideItem} />;
+}
+
+function Testimonials({ testimonials }: { testimonials: Testimonial[] }): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleTestimonials = isExpanded ? testimonials : testimonials.slice(0, COLLAPSED_TESTIMONIAL_COUNT);
+  const expandAction = { label: `Read all ${testimonials.length}`, onPress: () => setIsExpanded(true) };
+  return (
+    <>
+      <SectionHeader
+        title="What people say"
+        action={visibleTestimonials.length < testimonials.length ? expandAction : undefined}
+      />
+      {visibleTestimonials.map(({ quote, authorRole }, index) => (
+        <Card key={index} style={styles.testimonial}>
+          <Text>“{quote}”</Text>
+          <Text variant="caption" color="muted">
+            {authorRole}
+          </Text>
+        </Card>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ testimonial: { gap: spacing.xs } });

@@ -1,0 +1,29 @@
+import type { CompanyDetail } from '@jobfinch/core/api';
+import { formatNumber, formatPercent, formatResponseDays } from '@jobfinch/core/format';
+import type { ReactElement } from 'react';
+
+import { IconLine } from '../../components/IconLine';
+import { StatRow, StatTile } from '../../components/StatTile';
+
+export function CompanyStats({ company }: { company: CompanyDetail }): ReactElement {
+  const { openJobsCount, responseRate, medianResponseDays } = company;
+  return (
+    <>
+      <StatRow>
+        <StatTile value={formatNumber(openJobsCount)} label={openJobsCount === 1 ? 'Open job' : 'Open jobs'} />
+        {responseRate !== null && <StatTile value={formatPercent(responseRate)} label="Answered" />}
+        {medianResponseDays !== null && (
+          <StatTile value={formatResponseDays(medianResponseDays)} label="Typical reply" />
+        )}
+      </StatRow>
+      <IconLine
+        icon="information-circle-outline"
+        text={
+          responseRate === null
+            ? 'Too few applications to tell how often they answer.'
+            : 'From Jobfinch applications in the last 6 months.'
+        }
+      />
+    </>
+  );
+}
