@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
 
 import { FakeWebSocket } from './fakeWebSocket';
 import { setNetworkConnected } from './networkMock';
@@ -46,6 +47,9 @@ jest.mock('expo-network', () => jest.requireActual('./networkMock'));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
 Object.assign(globalThis, { WebSocket: FakeWebSocket });
+
+// The default of 1 second is shorter than an autosave interval.
+configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(async () => {
   FakeWebSocket.instances = [];

@@ -17,8 +17,6 @@ jest.mock('./richText/RichTextEditor', () => {
   };
 });
 
-const AUTOSAVE_WAIT = { timeout: 10_000 };
-
 async function openEditor(params: LettersParamList['CoverLetterEditor']): Promise<void> {
   api.onGet('/cover-letters').reply(200, { items: [buildLetter()], nextPage: null });
   await renderApp({ route: { name: 'CoverLetterEditor', params } });
@@ -40,7 +38,7 @@ test('an edit is saved without a button', async () => {
 
   await typeBody('Hello');
 
-  await screen.findByRole('status', { name: 'Saved' }, AUTOSAVE_WAIT);
+  await screen.findByRole('status', { name: 'Saved' });
   expect(JSON.parse(api.history.put[0]?.data)).toEqual({ title: 'Analyst roles', body: '<p>Hello</p>', version: 1 });
 });
 
@@ -72,7 +70,7 @@ test('a conflicting edit continues as a copy', async () => {
 
   await typeBody('Hello');
 
-  await screen.findByText('Kept as a copy', {}, AUTOSAVE_WAIT);
+  await screen.findByText('Kept as a copy');
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Analyst roles (copy)');
 });
 

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { PickedFile } from '../../services';
 import { buildCv } from '../../testing/cvFixtures';
 import type { FakeServices } from '../../testing/fakeServices';
+import { pressButton } from '../../testing/interactions';
 import { setNetworkConnected } from '../../testing/networkMock';
 import { api, renderApp } from '../../testing/renderApp';
 
@@ -18,11 +19,6 @@ async function openPhotoField(photoUrl: string | null = null): Promise<FakeServi
   const services = await renderApp({ route: { name: 'CvEditor', params: { item: 'photo' } } });
   services.pickPhoto.mockResolvedValue({ status: 'picked', file: PHOTO });
   return services;
-}
-
-async function pressButton(name: string): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 test('a picked photo is uploaded as form data', async () => {
