@@ -3,11 +3,11 @@ import { act, cleanup, render, waitFor } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
 
 import { createFakeServices, type FakeServices } from './fakeServices';
+import { resetAllStores } from './zustandMock';
 import { App } from '../../App';
 import { queryClient } from '../data/queryClient';
 import { navigationRef } from '../navigation/navigationRef';
 import type { RootStackParamList } from '../navigation/types';
-import { setPendingAction } from '../stores/pendingAction';
 import { useSessionStore } from '../stores/session';
 
 export const TEST_TOKEN = 'test-token';
@@ -38,8 +38,7 @@ afterEach(() => {
   cleanup();
   api.reset();
   queryClient.clear();
-  setPendingAction(null);
-  useSessionStore.setState({ token: null, account: null });
+  resetAllStores();
 });
 
 type Route = {

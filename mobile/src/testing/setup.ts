@@ -41,6 +41,11 @@ jest.mock('expo-crypto', () => ({
   randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
 }));
 
+jest.mock('zustand', () => ({
+  ...jest.requireActual('zustand'),
+  create: jest.requireActual('./zustandMock').createStore,
+}));
+
 jest.mock('expo-network', () => jest.requireActual('./networkMock'));
 
 // An icon whose font is not loaded sets state after the test's render has returned.
