@@ -22,9 +22,17 @@ export function fetchCatalog(config: StackConfig, kind: CatalogKind): Promise<Ca
   return items;
 }
 
-export async function getCatalogId(config: StackConfig, kind: CatalogKind, name: string): Promise<string> {
+export async function findCatalogItem(
+  config: StackConfig,
+  kind: CatalogKind,
+  name: string,
+): Promise<CatalogItem | undefined> {
   const items = await fetchCatalog(config, kind);
-  const item = items.find((candidate) => candidate.name.toLowerCase() === name.toLowerCase());
+  return items.find((item) => item.name.toLowerCase() === name.toLowerCase());
+}
+
+export async function getCatalogId(config: StackConfig, kind: CatalogKind, name: string): Promise<string> {
+  const item = await findCatalogItem(config, kind, name);
   if (!item) throw new Error(`The ${kind} catalog has no entry named "${name}".`);
   return item.id;
 }

@@ -60,7 +60,11 @@ function printTable(rows: { id: number }[]): void {
 program
   .name('npm run hr --')
   .description("Act as a company's recruitment system, through the employer API of `npm run dev`.")
-  .hook('preAction', () => checkApiIsRunning(config));
+  .hook('preAction', async () => {
+    await checkApiIsRunning(config);
+    if (employers.length === 0)
+      throw new Error('This checkout has no API keys for DATABASE_URL. Run `npm run dev -- --reset`.');
+  });
 
 program
   .command('list')

@@ -1,6 +1,6 @@
 import type { CatalogItem } from '@jobfinch/core/api';
 
-import { addCatalogEntries, type CatalogKind } from '../clients/catalogs';
+import { addCatalogEntries, type CatalogKind, findCatalogItem } from '../clients/catalogs';
 import { createApiClient } from '../clients/http';
 import type { StackConfig } from '../stack/config';
 
@@ -10,11 +10,11 @@ const MAX_NAME_LENGTH = 60;
 
 /** Finds an entry by name or alias. A region must match whole: "York" is not "New York". */
 async function findEntryName(config: StackConfig, kind: CatalogKind, value: string): Promise<string | undefined> {
+  if (kind === 'regions') return (await findCatalogItem(config, kind, value))?.name;
   const { data } = await createApiClient(config).get<{ items: CatalogItem[] }>(`/catalog/${kind}`, {
     params: { q: value },
   });
-  const name = data.items[0]?.name;
-  return kind !== 'regions' || name?.toLowerCase() === value.toLowerCase() ? name : undefined;
+  return data.items[0]?.name;
 }
 
 /**

@@ -4,7 +4,7 @@ import pMap from 'p-map';
 import { resolveCatalogNames } from './catalogNames';
 import { chooseDeadline, createSkillTagger, extractTown, inferJobType } from './jobFields';
 import type { Posting, Refusal } from './readPostings';
-import { addCatalogEntries, type CatalogKind, fetchCatalog } from '../clients/catalogs';
+import { addCatalogEntries, type CatalogKind, fetchCatalog, findCatalogItem } from '../clients/catalogs';
 import { type Employer, type JobFields, registerEmployer } from '../clients/employer';
 import { readEmployers, storeEmployers } from '../clients/employerStore';
 import type { StackConfig } from '../stack/config';
@@ -21,9 +21,7 @@ function truncateText(text: string, maxLength: number): string {
 }
 
 async function ensureCatalogEntry(config: StackConfig, kind: CatalogKind, name: string): Promise<void> {
-  const items = await fetchCatalog(config, kind);
-  if (!items.some((item) => item.name.toLowerCase() === name.toLowerCase()))
-    await addCatalogEntries(config, kind, [name]);
+  if (!(await findCatalogItem(config, kind, name))) await addCatalogEntries(config, kind, [name]);
 }
 
 async function convertPostings(

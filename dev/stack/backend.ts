@@ -38,7 +38,7 @@ export async function startBackend(
 
   processGroup.startProcess('mail', {
     file: path.join(NODE_BIN_DIRECTORY, 'maildev'),
-    args: [`--ip=${LOOPBACK_HOST}`, `--smtp=${smtp}`, `--web=${inbox}`],
+    args: [`--ip=${LOOPBACK_HOST}`, `--smtp=${smtp}`, `--web=${inbox}`, '--verbose'],
     options: { cwd: ROOT_DIRECTORY },
   });
   processGroup.startProcess(

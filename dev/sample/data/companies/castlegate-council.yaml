@@ -1,6 +1,5 @@
 name: Castlegate Council
 industry: Government
-logo: { symbol: tower, color: '#8c2f39' }
 about: Castlegate serves 190,000 residents on the south bank of the Tyne, with everything from libraries and parks
   to planning and child protection.
 benefits:
