@@ -26,8 +26,12 @@ export async function exportPreview(): Promise<void> {
   const markerPath = path.join(EXPORT_DIRECTORY, `sources-${hashSources()}`);
   if (existsSync(markerPath)) return;
   // The command empties the output directory, which removes the previous marker.
-  await execa(path.join(NODE_BIN_DIRECTORY, 'expo'), ['export', '--platform=web', '--no-minify', `--output-dir=${EXPORT_DIRECTORY}`], {
-    cwd: PREVIEW_DIRECTORY,
-  });
+  await execa(
+    path.join(NODE_BIN_DIRECTORY, 'expo'),
+    ['export', '--platform=web', '--no-minify', `--output-dir=${EXPORT_DIRECTORY}`],
+    {
+      cwd: PREVIEW_DIRECTORY,
+    },
+  );
   writeFileSync(markerPath, '');
 }
