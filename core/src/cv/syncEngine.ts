@@ -60,11 +60,11 @@ export function createCvSyncEngine({ readDraft, writeDraft, fetchCv, saveCv }: C
     for (let draft = readDraft(); draft && isDraftDirty(draft); draft = readDraft()) await sendDraft(draft);
   }
 
-  /** `syncedAtRequest` lets a lower version through when no response overtook it: the database was restored. */
-  async function mergeRemoteCv(remote: Cv, syncedAtRequest?: Cv): Promise<void> {
+  /** `versionAtRequest` lets a lower version through when no response overtook it: the database was restored. */
+  async function mergeRemoteCv(remote: Cv, versionAtRequest?: number): Promise<void> {
     const draft = readDraft();
     if (!draft) return writeDraft(createDraft(remote));
-    const isOutdated = remote.version < draft.synced.version && draft.synced !== syncedAtRequest;
+    const isOutdated = remote.version < draft.synced.version && draft.synced.version !== versionAtRequest;
     // An unconfirmed request can still reach the server. The response to its retry carries the current CV.
     if (!isOutdated && !draft.unconfirmed) await writeDraft(rebaseDraft(draft, remote));
   }
@@ -74,9 +74,9 @@ export function createCvSyncEngine({ readDraft, writeDraft, fetchCv, saveCv }: C
     pushEdits: () => enqueueTask(sendUntilClean),
     receiveCv: (cv) => enqueueTask(() => mergeRemoteCv(cv)),
     pullCv: async () => {
-      const syncedAtRequest = readDraft()?.synced;
+      const versionAtRequest = readDraft()?.synced.version;
       const cv = await fetchCv();
-      await enqueueTask(() => mergeRemoteCv(cv, syncedAtRequest));
+      await enqueueTask(() => mergeRemoteCv(cv, versionAtRequest));
       return cv;
     },
   };
