@@ -3,6 +3,7 @@
 import uuid
 from typing import TypeVar
 
+from jobfinch.catalog.service import normalize_name
 from jobfinch.cv.models import MAX_ENTRY_TEXT_LENGTH
 from jobfinch.cv.schemas import MAX_DESCRIPTION_LENGTH, MAX_LANGUAGE_NAME_LENGTH, Education, Experience, Language
 from jobfinch.cv_import.schemas import ImportNote, ImportNoteKind
@@ -25,8 +26,8 @@ DateT = TypeVar("DateT", str, int)
 
 
 def derive_entry_id(*texts: str) -> uuid.UUID:
-    """The same file yields the same ids, so a second import recognizes an entry even after the user edited it."""
-    return uuid.uuid5(ENTRY_ID_NAMESPACE, "\n".join(texts))
+    """The same entry always gets the same id, so a second import recognizes it even after the user edited it."""
+    return uuid.uuid5(ENTRY_ID_NAMESPACE, "\n".join(map(normalize_name, texts)))
 
 
 def check_end(notes: list[ImportNote], label: str, start: DateT | None, end: DateT | None) -> DateT | None:
@@ -47,7 +48,7 @@ def convert_experience(notes: list[ImportNote], source: SourceExperience) -> Exp
         title = company
     start = read_month(notes, title, source.start, JANUARY)
     return Experience(
-        id=derive_entry_id(source.title, source.company, source.start),
+        id=derive_entry_id(title, company, start or source.start),
         title=title,
         company=company,
         start=start,
@@ -65,7 +66,7 @@ def convert_education(notes: list[ImportNote], source: SourceEducation) -> Educa
         return None
     start = read_year(notes, institution, source.start)
     return Education(
-        id=derive_entry_id(source.institution, source.degree, source.field, source.start),
+        id=derive_entry_id(institution, degree, source.field, str(start or source.start)),
         institution=institution,
         degree=degree,
         field=fit_line(notes, "A subject", source.field, MAX_ENTRY_TEXT_LENGTH),

@@ -34,6 +34,12 @@ def test_invalid_value_gets_an_error_on_its_field(client, seeker, fields, field_
     assert (response.status_code, list(response.json()["fieldErrors"])) == (422, [field_path])
 
 
+def test_overfull_list_states_how_many_items_to_remove(client, seeker):
+    response = put_cv(client, seeker, skillIds=[str(index) for index in range(52)])
+
+    assert response.json()["fieldErrors"] == {"skillIds": "Remove 2 to get back to the limit of 50"}
+
+
 def test_refused_save_changes_nothing(client, seeker):
     saved = save_cv(client, seeker)
 

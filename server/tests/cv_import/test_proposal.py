@@ -103,6 +103,12 @@ def test_imported_entry_is_recognized_after_an_edit(client, seeker):
     assert import_job(client, seeker)["experiences"] == []
 
 
+def test_non_latin_jobs_are_distinct(client, seeker):
+    work = [{"position": title} for title in ["厨师", "护士", "Повар", "طباخ"]]
+
+    assert len(import_resume(client, seeker, work=work)["experiences"]) == 4
+
+
 def test_two_periods_in_one_job_are_both_proposed(client, seeker):
     work = [{"position": "Chef", "name": "Oak", "startDate": start} for start in ["2020-01", "2020-09"]]
 
