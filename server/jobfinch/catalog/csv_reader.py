@@ -66,6 +66,8 @@ def parse_row(cells: list[str], header: Header) -> CatalogRow:
     for value in (name, *aliases):
         if len(value) > MAX_NAME_LENGTH:
             raise ValueError(f"{value[:40]!r}… has {len(value)} characters; the limit is {MAX_NAME_LENGTH}")
+        if any(unicodedata.category(character) == "Cc" for character in value):
+            raise ValueError(f"{value!r} contains a control character")
         if not split_words(value):
             raise ValueError(f"{value!r} has no letter or digit")
     return CatalogRow(name, aliases if "aliases" in header.columns else None)

@@ -28,15 +28,20 @@ class ImportResult:
     unchanged_count: int = 0
 
 
+def get_name_key(name: str) -> str:
+    """Return what identifies an entry. Accents count, because Leon and León are different regions."""
+    return name.casefold().replace("’", "'")
+
+
 def compute_entry_id(name: str) -> str:
     """Return a short id that is the same in every installation, so an employer's mapping works in all of them."""
-    return hashlib.sha256(name.casefold().encode()).hexdigest()[:ENTRY_ID_LENGTH]
+    return hashlib.sha256(get_name_key(name).encode()).hexdigest()[:ENTRY_ID_LENGTH]
 
 
 def merge_duplicate_rows(rows: Iterable[CatalogRow]) -> list[CatalogRow]:
     merged_rows: dict[str, CatalogRow] = {}
     for row in rows:
-        merged_row = merged_rows.setdefault(row.name.casefold(), CatalogRow(row.name))
+        merged_row = merged_rows.setdefault(get_name_key(row.name), CatalogRow(row.name))
         if row.aliases is not None:
             merged_row.aliases = list(dict.fromkeys([*(merged_row.aliases or []), *row.aliases]))
             if len(merged_row.aliases) > MAX_ALIAS_COUNT:
@@ -46,10 +51,12 @@ def merge_duplicate_rows(rows: Iterable[CatalogRow]) -> list[CatalogRow]:
 
 def import_catalog_rows(session: Session, model: type[CatalogEntry], rows: Iterable[CatalogRow]) -> ImportResult:
     """Upsert `rows` by name, ignoring case."""
-    entries = {entry.name.casefold(): entry for entry in session.scalars(select(model).options(undefer(model.aliases)))}
+    entries = {
+        get_name_key(entry.name): entry for entry in session.scalars(select(model).options(undefer(model.aliases)))
+    }
     result = ImportResult()
     for row in merge_duplicate_rows(rows):
-        entry = entries.get(row.name.casefold())
+        entry = entries.get(get_name_key(row.name))
         if entry is None:
             entry = model(id=compute_entry_id(row.name), aliases=[])
             session.add(entry)

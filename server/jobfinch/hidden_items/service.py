@@ -20,6 +20,12 @@ def unhide_item(session: Session, user: User, *, job_id: int | None = None, comp
     session.execute(delete(HiddenItem).filter_by(user_id=user.id, job_id=job_id, company_id=company_id))
 
 
+def get_hidden_ids(session: Session, user: User) -> tuple[list[int], list[int]]:
+    """Return the ids of the user's hidden jobs, and of the hidden companies."""
+    rows = session.execute(select(HiddenItem.job_id, HiddenItem.company_id).filter_by(user_id=user.id)).all()
+    return [row.job_id for row in rows if row.job_id], [row.company_id for row in rows if row.company_id]
+
+
 def list_hidden_items(session: Session, user: User, page: PageRequest) -> Page[HiddenItemSummary]:
     statement = (
         select(HiddenItem)

@@ -30,7 +30,13 @@ class JobStatus(StrEnum):
 
 class Job(Base):
     __tablename__ = "jobs"
-    __table_args__ = (UniqueConstraint("company_id", "external_id"), Index(None, "status", "deadline"))
+    __table_args__ = (
+        UniqueConstraint("company_id", "external_id"),
+        # Gives the closing-soon order, and covers every filter.
+        Index("ix_jobs_open", "status", "deadline", "id", "type", "region_id", "industry_id", "company_id"),
+        # Covers a company's count of open jobs.
+        Index(None, "company_id", "status", "deadline"),
+    )
 
     id: Mapped[int] = mapped_column(primary_key=True)
     company_id: Mapped[int] = mapped_column(ForeignKey(Company.id), index=True)

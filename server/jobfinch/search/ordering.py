@@ -3,11 +3,8 @@
 from datetime import date
 from typing import NamedTuple
 
-from sqlalchemy.orm import Session
-
 from jobfinch.jobs.models import Job, MatchRank
-from jobfinch.search.criteria import SearchCriteria
-from jobfinch.search.planning import build_rank_condition, plan_matches
+from jobfinch.search.planning import SearchPlan
 from jobfinch.search.schemas import JobSort
 
 
@@ -19,44 +16,41 @@ class Match(NamedTuple):
     deadline: date = date.min
 
 
-def fetch_best_matches(session: Session, criteria: SearchCriteria, after: Match | None, limit: int) -> list[Match]:
+def fetch_best_matches(plan: SearchPlan, after: Match | None, limit: int) -> list[Match]:
     matches: list[Match] = []
     for rank in MatchRank:
         if after and rank < after.rank:
             continue
-        plan = plan_matches(session, criteria, rank)
-        statement = plan.statement.where(build_rank_condition(criteria, rank))
-        if after and rank == after.rank:
-            statement = statement.where(plan.job_id < after.job_id)
-        job_ids = session.scalars(statement.order_by(plan.job_id.desc()).limit(limit - len(matches)))
+        before_id = after.job_id if after and rank == after.rank else None
+        job_ids = plan.fetch_newest_ids(rank, limit - len(matches), min_rank=rank, before_id=before_id)
         matches += [Match(job_id, rank) for job_id in job_ids]
         if len(matches) == limit:
             break
     return matches
 
 
-def fetch_newest(session: Session, criteria: SearchCriteria, after: Match | None, limit: int) -> list[Match]:
-    plan = plan_matches(session, criteria)
-    statement = plan.statement.where(plan.job_id < after.job_id) if after else plan.statement
-    return [Match(job_id) for job_id in session.scalars(statement.order_by(plan.job_id.desc()).limit(limit))]
+def fetch_newest(plan: SearchPlan, after: Match | None, limit: int) -> list[Match]:
+    job_ids = plan.fetch_newest_ids(MatchRank.DESCRIPTION, limit, before_id=after.job_id if after else None)
+    return [Match(job_id) for job_id in job_ids]
 
 
-def fetch_closing_soon(session: Session, criteria: SearchCriteria, after: Match | None, limit: int) -> list[Match]:
-    statement = plan_matches(session, criteria, is_sorted_by_deadline=True).statement.add_columns(Job.deadline)
+def fetch_closing_soon(plan: SearchPlan, after: Match | None, limit: int) -> list[Match]:
+    if not plan.can_match:
+        return []
+    statement, parameters = plan.prepare_statement(is_sorted_by_deadline=True)
     if after:
         # MySQL would not use a row comparison as an index range here.
         statement = statement.where(
             (Job.deadline > after.deadline) | ((Job.deadline == after.deadline) & (Job.id > after.job_id))
         )
-    rows = session.execute(statement.order_by(Job.deadline, Job.id).limit(limit))
+    statement = statement.order_by(Job.deadline, Job.id).limit(limit)
+    rows = plan.connection.execute(statement.with_only_columns(Job.id, Job.deadline), parameters)
     return [Match(job_id, deadline=deadline) for job_id, deadline in rows]
 
 
-def fetch_matches(
-    session: Session, criteria: SearchCriteria, sort: JobSort, after: Match | None, limit: int
-) -> list[Match]:
+def fetch_matches(plan: SearchPlan, sort: JobSort, after: Match | None, limit: int) -> list[Match]:
     if sort is JobSort.CLOSING_SOON:
-        return fetch_closing_soon(session, criteria, after, limit)
-    if sort is JobSort.BEST_MATCH and criteria.terms:
-        return fetch_best_matches(session, criteria, after, limit)
-    return fetch_newest(session, criteria, after, limit)
+        return fetch_closing_soon(plan, after, limit)
+    if sort is JobSort.BEST_MATCH and plan.criteria.terms:
+        return fetch_best_matches(plan, after, limit)
+    return fetch_newest(plan, after, limit)

@@ -3,7 +3,6 @@
 from dataclasses import replace
 
 from pydantic import TypeAdapter
-from sqlalchemy import func
 from sqlalchemy.orm import Session
 
 from jobfinch.accounts.models import User
@@ -11,7 +10,7 @@ from jobfinch.errors import InvalidInputError
 from jobfinch.pagination import PageRequest
 from jobfinch.search.criteria import SearchCriteria
 from jobfinch.search.ordering import Match, fetch_matches
-from jobfinch.search.planning import plan_matches
+from jobfinch.search.planning import SearchPlan
 from jobfinch.search.schemas import JobCount, JobPage, JobSort
 from jobfinch.search.spelling import correct_query
 from jobfinch.search.summaries import load_job_summaries
@@ -26,12 +25,12 @@ def search_jobs(
     cursor_sort, after, corrected_query = page.decode_cursor(SEARCH_CURSOR) or (sort, None, None)
     if cursor_sort is not sort:
         raise InvalidInputError("invalid_cursor", f"page belongs to sort={cursor_sort}, not to sort={sort}")
-    if corrected_query:
-        criteria = replace(criteria, query=corrected_query)
 
-    matches = fetch_matches(session, criteria, sort, after, page.row_limit)
-    if not matches and not after and (corrected_query := correct_query(session, criteria)):
-        matches = fetch_matches(session, replace(criteria, query=corrected_query), sort, None, page.row_limit)
+    plan = SearchPlan(session, replace(criteria, query=corrected_query or criteria.query))
+    matches = fetch_matches(plan, sort, after, page.row_limit)
+    if not matches and not after and (corrected_query := correct_query(session, plan)):
+        plan = SearchPlan(session, replace(criteria, query=corrected_query))
+        matches = fetch_matches(plan, sort, None, page.row_limit)
 
     page_matches, next_page = page.split_rows(matches, lambda match: (sort, match, corrected_query))
     return JobPage(
@@ -41,13 +40,10 @@ def search_jobs(
     )
 
 
-def count_all_matches(session: Session, criteria: SearchCriteria) -> int:
-    return session.execute(plan_matches(session, criteria).statement.with_only_columns(func.count())).scalar_one()
-
-
 def count_jobs(session: Session, criteria: SearchCriteria) -> JobCount:
     corrected_query = None
-    job_count = count_all_matches(session, criteria)
-    if job_count == 0 and (corrected_query := correct_query(session, criteria)):
-        job_count = count_all_matches(session, replace(criteria, query=corrected_query))
+    plan = SearchPlan(session, criteria)
+    job_count = plan.count_matches()
+    if job_count == 0 and (corrected_query := correct_query(session, plan)):
+        job_count = SearchPlan(session, replace(criteria, query=corrected_query)).count_matches()
     return JobCount(count=job_count, corrected_query=corrected_query if job_count else None)

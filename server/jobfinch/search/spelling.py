@@ -4,14 +4,14 @@ from collections.abc import Iterator
 from itertools import islice
 
 from rapidfuzz.distance import OSA
-from sqlalchemy import exists, or_, select, union
+from sqlalchemy import or_, select, union
 from sqlalchemy.orm import Session
 
 from jobfinch.catalog.words import get_joined_form, split_words
-from jobfinch.jobs.models import JobTerm, MatchRank, TitleWord
+from jobfinch.jobs.models import MatchRank, TitleWord
 from jobfinch.jobs.terms import MAX_QUERY_WORD_COUNT
 from jobfinch.search.criteria import SearchCriteria
-from jobfinch.search.planning import plan_matches
+from jobfinch.search.planning import SearchPlan
 
 # Shorter words are mostly abbreviations, which are one edit away from many unrelated words.
 MIN_CORRECTED_WORD_LENGTH = 4
@@ -20,20 +20,17 @@ MAX_COMPARED_MATCH_COUNT = 50
 
 
 def count_matches(session: Session, query: str, tier: MatchRank, limit: int) -> int:
-    return len(session.scalars(plan_matches(session, SearchCriteria(query), tier).statement.limit(limit)).all())
+    return len(SearchPlan(session, SearchCriteria(query)).fetch_newest_ids(tier, limit))
 
 
-def find_suspect_terms(session: Session, criteria: SearchCriteria) -> list[str]:
+def find_suspect_terms(session: Session, plan: SearchPlan) -> list[str]:
     """Return the terms whose correction alone could make the query match."""
-    in_widest_tier = exists().where(JobTerm.tier == MatchRank.DESCRIPTION.value)
-    is_indexed = session.execute(select(*(in_widest_tier.where(JobTerm.term == term) for term in criteria.terms))).one()
-    unknown_terms = [term for term, is_known in zip(criteria.terms, is_indexed, strict=True) if not is_known]
-    if unknown_terms:
-        return unknown_terms if len(unknown_terms) == 1 else []
+    if plan.unknown_terms:
+        return plan.unknown_terms if len(plan.unknown_terms) == 1 else []
     # If only the filters or hidden items exclude the matches, the query is spelled correctly.
-    if (criteria.filters or criteria.user_id) and count_matches(session, criteria.query, MatchRank.DESCRIPTION, 1):
+    if plan.criteria.job_conditions and count_matches(session, plan.criteria.query, MatchRank.DESCRIPTION, 1):
         return []
-    return criteria.terms
+    return plan.criteria.terms
 
 
 def load_nearby_title_words(session: Session, terms: list[str]) -> list[str]:
@@ -53,19 +50,15 @@ def generate_candidates(query: str, suspect_terms: list[str], title_words: list[
                 yield " ".join(title_word if get_joined_form(word) == term else word for word in words)
 
 
-def correct_query(session: Session, criteria: SearchCriteria) -> str | None:
-    """Return the correction that most titles match, or else that most jobs match. `criteria` must match no job."""
-    if not criteria.terms:
+def correct_query(session: Session, plan: SearchPlan) -> str | None:
+    """Return the correction that most titles match, or else that most jobs match. `plan` must match no job."""
+    terms = find_suspect_terms(session, plan)
+    terms = [term for term in terms if sum(map(str.isalpha, term)) >= MIN_CORRECTED_WORD_LENGTH]
+    if not terms:
         return None
-    suspect_terms = [
-        term
-        for term in find_suspect_terms(session, criteria)
-        if sum(map(str.isalpha, term)) >= MIN_CORRECTED_WORD_LENGTH
-    ]
-    if not suspect_terms:
-        return None
-    title_words = load_nearby_title_words(session, suspect_terms)
-    candidates = list(islice(generate_candidates(criteria.query, suspect_terms, title_words), MAX_CANDIDATE_COUNT))
+    title_words = load_nearby_title_words(session, terms)
+    candidates = list(islice(generate_candidates(plan.criteria.query, terms, title_words), MAX_CANDIDATE_COUNT))
+    # The caller's own search shows whether a sole candidate matches.
     if len(candidates) == 1:
         return candidates[0]
     for tier in (MatchRank.TITLE_WORD, MatchRank.DESCRIPTION):

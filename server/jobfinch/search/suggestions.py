@@ -12,18 +12,13 @@ from jobfinch.companies.models import Company
 from jobfinch.jobs.models import Job, JobSkill, MatchRank
 from jobfinch.jobs.terms import extract_job_terms
 from jobfinch.search.criteria import SearchCriteria
-from jobfinch.search.planning import plan_matches
+from jobfinch.search.planning import SearchPlan
 from jobfinch.search.schemas import SearchSuggestion
 
-SAMPLE_JOB_COUNT = 100
+SAMPLE_JOB_COUNT = 60
 MAX_TITLE_COUNT = 5
 MAX_SKILL_COUNT = 2
 MAX_COMPANY_COUNT = 2
-
-
-def sample_job_ids(session: Session, criteria: SearchCriteria, tier: MatchRank) -> list[int]:
-    plan = plan_matches(session, criteria, tier)
-    return list(session.scalars(plan.statement.order_by(plan.job_id.desc()).limit(SAMPLE_JOB_COUNT)))
 
 
 def select_most_common(texts: Iterable[str], limit: int) -> list[str]:
@@ -38,10 +33,11 @@ def select_most_common(texts: Iterable[str], limit: int) -> list[str]:
 def suggest_queries(session: Session, criteria: SearchCriteria) -> list[SearchSuggestion]:
     if not criteria.terms:
         return []
-    title_job_ids = sample_job_ids(session, criteria, MatchRank.TITLE_PREFIX)
+    plan = SearchPlan(session, criteria)
+    title_job_ids = plan.fetch_newest_ids(MatchRank.TITLE_PREFIX, SAMPLE_JOB_COUNT)
     titles = session.scalars(select(Job.title).where(Job.id.in_(title_job_ids))).all()
 
-    job_ids = sample_job_ids(session, criteria, MatchRank.SKILL_OR_COMPANY)
+    job_ids = plan.fetch_newest_ids(MatchRank.SKILL_OR_COMPANY, SAMPLE_JOB_COUNT)
     skills = select(Skill.name).join_from(JobSkill, Skill).prefix_with("STRAIGHT_JOIN")
     skill_names = session.scalars(
         skills.where(JobSkill.job_id.in_(job_ids), build_match_condition(Skill, criteria.query))

@@ -41,12 +41,12 @@ def test_import_reports_what_changed(import_skills):
 
 
 def test_update_keeps_the_id(client, import_skills):
-    import_skills(b"name\njavascript\n")
+    import_skills(b"name\nwomen's health\n")
     (original,) = client.get("/catalog/skills").json()["items"]
 
-    import_skills(b"name\nJavaScript\n")
+    import_skills("name\nWomen’s health\n".encode())
 
-    assert client.get("/catalog/skills").json()["items"] == [{"id": original["id"], "name": "JavaScript"}]
+    assert client.get("/catalog/skills").json()["items"] == [{"id": original["id"], "name": "Women’s health"}]
 
 
 def test_entry_missing_from_the_file_is_kept(client, import_skills):
@@ -82,6 +82,7 @@ def test_repeated_name_merges_its_aliases(client, import_skills):
         (b"name\nGo\nWashington, DC\n", "Line 3: 2 cells, but the header has 1"),
         (b"name,aliases\nGo,\n,Golang\n", "Line 3: the name is empty"),
         (b'name\nGo\n"SQL\nRust\n', "unexpected end of data"),
+        (b"name\nGo\0\n", "contains a control character"),
         (b"name\nGo\n" + b"x" * 151, "the limit is 150"),
         (b"name,aliases\nGo," + b"|".join(b"a%d" % index for index in range(51)), "more than 50 aliases"),
     ],

@@ -2,7 +2,7 @@ from itertools import product
 
 import pytest
 
-from jobfinch.search import planning
+from jobfinch.search.statements import TERM_SAMPLE_SIZE
 from tests.companies.factories import create_employer
 from tests.jobs.factories import post_job
 from tests.search.factories import post_titles, read_all_ids, search_jobs, search_titles
@@ -51,7 +51,7 @@ def test_count_equals_the_number_of_listed_jobs(client, employer, params, expect
 @pytest.mark.parametrize("sort", ["best_match", "newest", "closing_soon"])
 def test_rare_filter_on_a_common_word_lists_every_match(client, employer, sort):
     internships = post_titles(client, employer, "Nurse", "Nursery Assistant", "Night Nurse", type="internship")
-    post_titles(client, employer, *["Nurse"] * planning.SAMPLE_SIZE)
+    post_titles(client, employer, *["Nurse"] * TERM_SAMPLE_SIZE)
 
     job_ids = read_all_ids(client, q="nurse", type="internship", sort=sort, pageSize=1)
 
