@@ -62,7 +62,9 @@ def upsert_job(session: Session, company: Company, external_id: str, fields: Job
         },
     )
     job = lock_or_build_job(session, company, external_id)
-    job.skills = list(session.scalars(select(Skill).where(Skill.id.in_(fields.skill_ids)).order_by(Skill.name)))
+    # One statement locks the skills in id order, as a catalog import does, so the two cannot deadlock.
+    skills = select(Skill).where(Skill.id.in_(fields.skill_ids)).with_for_update(read=True)
+    job.skills = sorted(session.scalars(skills), key=lambda skill: skill.name.casefold())
     job.text.description = fields.description
     job.text.requirements = fields.requirements
     job.title = fields.title

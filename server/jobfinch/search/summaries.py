@@ -3,13 +3,14 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from pydantic import AwareDatetime, TypeAdapter
+from pydantic import TypeAdapter
 from sqlalchemy import bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from jobfinch.accounts.models import User
 from jobfinch.applications.models import Application
 from jobfinch.applications.response_stats import get_response_stats
+from jobfinch.applications.schemas import UtcInstant
 from jobfinch.hidden_items.conditions import build_hidden_company_condition, build_hidden_job_condition
 from jobfinch.jobs.models import Job
 from jobfinch.jobs.schemas import JobPosting, JobReference, JobSummary
@@ -19,7 +20,7 @@ from jobfinch.pagination import Page, PageRequest
 from jobfinch.saved_jobs.models import SavedJob
 from jobfinch.search.schemas import JobDetail, SavedJobSummary
 
-SAVED_CURSOR: TypeAdapter[tuple[datetime, int]] = TypeAdapter(tuple[AwareDatetime, int])
+SAVED_CURSOR: TypeAdapter[tuple[datetime, int]] = TypeAdapter(tuple[UtcInstant, int])
 
 # NULL for a guest, which equals no row's user.
 READER_ID = bindparam("reader_id", type_=STRING_ID)

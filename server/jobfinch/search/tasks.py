@@ -19,8 +19,9 @@ JOBS_PER_RUN = 200
 def mark_jobs_of_changed_skills(session: Session) -> None:
     skill_ids = session.scalars(select(Skill.id).where(Skill.needs_reindex).with_for_update()).all()
     if skill_ids:
-        has_changed_skill = (IndexedJob.job_id == JobSkill.job_id) & JobSkill.skill_id.in_(skill_ids)
-        session.connection().execute(update(IndexedJob).where(has_changed_skill).values(is_stale=True))
+        # As a subquery of the UPDATE, this read would lock `job_skills` and could deadlock with a posting.
+        job_ids = set(session.scalars(select(JobSkill.job_id).where(JobSkill.skill_id.in_(skill_ids))))
+        session.execute(update(IndexedJob).where(IndexedJob.job_id.in_(job_ids)).values(is_stale=True))
         session.execute(update(Skill).where(Skill.id.in_(skill_ids)).values(needs_reindex=False))
 
 

@@ -57,7 +57,7 @@
   {% endif %}
 </dl>
 <a class="button" href="jobfinch://jobs/{{ job.id }}">Open in Jobfinch</a>
-<p class="hint muted">{{ "Apply with your CV" if job.is_open else "See similar jobs" }} in the Jobfinch app on your phone.</p>
+<p class="hint muted">{{ "Apply with your CV" if job.is_open else "See similar jobs" }} in the phone app.</p>
 <h2>About the job</h2>
 <p class="posting-text" dir="auto">{{ job.description }}</p>
 {% if job.requirements %}
