@@ -489,9 +489,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_jobs_category_id"), "jobs", ["category_id"], unique=False)
     op.create_index(op.f("ix_jobs_company_id"), "jobs", ["company_id"], unique=False)
+    op.create_index(
+        op.f("ix_jobs_company_id_status_deadline"), "jobs", ["company_id", "status", "deadline"], unique=False
+    )
     op.create_index(op.f("ix_jobs_industry_id"), "jobs", ["industry_id"], unique=False)
+    op.create_index(
+        "ix_jobs_open",
+        "jobs",
+        ["status", "deadline", "id", "type", "region_id", "industry_id", "company_id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_jobs_region_id"), "jobs", ["region_id"], unique=False)
-    op.create_index(op.f("ix_jobs_status_deadline"), "jobs", ["status", "deadline"], unique=False)
     op.create_index(op.f("ix_jobs_type"), "jobs", ["type"], unique=False)
     op.create_table(
         "trainings",
