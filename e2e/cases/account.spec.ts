@@ -62,7 +62,7 @@ test('signing out leaves nothing personal in storage', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Sign out' }).tap();
 
-  for (const personalText of [fullName, seeker.email, seeker.account.id, seeker.account.token]) {
+  for (const personalText of [fullName, seeker.email, seeker.session.user.id, seeker.session.token]) {
     await expect.poll(readStorage).not.toContain(personalText);
   }
 });
