@@ -13,6 +13,10 @@ from jobfinch.task_queue import celery_app
 
 RECOVERY_INTERVAL_SECONDS = 30
 USERS_PER_TRANSACTION = 250
+# On Redis the default, 0, is the highest. A backlog of alerts must not delay a sign-in code.
+LOW_PRIORITY = 9
+# Discards the periodic runs that accumulate while no worker is running.
+EXPIRY_SECONDS = 300
 
 
 def split_into_batches(user_ids: list[str]) -> Iterator[list[str]]:
@@ -20,13 +24,13 @@ def split_into_batches(user_ids: list[str]) -> Iterator[list[str]]:
         yield user_ids[start_index : start_index + USERS_PER_TRANSACTION]
 
 
-@celery_app.task
+@celery_app.task(priority=LOW_PRIORITY)
 def deliver_job_alerts(job_id: int) -> None:
     with begin_transaction() as session:
         create_job_alerts(session, job_id)
 
 
-@celery_app.task
+@celery_app.task(priority=LOW_PRIORITY)
 def recover_job_alerts() -> None:
     """Enqueue the jobs whose task was lost in a Redis outage or a crash."""
     with begin_transaction() as session:
@@ -35,7 +39,7 @@ def recover_job_alerts() -> None:
         deliver_job_alerts.delay(job_id)
 
 
-@celery_app.task
+@celery_app.task(priority=LOW_PRIORITY)
 def deliver_digests() -> None:
     with begin_transaction() as session:
         cutoffs = get_cutoffs(session)
@@ -49,7 +53,7 @@ def deliver_digests() -> None:
             create_digests(session, batch, cutoffs)
 
 
-@celery_app.task
+@celery_app.task(priority=LOW_PRIORITY)
 def deliver_reminders() -> None:
     with begin_transaction() as session:
         cutoffs = get_cutoffs(session)
@@ -59,7 +63,6 @@ def deliver_reminders() -> None:
             create_reminders(session, batch, cutoffs)
 
 
-# The expiry discards the runs that accumulate while no worker is running.
-celery_app.add_periodic_task(RECOVERY_INTERVAL_SECONDS, recover_job_alerts.s(), expires=300)
-celery_app.add_periodic_task(crontab(), deliver_digests.s(), expires=300)
-celery_app.add_periodic_task(crontab(minute="*/5"), deliver_reminders.s(), expires=300)
+celery_app.add_periodic_task(RECOVERY_INTERVAL_SECONDS, recover_job_alerts.s(), expires=EXPIRY_SECONDS)
+celery_app.add_periodic_task(crontab(), deliver_digests.s(), expires=EXPIRY_SECONDS)
+celery_app.add_periodic_task(crontab(minute="*/5"), deliver_reminders.s(), expires=EXPIRY_SECONDS)
