@@ -1,3 +1,2 @@
 export * from './banners';
-export * from './selection';
 export * from './target';

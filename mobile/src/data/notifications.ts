@@ -1,6 +1,5 @@
 import {
   getUnreadCountOptions,
-  getUnreadCountQueryKey,
   listDigestJobsInfiniteOptions,
   listNotificationsInfiniteOptions,
   markNotificationsRead,
@@ -8,15 +7,14 @@ import {
   type NotificationSelection,
   type PageNotificationItem,
 } from '@jobfinch/core/api';
-import { isNotificationSelected } from '@jobfinch/core/notifications';
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { pagingOptions, queryClient } from './queryClient';
+import { invalidateTags, pagingOptions } from './queryClient';
 import { useWriteMutation, type WriteMutation } from './useWriteMutation';
 import { useServices } from '../services';
-import { getUserId, useIsSignedIn } from '../stores/session';
+import { useIsSignedIn } from '../stores/session';
 
 export function useNotifications(): UseInfiniteQueryResult<InfiniteData<PageNotificationItem>> {
   return useInfiniteQuery({ ...listNotificationsInfiniteOptions(), ...pagingOptions, enabled: useIsSignedIn() });
@@ -38,21 +36,8 @@ export function useDigestJobs(notificationId: number): UseInfiniteQueryResult<In
 }
 
 async function markRead(selection: NotificationSelection): Promise<void> {
-  const userId = getUserId();
-  const { data: unreadCount } = await markNotificationsRead({ body: selection });
-  if (userId !== getUserId()) return;
-  queryClient.setQueryData(getUnreadCountQueryKey(), unreadCount);
-  queryClient.setQueryData(
-    listNotificationsInfiniteOptions().queryKey,
-    (list) =>
-      list && {
-        ...list,
-        pages: list.pages.map((page) => ({
-          ...page,
-          items: page.items.map((item) => (isNotificationSelected(item, selection) ? { ...item, read: true } : item)),
-        })),
-      },
-  );
+  await markNotificationsRead({ body: selection });
+  await invalidateTags('notifications');
 }
 
 /** For a side effect of opening a screen. After a failure the notification stays unread, which needs no message. */

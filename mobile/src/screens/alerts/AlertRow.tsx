@@ -1,6 +1,6 @@
 import type { NotificationEvent, NotificationItem } from '@jobfinch/core/api';
 import { formatCompactTime, formatRelativeTime } from '@jobfinch/core/format';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Divider } from '../../components/Divider';
@@ -25,7 +25,7 @@ const EVENT_TILES: Record<NotificationEvent, { icon: IconName; tone: Tone }> = {
 };
 
 /** One slice of its section's card, so that a long section can be virtualized. */
-export const AlertRow = memo(function AlertRow({
+export function AlertRow({
   notification,
   isFirst,
   isLast,
@@ -60,7 +60,7 @@ export const AlertRow = memo(function AlertRow({
           </Text>
         </View>
         <View style={styles.status}>
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" align="right" maxFontSizeMultiplier={1.5}>
             {formatCompactTime(createdAt)}
           </Text>
           {!read && <View style={styles.unreadDot} />}
@@ -68,7 +68,7 @@ export const AlertRow = memo(function AlertRow({
       </Touchable>
     </View>
   );
-});
+}
 
 const useStyles = createStyles(({ colors }) => ({
   slice: {
@@ -82,6 +82,6 @@ const useStyles = createStyles(({ colors }) => ({
   last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   row: { flexDirection: 'row', gap: spacing.gap, paddingVertical: spacing.gap },
   text: { flex: 1, marginTop: -2 },
-  status: { alignItems: 'flex-end', gap: spacing.sm },
+  status: { maxWidth: '20%', alignItems: 'flex-end', gap: spacing.sm },
   unreadDot: { width: 8, height: 8, borderRadius: radius.pill, backgroundColor: colors.accent },
 }));
