@@ -1,0 +1,164 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import type { SubscriptionsParamList } from './routes';
+import { navigationRef } from '../../navigation/navigationRef';
+import { buildSubscription, getRequestBodies, mockSubscriptions } from '../../testing/alertFactories';
+import { createFakeServices } from '../../testing/fakeServices';
+import { api, renderApp } from '../../testing/renderApp';
+
+beforeEach(() => {
+  mockSubscriptions([buildSubscription()]);
+  api.onGet('/catalog/regions').reply(200, { items: [{ id: 'leeds', name: 'Leeds' }], nextPage: null });
+  api.onGet('/subscriptions/topics').reply(200, {
+    companies: [{ id: 4, name: 'Powell Foods', logoUrl: null }],
+    skills: [{ id: 'power-bi', name: 'Power BI' }],
+    categories: [{ id: 'power', name: 'Power and utilities' }],
+  });
+  api.onPost('/subscriptions/preview').reply(200, { openJobCount: 14 });
+  api.onPost('/subscriptions').reply(201, buildSubscription({ id: 2 }));
+});
+
+function renderEditor(params?: SubscriptionsParamList['SubscriptionEditor']) {
+  return renderApp({ route: { name: 'SubscriptionEditor', params } });
+}
+
+async function pressControl(role: string, name: string) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function waitForEditorToClose() {
+  await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('Jobs'));
+}
+
+test('refuses empty criteria without a request', async () => {
+  await renderEditor();
+
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByText('Choose at least one thing to be alerted about.')).toBeOnTheScreen();
+  expect(getRequestBodies('/subscriptions')).toEqual([]);
+});
+
+test('saves a company, a skill and a category from the one search field', async () => {
+  await renderEditor();
+
+  for (const name of ['company Powell Foods', 'skill Power BI', 'category Power and utilities']) {
+    fireEvent.changeText(screen.getByLabelText('Search companies, skills and categories'), 'pow');
+    await pressControl('button', `Add ${name}`);
+  }
+  await pressControl('button', 'Save');
+
+  await waitForEditorToClose();
+  expect(getRequestBodies('/subscriptions')).toMatchObject([
+    { companyIds: [4], skillIds: ['power-bi'], categoryIds: ['power'] },
+  ]);
+});
+
+test('saves a changed region, type and frequency', async () => {
+  api.onPut('/subscriptions/1').reply(200, buildSubscription());
+  const services = await renderEditor({ subscriptionId: 1 });
+
+  await pressControl('button', 'Remove SQL');
+  await pressControl('button', 'Add region');
+  await pressControl('checkbox', 'Leeds');
+  await pressControl('button', 'Done');
+  await pressControl('checkbox', 'Remote');
+  await pressControl('radio', 'Right away');
+  await pressControl('button', 'Save');
+
+  await waitForEditorToClose();
+  expect(getRequestBodies('/subscriptions/1')).toMatchObject([
+    { name: 'Data roles', skillIds: [], regionIds: ['leeds'], types: ['remote'], frequency: 'instant' },
+  ]);
+  expect(services.confirmAction).not.toHaveBeenCalled();
+});
+
+test('saves a job search with one tap, under a suggested name', async () => {
+  await renderEditor({ prefill: { keywords: 'python', regionIds: ['leeds'] } });
+  await screen.findByRole('button', { name: 'Remove Leeds' });
+
+  await pressControl('button', 'Save');
+
+  await waitForEditorToClose();
+  expect(getRequestBodies('/subscriptions')).toMatchObject([
+    { name: 'Python, Leeds', keywords: 'python', regionIds: ['leeds'] },
+  ]);
+});
+
+test('counts the jobs that match', async () => {
+  await renderEditor();
+
+  await pressControl('checkbox', 'Remote');
+
+  expect(await screen.findByText('14 open jobs match right now')).toBeOnTheScreen();
+  expect(getRequestBodies('/subscriptions/preview')).toMatchObject([{ types: ['remote'] }]);
+});
+
+test('requests the notification permission after saving, not before', async () => {
+  const services = createFakeServices();
+  services.push.getPermission.mockResolvedValue('undetermined');
+  await renderApp({ services, route: { name: 'SubscriptionEditor', params: { prefill: { keywords: 'python' } } } });
+  expect(services.push.register).not.toHaveBeenCalled();
+
+  await pressControl('button', 'Save');
+
+  await waitFor(() => expect(services.push.register).toHaveBeenCalledTimes(1));
+});
+
+test('refuses a name over the limit', async () => {
+  await renderEditor({ prefill: { keywords: 'python' } });
+  fireEvent.changeText(screen.getByLabelText('Name'), 'n'.repeat(41));
+
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByText('Use at most 40 characters.')).toBeOnTheScreen();
+});
+
+test.each([
+  [{ code: 'invalid_keywords', fieldErrors: { keywords: 'Use at least one whole word.' } }, /one whole word/],
+  [{ code: 'subscription_limit' }, /Delete one to add another/],
+])('explains the refusal %j and keeps the input', async (body, expectedText) => {
+  api.onPost('/subscriptions').reply(422, body);
+  await renderEditor({ prefill: { keywords: '?!' } });
+
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Keywords')).toHaveDisplayValue('?!');
+});
+
+test('asks before discarding an edit', async () => {
+  const services = await renderEditor();
+  services.confirmAction.mockResolvedValue(false);
+  await pressControl('checkbox', 'Remote');
+
+  await pressControl('button', 'Back');
+
+  expect(services.confirmAction).toHaveBeenCalledTimes(1);
+  expect(screen.getByRole('checkbox', { name: 'Remote' })).toBeChecked();
+});
+
+test('deletes after a confirmation', async () => {
+  api.onDelete('/subscriptions/1').reply(204);
+  const services = await renderEditor({ subscriptionId: 1 });
+
+  await pressControl('button', 'Delete');
+
+  await waitForEditorToClose();
+  expect(services.confirmAction).toHaveBeenCalledWith(expect.objectContaining({ title: 'Delete “Data roles”?' }));
+});
+
+test('offers only companies for the follow list', async () => {
+  mockSubscriptions([buildSubscription({ isFollowList: true })]);
+  await renderEditor({ subscriptionId: 1 });
+
+  fireEvent.changeText(await screen.findByLabelText('Search companies'), 'pow');
+
+  expect(await screen.findByRole('button', { name: /^Add / })).toHaveAccessibleName('Add company Powell Foods');
+});
+
+test('states that a subscription was deleted', async () => {
+  await renderEditor({ subscriptionId: 99 });
+
+  expect(await screen.findByRole('heading', { name: 'This subscription was deleted' })).toBeOnTheScreen();
+});

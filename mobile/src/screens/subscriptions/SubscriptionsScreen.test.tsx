@@ -1,0 +1,72 @@
+import type { SubscriptionDetail } from '@jobfinch/core/api';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { buildSubscription, getRequestBodies, mockSubscriptions } from '../../testing/alertFactories';
+import { setNetworkConnected } from '../../testing/networkMock';
+import { api, renderApp } from '../../testing/renderApp';
+
+async function renderSubscriptions(items: SubscriptionDetail[]) {
+  mockSubscriptions(items);
+  await renderApp({ route: { name: 'Subscriptions' } });
+}
+
+async function switchOff() {
+  fireEvent(await screen.findByRole('switch', { name: 'Alerts for Data roles' }), 'valueChange', false);
+}
+
+test('shows the criteria and frequency of a subscription', async () => {
+  await renderSubscriptions([buildSubscription({ types: ['remote'] })]);
+
+  expect(await screen.findByRole('button', { name: /Data roles/ })).toHaveTextContent(/SQL · Remote.*Daily at 09:00/);
+});
+
+test('opens the editor from the empty state', async () => {
+  await renderSubscriptions([]);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'New subscription' }));
+
+  expect(await screen.findByLabelText('Keywords')).toBeOnTheScreen();
+});
+
+test('pauses a subscription with its switch', async () => {
+  await renderSubscriptions([buildSubscription()]);
+
+  await switchOff();
+
+  await waitFor(() =>
+    expect(getRequestBodies('/subscriptions/1')).toMatchObject([{ active: false, skillIds: ['sql'] }]),
+  );
+});
+
+test('restores the switch when the request fails', async () => {
+  api.onPut('/subscriptions/1').reply(503);
+  await renderSubscriptions([buildSubscription()]);
+
+  await switchOff();
+
+  expect(await screen.findByText('Couldn’t save this subscription')).toBeOnTheScreen();
+  expect(await screen.findByRole('switch', { checked: true })).toBeOnTheScreen();
+});
+
+test('blocks the switch while offline', async () => {
+  await renderSubscriptions([buildSubscription()]);
+  await screen.findByRole('switch');
+  act(() => setNetworkConnected(false));
+
+  await switchOff();
+
+  expect(await screen.findByText('Connect to save this subscription.')).toBeOnTheScreen();
+  expect(api.history.put).toEqual([]);
+});
+
+test.each([
+  ['ten subscriptions', false],
+  ['nine subscriptions and the follow list', true],
+])('with %s, offering a new one is %s', async (_description, isFollowList) => {
+  const items = Array.from({ length: 9 }, (_, index) => buildSubscription({ id: index + 2 }));
+  await renderSubscriptions([buildSubscription({ isFollowList }), ...items]);
+  await screen.findAllByRole('switch');
+
+  expect(screen.queryByRole('button', { name: 'New subscription' }) !== null).toBe(isFollowList);
+  expect(screen.queryByText(/up to 10 subscriptions/) === null).toBe(isFollowList);
+});
