@@ -10,6 +10,7 @@ export default defineConfig<SceneOptions>({
   outputDir: 'e2e/.output/results',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
+  workers: 2,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -5,6 +5,8 @@ import { getApiUrl, getPreviewUrl } from './stack';
 /** Disconnects the device. As on a phone, the app itself still loads, so `page.reload()` is an offline restart. */
 export async function goOffline(page: Page): Promise<void> {
   await page.route(`${getPreviewUrl()}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+  // Chromium treats a fulfilled document as public, and would block its later requests to the loopback API.
+  await page.context().grantPermissions(['local-network-access']);
   await page.context().setOffline(true);
 }
 
