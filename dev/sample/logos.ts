@@ -33,6 +33,7 @@ export type Logo = { symbol: keyof typeof SYMBOL_PATHS; color: string };
 
 /** Returns `logo` as a square PNG. */
 export function renderLogo({ symbol, color }: Logo): Promise<Buffer> {
+  if (!(symbol in SYMBOL_PATHS)) throw new Error(`No logo symbol is named "${symbol}".`);
   const svg = `
     <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 48 48" width="${LOGO_SIZE_PIXELS}" height="${LOGO_SIZE_PIXELS}">
       <rect width="48" height="48" fill="${color}" />
