@@ -1,6 +1,15 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { createCatalogEntry, createEmployer, createUniqueWord, expect, goOffline, openApp, test } from '../harness';
+import {
+  createCatalogEntry,
+  createEmployer,
+  createUniqueWord,
+  expect,
+  goOffline,
+  openApp,
+  test,
+  waitForCachedText,
+} from '../harness';
 
 function getCards(page: Page, companyName: string): Locator {
   return page.getByRole('button', { name: `${companyName} ·` });
@@ -88,7 +97,7 @@ test('a list and a job seen earlier are readable after an offline restart', asyn
   await searchJobs(page, employer.name);
   await expect(page.getByText('That’s every job for this search.')).toBeVisible();
   await getCards(page, employer.name).tap();
-  await page.waitForFunction((text) => localStorage.getItem('queryCache')?.includes(text), description);
+  await waitForCachedText(page, description);
   await page.getByRole('button', { name: 'Back' }).tap();
   await page.waitForURL((url) => url.pathname === '/');
 

@@ -160,3 +160,9 @@ scene('hidden items', async ({ page }) => {
   await page.getByRole('button', { name: /^Hidden/ }).tap();
   await expect(page.getByText('All its jobs')).toBeVisible();
 });
+
+scene('company jobs', async ({ page }) => {
+  await openApp(page, { path: `/companies/${getSampleEmployer('Northwave').id}` });
+  await page.getByRole('button', { name: /^See all/ }).tap();
+  await expect(page.getByRole('heading', { name: /^\d+ jobs at Northwave/ })).toBeVisible();
+});

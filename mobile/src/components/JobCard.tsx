@@ -29,7 +29,7 @@ export const JobCard = memo(function JobCard({
         <View style={styles.heading}>
           <CompanyLogo company={job.company} />
           <View style={styles.titles}>
-            <Text variant="cardTitle" color={job.isOpen ? 'text' : 'muted'} numberOfLines={2}>
+            <Text variant="cardTitle" color={job.isOpen ? 'text' : 'muted'} numberOfLines={2} style={styles.title}>
               {job.title}
             </Text>
             <Text variant="caption" color="muted" numberOfLines={2}>
@@ -68,7 +68,8 @@ export const JobCard = memo(function JobCard({
 });
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', gap: spacing.gap, paddingRight: spacing.lg },
+  heading: { flexDirection: 'row', gap: spacing.gap },
+  title: { paddingRight: spacing.lg },
   titles: { flex: 1, justifyContent: 'center' },
   deadline: { marginLeft: 'auto' },
   save: { position: 'absolute', top: spacing.xs, right: spacing.xs },

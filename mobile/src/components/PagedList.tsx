@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../hooks/useBottomInset';
@@ -63,9 +63,14 @@ export function PagedList<Item>({
     listRef.current?.scrollToTop({ animated: false });
   }, [scrollResetKey]);
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) void query.fetchNextPage();
-  }
+  // `fetchNextPage` would cancel a refetch in progress, so reaching the end is recorded and served when idle.
+  const [itemsAtEnd, setItemsAtEnd] = useState<Item[]>();
+  const { fetchNextPage } = query;
+  const isNextPageDue =
+    itemsAtEnd === items && query.hasNextPage && query.fetchStatus === 'idle' && !query.isFetchNextPageError;
+  useEffect(() => {
+    if (isNextPageDue) void fetchNextPage();
+  }, [isNextPageDue, itemsAtEnd, fetchNextPage]);
 
   return (
     <View style={styles.container}>
@@ -85,7 +90,7 @@ export function PagedList<Item>({
             </View>
           ) : null
         }
-        onEndReached={loadNextPage}
+        onEndReached={() => setItemsAtEnd(items)}
         onEndReachedThreshold={1}
         // The default anchors the first visible row, which would leave a new first row hidden above it.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -7,6 +7,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 3;
+/** The share of the track that is divided evenly. Longer labels take the rest. */
+const EVEN_WIDTH_PERCENT = 92;
 
 export function SegmentedControl<Value extends string>({
   label,
@@ -37,7 +39,7 @@ export function SegmentedControl<Value extends string>({
               playSelectionHaptic();
               onChange(option.value);
             }}
-            style={styles.target}
+            style={[styles.target, { minWidth: `${EVEN_WIDTH_PERCENT / options.length}%` }]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
@@ -63,7 +65,7 @@ const useStyles = createStyles(({ colors, isDark }) => ({
     borderRadius: radius.control,
     backgroundColor: isDark ? colors.surface : colors.field,
   },
-  target: { flexGrow: 1, flexShrink: 1, minWidth: '28%', minHeight: sizes.touchTarget, padding: TRACK_PADDING },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: TRACK_PADDING },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

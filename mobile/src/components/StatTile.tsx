@@ -26,5 +26,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   // Three tiles share a row equally; at a large text size they wrap and do not clip.
   tile: { flexGrow: 1, minWidth: '28%' },
-  card: { gap: 0, paddingHorizontal: spacing.gap, paddingVertical: 10 },
+  card: { gap: 0, paddingLeft: spacing.gap, paddingRight: spacing.xs, paddingVertical: 10 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -71,7 +72,10 @@ const toastConfig: ToastConfig = {
 /** Mount once, after the navigator, so that toasts cover screens and sheets. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} type="card" position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />;
+  // The library avoids the keyboard only on iOS, and an edge-to-edge Android window does not resize for it.
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const bottomOffset = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
+  return <Toast config={toastConfig} type="card" position="bottom" bottomOffset={bottomOffset} avoidKeyboard={false} />;
 }
 
 const useStyles = createStyles(({ colors, isDark }) => ({

@@ -2,6 +2,11 @@ import type { LinkingOptions } from '@react-navigation/native';
 
 import type { RootStackParamList } from './types';
 
+/** A malformed id becomes 0, which no record has, so the screen shows its not-found state. */
+function parseId(text: string): number {
+  return Number.isSafeInteger(Number(text)) ? Number(text) : 0;
+}
+
 export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: ['jobfinch://'],
   config: {
@@ -11,10 +16,10 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Tabs: {
         screens: { Jobs: '', Companies: 'companies', Trainings: 'trainings', Activity: 'activity', Profile: 'profile' },
       },
-      JobDetail: { path: 'jobs/:jobId', parse: { jobId: Number } },
-      CompanyDetail: { path: 'companies/:companyId', parse: { companyId: Number } },
-      TrainingDetail: { path: 'trainings/:trainingId', parse: { trainingId: Number } },
-      ApplicationDetail: { path: 'applications/:applicationId', parse: { applicationId: Number } },
+      JobDetail: { path: 'jobs/:jobId', parse: { jobId: parseId } },
+      CompanyDetail: { path: 'companies/:companyId', parse: { companyId: parseId } },
+      TrainingDetail: { path: 'trainings/:trainingId', parse: { trainingId: parseId } },
+      ApplicationDetail: { path: 'applications/:applicationId', parse: { applicationId: parseId } },
     },
   },
 };

@@ -29,10 +29,13 @@ export function JobResults({
   query,
   filters,
   suggestions,
+  focusCount,
 }: {
   query: string;
   filters: JobFilters;
   suggestions: ReactElement | null;
+  /** Each focus of the search field scrolls the suggestions into view. */
+  focusCount: number;
 }): ReactElement {
   const navigation = useAppNavigation();
   const requireSignIn = useRequireSignIn();
@@ -61,7 +64,7 @@ export function JobResults({
       subject="jobs"
       renderItem={renderJobCard}
       getKey={getJobKey}
-      scrollResetKey={JSON.stringify([criteria, sort])}
+      scrollResetKey={JSON.stringify([criteria, sort, focusCount])}
       onRefresh={() => invalidateTags('search', 'matching', 'catalog')}
       endText={isNarrowed ? 'That’s every job for this search.' : 'That’s every open job.'}
       empty={<NoResults query={query} filterCount={countFilters(filters)} alertAction={alertAction} />}
@@ -76,7 +79,7 @@ export function JobResults({
             </Text>
           )}
           {hasResults && isNarrowed && (
-            <Banner icon="notifications-outline" message="Hear about new ones" action={alertAction} />
+            <Banner icon="notifications-outline" message="Get new matches" action={alertAction} />
           )}
         </>
       }

@@ -2,7 +2,6 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useSaveToggle } from '../../components/useSaveToggle';
 import { queryClient } from '../../data/queryClient';
-import { discardJobSearches } from '../../stores/jobSearch';
 import { buildJobSummary } from '../../testing/jobFactories';
 import { api, renderApp } from '../../testing/renderApp';
 
@@ -24,8 +23,6 @@ async function renderJobs(jobCount: number): Promise<void> {
   await screen.findByText('Job 3');
   jest.mocked(useSaveToggle).mockClear();
 }
-
-beforeEach(discardJobSearches);
 
 it('re-renders no card on a keystroke', async () => {
   await renderJobs(3);

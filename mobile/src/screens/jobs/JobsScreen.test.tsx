@@ -2,7 +2,7 @@ import type { JobPage } from '@jobfinch/core/api';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '../../navigation/navigationRef';
-import { discardJobSearches, EMPTY_FILTERS, updateJobSearch } from '../../stores/jobSearch';
+import { EMPTY_FILTERS, updateJobSearch } from '../../stores/jobSearch';
 import { pressButton } from '../../testing/interactions';
 import { buildJobSummary } from '../../testing/jobFactories';
 import { setNetworkConnected } from '../../testing/networkMock';
@@ -28,7 +28,6 @@ async function renderJobs(): Promise<void> {
 }
 
 beforeEach(() => {
-  discardJobSearches();
   api.onGet('/jobs/count').reply(({ params }) => [200, { count: params.has('type') ? 86 : 1284 }]);
   api.onGet('/catalog/regions').reply(200, { items: [{ id: 'leeds', name: 'Leeds' }], nextPage: null });
   api.onGet('/catalog/industries').reply(200, { items: [], nextPage: null });

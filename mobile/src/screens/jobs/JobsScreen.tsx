@@ -11,6 +11,7 @@ import { TabScreen } from '../../components/TabScreen';
 import { getSearchQuery, useDebouncedSearch } from '../../hooks/useDebouncedSearch';
 import type { TabScreenProps } from '../../navigation/types';
 import { addRecentSearch, countFilters, updateJobSearch, useJobSearchStore } from '../../stores/jobSearch';
+import { spacing } from '../../theme';
 
 export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement {
   const text = useJobSearchStore((state) => state.text);
@@ -18,6 +19,7 @@ export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement
   const query = useDebouncedSearch(text);
   // It outlasts the field's focus: removing the suggestions on blur would move the card that is being tapped.
   const [isTyping, setIsTyping] = useState(false);
+  const [focusCount, setFocusCount] = useState(0);
   const [filterScope, setFilterScope] = useState<FilterScope | null>(null);
   const filterCount = countFilters(filters);
 
@@ -58,7 +60,10 @@ export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement
                 label="Search jobs"
                 placeholder="Title, skill or company"
                 value={text}
-                onFocus={() => setIsTyping(true)}
+                onFocus={() => {
+                  setIsTyping(true);
+                  setFocusCount(focusCount + 1);
+                }}
                 onChangeText={(changedText) => {
                   setIsTyping(true);
                   updateJobSearch({ text: changedText });
@@ -78,7 +83,7 @@ export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement
         </>
       }
     >
-      <JobResults query={query} filters={filters} suggestions={isTyping ? suggestions : null} />
+      <JobResults query={query} filters={filters} suggestions={isTyping ? suggestions : null} focusCount={focusCount} />
       {filterScope && (
         <FilterSheet scope={filterScope} query={query} filters={filters} onClose={() => setFilterScope(null)} />
       )}
@@ -87,6 +92,6 @@ export function JobsScreen({ navigation }: TabScreenProps<'Jobs'>): ReactElement
 }
 
 const styles = StyleSheet.create({
-  searchRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   searchField: { flex: 1 },
 });

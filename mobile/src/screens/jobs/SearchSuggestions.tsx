@@ -13,7 +13,7 @@ import { useSearchSuggestions } from '../../data/jobs';
 import { updateJobSearch, useJobSearchStore, type JobFilters } from '../../stores/jobSearch';
 import { sizes, spacing } from '../../theme';
 
-/** Leaves the first result visible above the keyboard. */
+/** All of them fit above the keyboard of a small phone. */
 const MAX_SUGGESTION_COUNT = 4;
 
 const SUGGESTION_KINDS: Record<SearchSuggestion['kind'], { icon: IconName; note?: string }> = {
