@@ -43,7 +43,7 @@ async function sendContent(target: LetterDraft['target'], content: LetterContent
   const response =
     target.letterId === null
       ? await createCoverLetter({ body: { ...fields, clientId: target.clientId } })
-      : await updateCoverLetter({ path: { letter_id: target.letterId }, body: { ...fields, version: target.version } });
+      : await updateCoverLetter({ path: { letterId: target.letterId }, body: { ...fields, version: target.version } });
   return response.data;
 }
 

@@ -49,6 +49,8 @@ export function useCoverLetters(): UseQueryResult<CoverLetter[]> {
     queryFn: () => fetchLetters(),
     select: useCallback((letters: CoverLetter[]) => applyDrafts(letters, drafts), [drafts]),
     enabled: useIsSignedIn(),
+    // Editing an outdated cached letter would create a conflict copy.
+    refetchOnMount: 'always',
   });
 }
 
@@ -81,7 +83,7 @@ async function deleteLetter({ letter, draftKey }: LetterEntry): Promise<void> {
   const draft = draftKey ? readLetterDraft(draftKey) : undefined;
   const letterId = draft ? draft.target.letterId : letter?.id;
   if (letterId) {
-    await deleteCoverLetter({ path: { letter_id: letterId } }).catch((error: unknown) => {
+    await deleteCoverLetter({ path: { letterId } }).catch((error: unknown) => {
       if (getErrorCode(error) !== 'not_found') throw error;
     });
     updateCachedLetters((letters) => letters.filter(({ id }) => id !== letterId));

@@ -50,7 +50,8 @@ function syncDraft(key: string): Promise<void> {
 export async function syncLetterDrafts(): Promise<void> {
   if (!onlineManager.isOnline()) return;
   const results = await Promise.allSettled(readDirtyLetterDrafts().map(({ key }) => syncDraft(key)));
-  useLetterSyncStore.setState({ hasSyncError: results.some(({ status }) => status === 'rejected') });
+  const hasFailed = results.some(({ status }) => status === 'rejected');
+  useLetterSyncStore.setState(({ failureCount }) => ({ failureCount: hasFailed ? failureCount + 1 : 0 }));
 }
 
 export class LetterTooLongError extends Error {}

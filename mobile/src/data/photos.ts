@@ -44,7 +44,7 @@ export function useRemovePhoto(): WriteMutation<void> {
 }
 
 async function fetchDataUri(imageId: string): Promise<string> {
-  const response = await getImage({ path: { image_id: imageId }, responseType: 'arraybuffer' });
+  const response = await getImage({ path: { imageId }, responseType: 'arraybuffer' });
   // The generated type describes the default `responseType`, a Blob.
   const bytes = new Uint8Array(response.data as unknown as ArrayBuffer);
   return `data:image/jpeg;base64,${btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''))}`;

@@ -5,7 +5,7 @@ import { syncLetterDrafts } from '../data/letterSync';
 import { useHasUnsyncedLetters, useLetterSyncStore } from '../stores/letterDrafts';
 
 const AUTOSAVE_INTERVAL_MS = 1500;
-const RETRY_INTERVAL_MS = 15_000;
+const MAX_RETRY_DELAY_MS = 10_000;
 
 /** While a letter draft is dirty, sends it at an interval, on reconnection and on a foreground change. */
 export function useLetterSync(): void {
@@ -18,7 +18,8 @@ export function useLetterSync(): void {
 
     async function syncAndReschedule(): Promise<void> {
       await syncLetterDrafts();
-      const delayMs = useLetterSyncStore.getState().hasSyncError ? RETRY_INTERVAL_MS : AUTOSAVE_INTERVAL_MS;
+      const { failureCount } = useLetterSyncStore.getState();
+      const delayMs = Math.min(AUTOSAVE_INTERVAL_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
       if (isActive) timer = setTimeout(syncAndReschedule, delayMs);
     }
 

@@ -23,7 +23,8 @@ export const useLetterDraftStore = create<LetterDraftState>()(
   }),
 );
 
-export const useLetterSyncStore = create(() => ({ hasSyncError: false, hasStorageError: false }));
+/** `failureCount` is the number of consecutive syncs that failed. */
+export const useLetterSyncStore = create(() => ({ failureCount: 0, hasStorageError: false }));
 
 /** Never rejects: on a full disk, the drafts in memory must still reach the server. */
 async function writeDrafts(update: (drafts: StoredLetterDraft[]) => StoredLetterDraft[]): Promise<void> {

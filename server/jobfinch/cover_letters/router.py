@@ -1,10 +1,14 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Path
 
 from jobfinch.auth.dependencies import CurrentUser
 from jobfinch.cover_letters import service
 from jobfinch.cover_letters.schemas import CoverLetter, CoverLetterConflict, CoverLetterCreate, CoverLetterUpdate
 from jobfinch.database import DatabaseSession
 from jobfinch.pagination import Page, PageQuery
+
+LetterId = Annotated[int, Path(alias="letterId")]
 
 router = APIRouter(prefix="/cover-letters", tags=["cover-letters"])
 
@@ -20,18 +24,18 @@ def create_cover_letter(session: DatabaseSession, user: CurrentUser, body: Cover
     return CoverLetter.model_validate(service.create_cover_letter(session, user, body))
 
 
-@router.get("/{letter_id}")
-def get_cover_letter(session: DatabaseSession, user: CurrentUser, letter_id: int) -> CoverLetter:
+@router.get("/{letterId}")
+def get_cover_letter(session: DatabaseSession, user: CurrentUser, letter_id: LetterId) -> CoverLetter:
     return CoverLetter.model_validate(service.get_cover_letter(session, user, letter_id))
 
 
-@router.put("/{letter_id}", responses={409: {"model": CoverLetterConflict}})
+@router.put("/{letterId}", responses={409: {"model": CoverLetterConflict}})
 def update_cover_letter(
-    session: DatabaseSession, user: CurrentUser, letter_id: int, body: CoverLetterUpdate
+    session: DatabaseSession, user: CurrentUser, letter_id: LetterId, body: CoverLetterUpdate
 ) -> CoverLetter:
     return CoverLetter.model_validate(service.update_cover_letter(session, user, letter_id, body))
 
 
-@router.delete("/{letter_id}", status_code=204)
-def delete_cover_letter(session: DatabaseSession, user: CurrentUser, letter_id: int) -> None:
+@router.delete("/{letterId}", status_code=204)
+def delete_cover_letter(session: DatabaseSession, user: CurrentUser, letter_id: LetterId) -> None:
     service.delete_cover_letter(session, user, letter_id)

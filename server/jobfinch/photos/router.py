@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Response, UploadFile
+from fastapi import APIRouter, Depends, Path, Response, UploadFile
 
 from jobfinch.auth.dependencies import CurrentUser, OptionalUser
 from jobfinch.companies.api_keys import api_key_header, get_current_company
@@ -28,12 +28,15 @@ def delete_cv_photo(session: DatabaseSession, user: CurrentUser) -> Cv:
 
 
 @router.get(
-    "/images/{image_id}",
+    "/images/{imageId}",
     response_class=Response,
     responses={200: {"content": {"image/jpeg": BINARY_CONTENT, "image/png": BINARY_CONTENT}}},
 )
 def get_image(
-    session: DatabaseSession, user: OptionalUser, api_key: Annotated[str | None, Depends(api_key_header)], image_id: str
+    session: DatabaseSession,
+    user: OptionalUser,
+    api_key: Annotated[str | None, Depends(api_key_header)],
+    image_id: Annotated[str, Path(alias="imageId")],
 ) -> Response:
     """A logo is public. A photo is served to its owner and to employers who received it with an application."""
     reader = get_current_company(session, api_key) if api_key and user is None else user

@@ -1,7 +1,6 @@
 import type { Cv } from '@jobfinch/core/api';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { setCvTemplate } from '../../stores/cvTemplate';
 import { buildCv, EMPTY_CV } from '../../testing/cvFixtures';
 import type { FakeServices } from '../../testing/fakeServices';
 import { api, renderApp } from '../../testing/renderApp';
@@ -19,8 +18,6 @@ async function pressShare(): Promise<void> {
 function getPreviewHtml(): string {
   return screen.getByLabelText('CV document').props.source.html;
 }
-
-beforeEach(() => setCvTemplate('modern'));
 
 test('selecting a template changes the document', async () => {
   await openPreview();

@@ -4,7 +4,6 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { LettersParamList } from './routes';
 import { navigationRef } from '../../navigation/navigationRef';
-import { useLetterDraftStore } from '../../stores/letterDrafts';
 import { buildLetter, createLetterReply } from '../../testing/letterFixtures';
 import { setNetworkConnected } from '../../testing/networkMock';
 import { api, renderApp } from '../../testing/renderApp';
@@ -28,7 +27,6 @@ async function typeBody(text: string): Promise<void> {
 }
 
 beforeEach(() => {
-  useLetterDraftStore.setState({ drafts: [] });
   jest.mocked(useKeyboardState).mockReturnValue(false);
 });
 
@@ -103,6 +101,13 @@ test('with the keyboard open, the title is hidden and the action stays reachable
 
   expect(screen.queryByLabelText('Title')).toBeNull();
   expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+});
+
+test('without a session the editor accepts no text', async () => {
+  await renderApp({ account: null, route: { name: 'CoverLetterEditor' } });
+
+  expect(screen.getByText('Sign in to keep writing')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Letter')).toBeNull();
 });
 
 test('a letter that no longer exists is explained', async () => {

@@ -11,12 +11,12 @@ import { useCoverLetters, useSaveLetter } from '../../data/coverLetters';
 import { syncLetterDrafts } from '../../data/letterSync';
 import type { RootScreenProps } from '../../navigation/types';
 import { editLetterDraft, findDirtyDraftKey, useLetterDraft } from '../../stores/letterDrafts';
-import { useUserId } from '../../stores/session';
+import { useIsSignedIn } from '../../stores/session';
 
 export function CoverLetterEditorScreen({ navigation, route }: RootScreenProps<'CoverLetterEditor'>): ReactElement {
   const { letterId, returnToJobId, suggestedTitle = '' } = route.params ?? {};
   const [draftKey] = useState(() => route.params?.draftKey ?? findDirtyDraftKey(letterId) ?? randomUUID());
-  const userId = useUserId();
+  const isSignedIn = useIsSignedIn();
   const query = useCoverLetters();
   const saving = useSaveLetter();
   const draft = useLetterDraft(draftKey);
@@ -26,6 +26,18 @@ export function CoverLetterEditorScreen({ navigation, route }: RootScreenProps<'
     navigation.setOptions({ headerRight: () => <LetterSaveStatus draftKey={draftKey} /> });
     return () => void syncLetterDrafts();
   }, [navigation, draftKey]);
+
+  // This also unmounts the rich text editor, whose own copy of the text the next account must not see.
+  if (!isSignedIn) {
+    return (
+      <EmptyState
+        icon="lock-closed"
+        title="Sign in to keep writing"
+        message="Anything you wrote is still on this phone."
+        action={{ label: 'Sign in', onPress: () => navigation.navigate('SignIn') }}
+      />
+    );
+  }
 
   if (letterId && !letter && !draft) {
     return (
@@ -64,8 +76,6 @@ export function CoverLetterEditorScreen({ navigation, route }: RootScreenProps<'
 
   return (
     <LetterForm
-      // The rich text editor holds its own copy of the text, which the next account to sign in must not see.
-      key={userId}
       content={{ title, body }}
       onChange={(changes) => editLetterDraft(draftKey, { title, ...changes }, letter)}
       action={action}

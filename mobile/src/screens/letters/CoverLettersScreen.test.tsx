@@ -24,8 +24,6 @@ function storeNewDraft(userId: string): void {
   });
 }
 
-beforeEach(() => void useLetterDraftStore.setState({ drafts: [] }));
-
 test('lists the letters of every page, most recently edited first', async () => {
   api.onGet('/cover-letters').replyOnce(200, { items: [buildLetter()], nextPage: 'next' });
   await openList([buildLetter({ id: 3, title: 'Retail', updatedAt: '2027-01-06T09:00:00Z' })]);

@@ -8,10 +8,10 @@ import { useLetterDraft, useLetterSyncStore } from '../../stores/letterDrafts';
 export function LetterSaveStatus({ draftKey }: { draftKey: string }): ReactElement | null {
   const draft = useLetterDraft(draftKey);
   const isOnline = useIsOnline();
-  const { hasSyncError, hasStorageError } = useLetterSyncStore();
+  const { failureCount, hasStorageError } = useLetterSyncStore();
 
   if (!draft) return null;
   if (!draft.isDirty) return <SaveStatus status="saved" />;
-  if (isOnline && !hasSyncError && isWithinLetterLimits(draft.content)) return <SaveStatus status="saving" />;
+  if (isOnline && failureCount === 0 && isWithinLetterLimits(draft.content)) return <SaveStatus status="saving" />;
   return <SaveStatus status={hasStorageError ? 'notSaved' : 'savedLocally'} />;
 }

@@ -33,7 +33,11 @@ const EXTENSIONS = [
   }),
 ];
 
-const EDITOR_PROPS = { attributes: { role: 'textbox', 'aria-label': 'Letter', 'aria-multiline': 'true' } };
+const EDITOR_PROPS = {
+  attributes: { role: 'textbox', 'aria-label': 'Letter', 'aria-multiline': 'true' },
+  // Inside a word processor's inline wrapper, whitespace between blocks would become empty paragraphs.
+  transformPastedHTML: (html: string) => html.replace(/>\s+(?=<(?:p|h[1-6]|ul|ol|li|div)\b)/gi, '>'),
+};
 
 /** An Expo DOM component: on a phone it runs in a WebView, and its props and callbacks cross an asynchronous bridge. */
 export default function RichTextEditor({
