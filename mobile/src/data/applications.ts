@@ -34,7 +34,7 @@ export function useApplicationCounts(): UseQueryResult<ApplicationCounts> {
 }
 
 export function useApplication(applicationId: number): UseQueryResult<ApplicationDetail> {
-  return useQuery({ ...getApplicationOptions({ path: { application_id: applicationId } }), enabled: useIsSignedIn() });
+  return useQuery({ ...getApplicationOptions({ path: { applicationId } }), enabled: useIsSignedIn() });
 }
 
 export function refreshApplications(): Promise<void> {
@@ -43,7 +43,7 @@ export function refreshApplications(): Promise<void> {
 
 /** Caches the application that a write returned, and refetches the list and counts that it affects. */
 export async function storeApplication(application: ApplicationDetail): Promise<void> {
-  const { queryKey } = getApplicationOptions({ path: { application_id: application.id } });
+  const { queryKey } = getApplicationOptions({ path: { applicationId: application.id } });
   // A fetch that started before the write would restore the previous state.
   await queryClient.cancelQueries({ queryKey });
   // A response that arrives after sign-out must not put personal data back on the phone.
@@ -57,7 +57,7 @@ export function useWithdrawApplication(applicationId: number): WriteMutation<App
   return useWriteMutation({
     action: 'withdraw your application',
     errorMessages: { not_withdrawable: 'The employer has already acted on it.' },
-    mutationFn: async () => (await withdrawApplication({ path: { application_id: applicationId } })).data,
+    mutationFn: async () => (await withdrawApplication({ path: { applicationId } })).data,
     onSuccess: storeApplication,
     onError: async (error) => {
       const conflict = getErrorBody<ApplicationConflict>(error, 'not_withdrawable');
@@ -69,8 +69,7 @@ export function useWithdrawApplication(applicationId: number): WriteMutation<App
 export function useSaveNote(applicationId: number): WriteMutation<ApplicationDetail, string> {
   return useWriteMutation({
     action: 'save your note',
-    mutationFn: async (note: string) =>
-      (await updateApplicationNote({ path: { application_id: applicationId }, body: { note } })).data,
+    mutationFn: async (note: string) => (await updateApplicationNote({ path: { applicationId }, body: { note } })).data,
     onSuccess: async (application, note) => {
       await storeApplication(application);
       confirmNoteDraft(applicationId, note);

@@ -2,6 +2,7 @@ from typing import Any
 
 from fastapi import APIRouter
 
+from jobfinch.applications.dependencies import ApplicationId
 from jobfinch.applications.schemas import (
     ApplicationConflict,
     ApplicationCounts,
@@ -45,19 +46,21 @@ def count_applications(user: CurrentUser, session: DatabaseSession) -> Applicati
     return count_own_applications(session, user)
 
 
-@router.get("/{application_id}")
-def get_application(application_id: int, user: CurrentUser, session: DatabaseSession) -> ApplicationDetail:
+@router.get("/{applicationId}")
+def get_application(application_id: ApplicationId, user: CurrentUser, session: DatabaseSession) -> ApplicationDetail:
     return build_application_detail(session, get_own_application(session, user, application_id))
 
 
-@router.post("/{application_id}/withdraw", responses=CONFLICT_RESPONSES)
-def withdraw_application(application_id: int, user: CurrentUser, session: DatabaseSession) -> ApplicationDetail:
+@router.post("/{applicationId}/withdraw", responses=CONFLICT_RESPONSES)
+def withdraw_application(
+    application_id: ApplicationId, user: CurrentUser, session: DatabaseSession
+) -> ApplicationDetail:
     return build_application_detail(session, withdraw_own_application(session, user, application_id))
 
 
-@router.put("/{application_id}/note")
+@router.put("/{applicationId}/note")
 def update_application_note(
-    application_id: int, body: ApplicationNoteInput, user: CurrentUser, session: DatabaseSession
+    application_id: ApplicationId, body: ApplicationNoteInput, user: CurrentUser, session: DatabaseSession
 ) -> ApplicationDetail:
     """Replace the private note. The employer neither reads it nor learns that it changed."""
     application = get_own_application(session, user, application_id)

@@ -2,6 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
+from jobfinch.applications.dependencies import ApplicationId
 from jobfinch.applications.employers import (
     add_message,
     build_employer_application,
@@ -35,22 +36,22 @@ def list_employer_applications(
     return list_received_applications(session, company, job_id, updated_since, page)
 
 
-@router.get("/{application_id}")
+@router.get("/{applicationId}")
 def get_employer_application(
-    application_id: int, company: CurrentCompany, session: DatabaseSession
+    application_id: ApplicationId, company: CurrentCompany, session: DatabaseSession
 ) -> EmployerApplication:
     return build_employer_application(get_received_application(session, company, application_id))
 
 
-@router.post("/{application_id}/status")
+@router.post("/{applicationId}/status")
 def set_application_status(
-    application_id: int, body: ApplicationStatusInput, company: CurrentCompany, session: DatabaseSession
+    application_id: ApplicationId, body: ApplicationStatusInput, company: CurrentCompany, session: DatabaseSession
 ) -> EmployerApplication:
     return build_employer_application(change_status(session, company, application_id, body.status))
 
 
-@router.post("/{application_id}/messages", status_code=201)
+@router.post("/{applicationId}/messages", status_code=201)
 def send_application_message(
-    application_id: int, body: ApplicationMessageInput, company: CurrentCompany, session: DatabaseSession
+    application_id: ApplicationId, body: ApplicationMessageInput, company: CurrentCompany, session: DatabaseSession
 ) -> ApplicationMessage:
     return ApplicationMessage.model_validate(add_message(session, company, application_id, body))
