@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { ListRow, RowGroup } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { SectionHeader } from '../../components/SectionHeader';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn';
 
 export function GuestActivity(): ReactElement {
   const requireSignIn = useRequireSignIn();
   return (
     <ScrollScreen>
-      <SectionHeader title="Your job search, in one place" />
+      <EmptyState
+        icon="pulse"
+        title="Your job search, in one place"
+        message="Sign in to keep track of it all."
+        action={{ label: 'Sign in or register', onPress: () => requireSignIn({ action: 'see your activity' }) }}
+      />
       <RowGroup>
         <ListRow
           icon="paper-plane"
@@ -30,7 +34,6 @@ export function GuestActivity(): ReactElement {
           subtitle="Get an alert at once, or a digest each morning."
         />
       </RowGroup>
-      <Button label="Sign in or register" onPress={() => requireSignIn({ action: 'see your activity' })} />
     </ScrollScreen>
   );
 }

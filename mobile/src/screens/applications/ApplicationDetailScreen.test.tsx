@@ -2,7 +2,6 @@ import type { ApplicationDetail } from '@jobfinch/core/api';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { discardNoteDrafts } from '../../stores/noteDrafts';
 import { buildApplication } from '../../testing/applicationFactories';
 import { pressButton } from '../../testing/interactions';
 import { buildJobSummary } from '../../testing/jobFactories';
@@ -123,7 +122,6 @@ describe('withdrawal', () => {
 
 describe('private note', () => {
   async function typeNote(text: string) {
-    discardNoteDrafts();
     await renderApplication();
     await pressButton(/^Add a private note/);
     fireEvent.changeText(await screen.findByLabelText('Note'), text);

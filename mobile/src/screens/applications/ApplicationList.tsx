@@ -40,7 +40,7 @@ export function ApplicationList(): ReactElement {
         <EmptyState
           icon="paper-plane"
           title="No applications yet"
-          message="Apply to a job, and follow every step of it here."
+          message="Apply to a job and follow every step here."
           action={{ label: 'Find jobs', onPress: () => navigation.navigate('Tabs', { screen: 'Jobs' }) }}
         />
       }
