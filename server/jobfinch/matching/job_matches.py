@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session, joinedload, selectinload
 
 from jobfinch.accounts.models import User
 from jobfinch.catalog.schemas import CatalogItem
+from jobfinch.cv.models import CvSkill
 from jobfinch.hidden_items.conditions import build_visible_condition
 from jobfinch.jobs.models import Job, JobSkill
 from jobfinch.matching.profile import MAX_MATCH_COUNT, SKILL_POINTS, load_cv_industry_ids, load_cv_skill_ids
@@ -31,14 +32,22 @@ def find_top_scores(session: Session, user: User, criteria: MatchCriteria) -> di
     """Return scores by job id, best first. Every source is worth at least the minimum score of 2."""
     # One index range for each source of points reads far fewer rows than testing every job.
     points = union_all(
-        select(JobSkill.job_id, literal(SKILL_POINTS).label("points")).where(JobSkill.skill_id.in_(criteria.skill_ids)),
+        select(JobSkill.job_id, literal(SKILL_POINTS).label("points"))
+        .join(CvSkill, CvSkill.skill_id == JobSkill.skill_id)
+        .where(CvSkill.user_id == user.id),
         select(Job.id, literal(INDUSTRY_POINTS)).where(Job.industry_id.in_(criteria.industry_ids)),
         *(
             select(Job.id, literal(SUBSCRIPTION_POINTS)).where(build_job_condition(subscription))
             for subscription in criteria.subscriptions
         ),
     ).subquery()
-    scores = select(points.c.job_id, func.sum(points.c.points).label("score")).group_by(points.c.job_id).subquery()
+    scores = (
+        select(points.c.job_id, func.sum(points.c.points).label("score"))
+        # Groups by sorting, which is faster than updating a temporary table once for each row.
+        .prefix_with("SQL_BIG_RESULT")
+        .group_by(points.c.job_id)
+        .subquery()
+    )
     statement = (
         select(scores)
         # With the sorted scores as the outer table, job rows are read only until the limit is reached.
