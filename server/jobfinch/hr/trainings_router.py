@@ -1,18 +1,15 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Path
+from fastapi import APIRouter
 
 from jobfinch.companies.api_keys import CurrentCompany
 from jobfinch.database import DatabaseSession
+from jobfinch.hr.jobs_router import ExternalId
 from jobfinch.trainings import publishing
 from jobfinch.trainings.schemas import EmployerTraining, TrainingInput
 
 router = APIRouter(prefix="/trainings")
 
-ExternalId = Annotated[str, Path(alias="externalId", max_length=100, description="The employer's own id.")]
 
-
-@router.put("/{externalId}")
+@router.put("/{externalId:path}")
 def publish_training(
     external_id: ExternalId, body: TrainingInput, company: CurrentCompany, session: DatabaseSession
 ) -> EmployerTraining:
@@ -20,6 +17,6 @@ def publish_training(
     return EmployerTraining.model_validate(publishing.upsert_training(session, company, external_id, body))
 
 
-@router.delete("/{externalId}", status_code=204)
+@router.delete("/{externalId:path}", status_code=204)
 def delete_training(external_id: ExternalId, company: CurrentCompany, session: DatabaseSession) -> None:
     publishing.delete_training(session, company, external_id)

@@ -25,6 +25,10 @@ def test_publishing_a_known_external_id_replaces_the_training(client, employer):
     assert [skill["name"] for skill in replaced["skills"]] == ["SQL"]
 
 
+def test_an_external_id_may_contain_a_slash(client, employer):
+    assert post_training(client, employer, "2027%2F14")["externalId"] == "2027/14"
+
+
 def test_external_ids_are_scoped_to_the_company(client, employer):
     first = post_training(client, employer, "t-1")
 
