@@ -7,14 +7,16 @@ import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
 import { FollowButton } from '../subscriptions/FollowButton';
 
-/** Follow sits beside a short name, and takes its own row below a long one. */
+const LONG_NAME_LENGTH = 40;
+
+/** Follow wraps below a long name. A hidden company has no Follow, because it sends no alerts. */
 export function CompanyHeading({ company }: { company: CompanyDetail }): ReactElement {
   return (
     <View style={styles.heading}>
       <View style={styles.identity}>
         <CompanyLogo company={company} size={64} />
         <View style={styles.names}>
-          <Text role="heading" selectable variant="heading">
+          <Text role="heading" selectable variant={company.name.length > LONG_NAME_LENGTH ? 'section' : 'heading'}>
             {company.name}
           </Text>
           <Text variant="caption" color="muted">
@@ -22,9 +24,11 @@ export function CompanyHeading({ company }: { company: CompanyDetail }): ReactEl
           </Text>
         </View>
       </View>
-      <View style={styles.follow}>
-        <FollowButton company={company} />
-      </View>
+      {!company.isHidden && (
+        <View style={styles.follow}>
+          <FollowButton company={company} />
+        </View>
+      )}
     </View>
   );
 }

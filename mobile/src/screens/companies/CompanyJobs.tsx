@@ -20,6 +20,7 @@ export function CompanyJobs({ company }: { company: CompanyDetail }): ReactEleme
     label: `See all ${formatNumber(company.openJobsCount)}`,
     onPress: () => navigation.navigate('CompanyJobs', { companyId: company.id }),
   };
+  const followHint = company.isFollowed ? 'We’ll tell you about the next one.' : 'Follow to hear about the next one.';
   return (
     <>
       <SectionHeader title="Open jobs" action={company.openJobsCount > PREVIEW_JOB_COUNT ? seeAllAction : undefined} />
@@ -29,11 +30,7 @@ export function CompanyJobs({ company }: { company: CompanyDetail }): ReactEleme
           <ListRow
             icon="notifications"
             title="No open jobs right now"
-            subtitle={
-              company.isFollowed
-                ? 'We’ll tell you about the next one.'
-                : 'Follow this company to hear about its next one.'
-            }
+            subtitle={company.isHidden ? null : followHint}
           />
         </RowGroup>
       )}

@@ -5,23 +5,26 @@ import type { ReactElement } from 'react';
 import { IconLine } from '../../components/IconLine';
 import { StatRow, StatTile } from '../../components/StatTile';
 
+const NO_VALUE = '–';
+
 export function CompanyStats({ company }: { company: CompanyDetail }): ReactElement {
   const { openJobsCount, responseRate, medianResponseDays } = company;
   return (
     <>
       <StatRow>
         <StatTile value={formatNumber(openJobsCount)} label={openJobsCount === 1 ? 'Open job' : 'Open jobs'} />
-        {responseRate !== null && <StatTile value={formatPercent(responseRate)} label="Answered" />}
-        {medianResponseDays !== null && (
-          <StatTile value={formatResponseDays(medianResponseDays)} label="Typical reply" />
-        )}
+        <StatTile value={responseRate === null ? NO_VALUE : formatPercent(responseRate)} label="Answered" />
+        <StatTile
+          value={medianResponseDays === null ? NO_VALUE : formatResponseDays(medianResponseDays)}
+          label="Typical reply"
+        />
       </StatRow>
       <IconLine
         icon="information-circle-outline"
         text={
           responseRate === null
             ? 'Too few applications to tell how often they answer.'
-            : 'From Jobfinch applications in the last 6 months.'
+            : 'From the last 6 months’ applications.'
         }
       />
     </>

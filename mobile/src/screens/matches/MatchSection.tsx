@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { describeMissingMatches, type Matches, type MatchKind } from './matchKinds';
 import { Banner } from '../../components/Banner';
 import { ListRow, RowGroup } from '../../components/ListRow';
 import type { QueryState } from '../../components/QueryView';
@@ -7,7 +8,6 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonCards } from '../../components/Skeleton';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useIsSignedIn } from '../../stores/session';
-import { describeMissingMatches, type Matches, type MatchKind } from './matchKinds';
 
 /** "Matching for you" above a list. It loads and fails on its own, so it never delays that list. */
 export function MatchSection<Match>({

@@ -68,7 +68,7 @@ export function RegistrationScreen({ route, navigation }: RootScreenProps<'Train
       </View>
       {/* WKWebView avoids the keyboard itself. An edge-to-edge Android window is not resized for it. */}
       <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.page}>
-        {/* A failed page stays mounted, so that its history still leads back to the form. */}
+        {/* A failed page stays mounted, so that Previous page still works. */}
         <View aria-hidden={hasFailed} collapsable={false} style={hasFailed ? styles.hidden : styles.fill}>
           <WebView
             key={load.count}

@@ -1,0 +1,40 @@
+import { createSeeker, expect, failRequests, getSampleJob, getSampleSeeker, openApp, scene } from '../harness';
+
+scene('strip', async ({ page }) => {
+  await openApp(page, { seeker: getSampleSeeker() });
+  await expect(page.getByRole('group', { name: 'Matching jobs' })).toBeVisible();
+});
+
+scene('strip of a new user', async ({ page }) => {
+  await openApp(page, { seeker: await createSeeker() });
+  await expect(page.getByText('See jobs that fit you')).toBeVisible();
+});
+
+scene('strip error', async ({ page }) => {
+  await failRequests(page, '/matches');
+  await openApp(page, { seeker: getSampleSeeker() });
+  await expect(page.getByText('Couldn’t load your matches.')).toBeVisible();
+});
+
+scene('jobs', async ({ page }) => {
+  await openApp(page, { seeker: getSampleSeeker() });
+  await page.getByRole('button', { name: 'See all matching jobs' }).tap();
+  await expect(page.getByText(/^Best first/)).toBeVisible();
+});
+
+scene('trainings', async ({ page }) => {
+  await openApp(page, { seeker: getSampleSeeker(), path: '/trainings' });
+  await page.getByRole('button', { name: 'See all matching trainings' }).tap();
+  await expect(page.getByText(/^Best first/)).toBeVisible();
+});
+
+scene('skill gap', async ({ page }) => {
+  await openApp(page, { seeker: getSampleSeeker(), path: `/jobs/${getSampleJob('Data Analyst').id}` });
+  await expect(page.getByRole('button', { name: 'Learn Power BI' })).toBeVisible();
+});
+
+scene('skill gap after adding a skill', async ({ page }) => {
+  await openApp(page, { seeker: await createSeeker(), path: `/jobs/${getSampleJob('Data Analyst').id}` });
+  await page.getByRole('button', { name: 'Add SQL to your CV' }).tap();
+  await expect(page.getByText('SQL added to your CV')).toBeVisible();
+});

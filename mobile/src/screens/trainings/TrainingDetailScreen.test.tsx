@@ -1,0 +1,51 @@
+import type { TrainingDetail } from '@jobfinch/core/api';
+import { act, screen } from '@testing-library/react-native';
+
+import { pressButton } from '../../testing/interactions';
+import { setNetworkConnected } from '../../testing/networkMock';
+import { api, renderApp } from '../../testing/renderApp';
+import { buildTraining } from '../../testing/trainingFactories';
+
+async function renderTraining(overrides: Partial<TrainingDetail> = {}): Promise<void> {
+  api.onGet('/trainings/3').reply(200, buildTraining(overrides));
+  await renderApp({ account: null, route: { name: 'TrainingDetail', params: { trainingId: 3 } } });
+  await screen.findByRole('heading', { name: 'Power BI for Analysts' });
+}
+
+it('shows the training’s facts', async () => {
+  await renderTraining();
+
+  for (const text of ['Lumen Academy', '18 January 2099', '12 February 2099', 'Online', '£149', 'Power BI']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+it('opens the registration page in the in-app browser', async () => {
+  await renderTraining();
+
+  await pressButton('Register');
+
+  expect(await screen.findByLabelText('Registration page')).toHaveProp('source', { uri: buildTraining().registerUrl });
+});
+
+it('blocks Register while offline', async () => {
+  await renderTraining();
+  await act(async () => setNetworkConnected(false));
+
+  await pressButton('Register');
+
+  expect(await screen.findByText('Connect to register.')).toBeOnTheScreen();
+});
+
+it('warns that a training has started', async () => {
+  await renderTraining({ hasStarted: true });
+
+  expect(screen.getByText(/^Already started/)).toBeOnTheScreen();
+});
+
+it('offers no registration for an ended training', async () => {
+  await renderTraining({ hasStarted: true, hasEnded: true });
+
+  expect(screen.getByText('This training has ended.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Register' })).toBeNull();
+});
