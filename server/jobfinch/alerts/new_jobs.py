@@ -12,7 +12,7 @@ from jobfinch.models import UtcDateTime
 from jobfinch.notifications.bulk import broadcast_notification
 from jobfinch.notifications.models import Notification, NotificationEvent
 from jobfinch.notifications.service import build_notification_values
-from jobfinch.subscriptions.criteria import select_matching_subscription_ids
+from jobfinch.subscriptions.criteria import find_matching_subscription_ids
 from jobfinch.subscriptions.models import Subscription, SubscriptionFrequency
 
 
@@ -22,9 +22,10 @@ def list_unalerted_job_ids(session: Session) -> list[int]:
 
 def alert_subscribers(session: Session, job: Job, opening: JobOpening) -> None:
     matches = (
-        select_matching_subscription_ids(session, job)
+        select(Subscription.id)
         .join(User, User.id == Subscription.user_id)
         .where(
+            Subscription.id.in_(find_matching_subscription_ids(session, job)),
             Subscription.active,
             # The recipients do not depend on how long the task waited in the queue.
             Subscription.created_at <= opening.opened_at,

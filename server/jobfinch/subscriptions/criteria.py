@@ -1,13 +1,13 @@
 """The one matching rule: a job matches criteria if it has one value of each of their groups.
 
 `list_criterion_groups` defines the groups. `build_job_condition` finds the jobs of one subscription, and
-`select_matching_subscription_ids` the subscriptions of one job. Neither checks that the job is open or not hidden.
+`find_matching_subscription_ids` the subscriptions of one job. Neither checks that the job is open or not hidden.
 """
 
 from collections.abc import Sequence
 from typing import Any, NamedTuple
 
-from sqlalchemy import ColumnElement, Select, and_, false, func, select, union_all
+from sqlalchemy import ColumnElement, and_, false, func, select, union_all
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from jobfinch.clock import get_now
@@ -62,16 +62,15 @@ def build_job_condition(criteria: Subscription | SubscriptionCriteria) -> Column
 def index_criteria(subscription: Subscription) -> None:
     """Update the inverted index. Call it after every change to the criteria of `subscription`."""
     groups = list_criterion_groups(subscription)
-    subscription.group_count = len(groups)
     subscription.criteria_updated_at = get_now()
     subscription.indexed_criteria = [
-        IndexedCriterion(kind=group.kind, value=str(value), group_index=group_index)
+        IndexedCriterion(kind=group.kind, value=str(value), group_index=group_index, group_count=len(groups))
         for group_index, group in enumerate(groups)
         for value in group.values
     ]
 
 
-def select_matching_subscription_ids(session: Session, job: Job) -> Select[int]:
+def find_matching_subscription_ids(session: Session, job: Job) -> list[int]:
     value_conditions: dict[CriterionKind, ColumnElement[bool]] = {
         CriterionKind.KEYWORD: IndexedCriterion.value.in_(get_job_terms(session, job.id)),
         CriterionKind.SKILL: IndexedCriterion.value.in_(job.skill_ids),
@@ -80,17 +79,10 @@ def select_matching_subscription_ids(session: Session, job: Job) -> Select[int]:
         if (value := getattr(job, column.key)) is not None:
             value_conditions[kind] = IndexedCriterion.value == str(value)
 
-    entries = select(IndexedCriterion.subscription_id, IndexedCriterion.group_index)
+    entries = select(IndexedCriterion.subscription_id, IndexedCriterion.group_index, IndexedCriterion.group_count)
     matched_entries = union_all(
         *(entries.where(IndexedCriterion.kind == kind, condition) for kind, condition in value_conditions.items())
     ).subquery()
-    matched_groups = (
-        select(matched_entries.c.subscription_id, func.count(matched_entries.c.group_index.distinct()).label("total"))
-        .group_by(matched_entries.c.subscription_id)
-        .subquery()
-    )
-    return (
-        select(Subscription.id)
-        .join_from(matched_groups, Subscription, Subscription.id == matched_groups.c.subscription_id)
-        .where(Subscription.group_count == matched_groups.c.total)
-    )
+    subscription_id, group_index, group_count = matched_entries.c
+    has_all_groups = func.count(group_index.distinct()) == func.max(group_count)
+    return list(session.scalars(select(subscription_id).group_by(subscription_id).having(has_all_groups)))

@@ -44,7 +44,6 @@ class Subscription(Base):
     active: Mapped[bool]
     # True for the one subscription that the Follow button maintains.
     is_follow_list: Mapped[bool] = mapped_column(default=False)
-    group_count: Mapped[int] = mapped_column(SmallInteger)
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     criteria_updated_at: Mapped[datetime] = mapped_column(default=get_now)
     last_sent_at: Mapped[datetime | None]
@@ -65,3 +64,5 @@ class IndexedCriterion(Base):
         ForeignKey(Subscription.id, ondelete="CASCADE"), primary_key=True, index=True
     )
     group_index: Mapped[int] = mapped_column(SmallInteger)
+    # Repeated in each row, so that a partial match is rejected without reading its subscription.
+    group_count: Mapped[int] = mapped_column(SmallInteger)
