@@ -37,6 +37,7 @@ export function CatalogField({
       </ChipGroup>
       <Sheet
         isOpen={isSheetOpen}
+        isFullHeight
         onClose={closeSheet}
         title={label}
         footer={<Button label="Done" onPress={closeSheet} />}
