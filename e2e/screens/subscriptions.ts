@@ -1,0 +1,65 @@
+import type { Page } from '@playwright/test';
+
+import {
+  createSeeker,
+  expect,
+  failRequests,
+  getSampleEmployer,
+  getSampleSeeker,
+  openApp,
+  scene,
+  type Seeker,
+} from '../harness';
+
+async function tapButtons(page: Page, seeker: Seeker, ...names: string[]): Promise<void> {
+  await openApp(page, { seeker, path: '/profile' });
+  for (const name of ['Subscriptions', ...names]) await page.getByRole('button', { name }).tap();
+}
+
+scene('list', async ({ page }) => {
+  await tapButtons(page, await getSampleSeeker());
+  await expect(page.getByRole('switch', { name: 'Alerts for Data roles' })).toBeVisible();
+});
+
+scene('list empty', async ({ page }) => {
+  await tapButtons(page, await createSeeker());
+  await expect(page.getByRole('heading', { name: 'Hear about new jobs first' })).toBeVisible();
+});
+
+scene('list error', async ({ page }) => {
+  await failRequests(page, '/subscriptions');
+  await tapButtons(page, await getSampleSeeker());
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
+scene('list at the limit', async ({ page }) => {
+  const seeker = await createSeeker();
+  for (let index = 0; index < 10; index += 1) {
+    await seeker.createSubscription({
+      name: 'Senior reporting roles in the North West',
+      skills: ['SQL', 'Python', 'Power BI', 'Tableau'],
+      categories: ['Data and analytics'],
+      regions: ['Manchester', 'Leeds'],
+    });
+  }
+  await seeker.api.put(`/subscriptions/followed-companies/${(await getSampleEmployer('Northwave')).id}`);
+  await tapButtons(page, seeker);
+  await expect(page.getByText('Delete one to add another')).toBeVisible();
+});
+
+scene('editor', async ({ page }) => {
+  await tapButtons(page, await getSampleSeeker(), 'SQL at Northwave');
+  await page.getByRole('searchbox').fill('pow');
+  await expect(page.getByRole('button', { name: 'Add skill Power BI' })).toBeVisible();
+});
+
+scene('editor without criteria', async ({ page }) => {
+  await tapButtons(page, await getSampleSeeker(), 'New subscription', 'Save');
+  await expect(page.getByRole('alert')).toBeVisible();
+});
+
+scene('editor industry sheet', async ({ page }) => {
+  await tapButtons(page, await getSampleSeeker(), 'New subscription', 'Add industry');
+  await page.getByRole('checkbox', { name: 'Technology' }).tap();
+  await expect(page.getByRole('checkbox', { name: 'Technology' })).toBeChecked();
+});
