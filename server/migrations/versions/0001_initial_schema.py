@@ -240,7 +240,6 @@ def upgrade() -> None:
         ),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("is_follow_list", sa.Boolean(), nullable=False),
-        sa.Column("group_count", sa.SmallInteger(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("criteria_updated_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("last_sent_at", mysql.DATETIME(fsp=6), nullable=True),
@@ -379,6 +378,7 @@ def upgrade() -> None:
         sa.Column("value", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=100), nullable=False),
         sa.Column("subscription_id", sa.Integer(), nullable=False),
         sa.Column("group_index", sa.SmallInteger(), nullable=False),
+        sa.Column("group_count", sa.SmallInteger(), nullable=False),
         sa.ForeignKeyConstraint(
             ["subscription_id"],
             ["subscriptions.id"],
