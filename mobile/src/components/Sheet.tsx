@@ -91,7 +91,8 @@ function PresentedSheet({
       stackBehavior="push"
       topInset={topInset}
       enableDynamicSizing={!isFullHeight}
-      maxDynamicContentSize={windowHeight - topInset}
+      // The library ignores a move to position 0, so a sheet that grows must stop 1 point short of it.
+      maxDynamicContentSize={windowHeight - topInset - 1}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       keyboardBlurBehavior="restore"
       // By default the whole sheet is one "adjustable" element, which hides its controls from VoiceOver.

@@ -1,10 +1,10 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
 
-import { Text } from '../components/Text';
-import { useAppearanceStore } from '../stores/appearance';
 import { darkTheme } from './palettes';
 import { ThemeProvider } from './ThemeProvider';
+import { Text } from '../components/Text';
+import { useAppearanceStore } from '../stores/appearance';
 
 beforeEach(() => useAppearanceStore.setState({ appearance: 'light' }));
 

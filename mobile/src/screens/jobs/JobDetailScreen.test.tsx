@@ -1,5 +1,5 @@
 import type { JobDetail } from '@jobfinch/core/api';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '../../navigation/navigationRef';
 import type { FakeServices } from '../../testing/fakeServices';
