@@ -11,7 +11,7 @@ from jobfinch.applications.models import Application
 from jobfinch.hidden_items.conditions import build_visible_condition
 from jobfinch.jobs.models import Job, JobSkill, JobTerm, MatchRank
 from jobfinch.search.criteria import SearchCriteria
-from jobfinch.search.planning import SearchPlan
+from jobfinch.search.planning import MatchLevel, SearchPlan
 from jobfinch.search.summaries import READER_ID
 
 SIMILAR_JOB_COUNT = 5
@@ -90,7 +90,7 @@ def find_similar_job_ids(session: Session, job: Job, user: User | None) -> list[
     parameters = {
         **{parameter.key: term for parameter, term in zip_longest(TERM_PARAMETERS, terms)},
         **{parameter.key: skill_id for parameter, skill_id in zip_longest(SKILL_PARAMETERS, skill_ids)},
-        "same_title_ids": title_plan.fetch_newest_ids(MatchRank.TITLE_WORD, SAME_TITLE_CANDIDATE_COUNT),
+        "same_title_ids": title_plan.fetch_newest_ids(MatchLevel.TITLE_WORDS, SAME_TITLE_CANDIDATE_COUNT),
         "term_count": max(len(terms), 1),
         "skill_ids": job.skill_ids,
         "category_id": job.category_id,

@@ -8,10 +8,10 @@ from sqlalchemy import or_, select, union
 from sqlalchemy.orm import Session
 
 from jobfinch.catalog.words import get_joined_form, split_words
-from jobfinch.jobs.models import MatchRank, TitleWord
+from jobfinch.jobs.models import TitleWord
 from jobfinch.jobs.terms import MAX_QUERY_WORD_COUNT
 from jobfinch.search.criteria import SearchCriteria
-from jobfinch.search.planning import SearchPlan
+from jobfinch.search.planning import MatchLevel, SearchPlan
 
 # Shorter words are mostly abbreviations, which are one edit away from many unrelated words.
 MIN_CORRECTED_WORD_LENGTH = 4
@@ -19,8 +19,8 @@ MAX_CANDIDATE_COUNT = 12
 MAX_COMPARED_MATCH_COUNT = 50
 
 
-def count_matches(session: Session, query: str, tier: MatchRank, limit: int) -> int:
-    return len(SearchPlan(session, SearchCriteria(query)).fetch_newest_ids(tier, limit))
+def count_matches(session: Session, query: str, level: MatchLevel, limit: int) -> int:
+    return len(SearchPlan(session, SearchCriteria(query)).fetch_newest_ids(level, limit))
 
 
 def find_suspect_terms(session: Session, plan: SearchPlan) -> list[str]:
@@ -28,7 +28,7 @@ def find_suspect_terms(session: Session, plan: SearchPlan) -> list[str]:
     if plan.unknown_terms:
         return plan.unknown_terms if len(plan.unknown_terms) == 1 else []
     # If only the filters or hidden items exclude the matches, the query is spelled correctly.
-    if plan.criteria.job_conditions and count_matches(session, plan.criteria.query, MatchRank.DESCRIPTION, 1):
+    if plan.criteria.job_conditions and count_matches(session, plan.criteria.query, MatchLevel.DESCRIPTION, 1):
         return []
     return plan.criteria.terms
 
@@ -61,8 +61,8 @@ def correct_query(session: Session, plan: SearchPlan) -> str | None:
     # The caller's own search shows whether a sole candidate matches.
     if len(candidates) == 1:
         return candidates[0]
-    for tier in (MatchRank.TITLE_WORD, MatchRank.DESCRIPTION):
-        match_counts = [count_matches(session, query, tier, MAX_COMPARED_MATCH_COUNT) for query in candidates]
+    for level in (MatchLevel.TITLE_WORDS, MatchLevel.DESCRIPTION):
+        match_counts = [count_matches(session, query, level, MAX_COMPARED_MATCH_COUNT) for query in candidates]
         if any(match_counts):
             return candidates[match_counts.index(max(match_counts))]
     return None

@@ -44,7 +44,7 @@ def build_statistics_statement(term_count: int, filters: Conditions) -> Executab
 
 @lru_cache(STATEMENT_CACHE_SIZE)
 def build_match_statement(term_count: int, jobs_position: int, job_conditions: Conditions) -> Select[int]:
-    """Select the ids of the open jobs whose rank is between `min_rank` and `tier`.
+    """Select the ids of the open jobs that have every term in its `tier`, and some term at its `min_rank` or worse.
 
     The join order is the order of the terms, with `jobs` at `jobs_position`. MySQL's own order
     ignores LIMIT, and sorts every match unless ORDER BY names the first table.
@@ -59,11 +59,13 @@ def build_match_statement(term_count: int, jobs_position: int, job_conditions: C
     )
     for id_column in id_columns[1:]:
         statement = statement.join(id_column.table, id_column == job_id)
-    for table in term_tables:
-        statement = statement.where(table.c.tier == bindparam("tier"), table.c.term == bindparam(table.name))
-    if term_tables:
-        statement = statement.where(or_(*(table.c.match_rank >= bindparam("min_rank") for table in term_tables)))
-    return statement
+    rank_conditions = []
+    for index, table in enumerate(term_tables):
+        statement = statement.where(
+            table.c.tier == bindparam(f"tier_{index}"), table.c.term == bindparam(f"term_{index}")
+        )
+        rank_conditions.append(table.c.match_rank >= bindparam(f"min_rank_{index}"))
+    return statement.where(or_(*rank_conditions)) if rank_conditions else statement
 
 
 @lru_cache(STATEMENT_CACHE_SIZE)

@@ -9,10 +9,10 @@ from sqlalchemy.orm import Session
 from jobfinch.catalog.models import Skill
 from jobfinch.catalog.service import build_match_condition, normalize_name
 from jobfinch.companies.models import Company
-from jobfinch.jobs.models import Job, JobSkill, MatchRank
+from jobfinch.jobs.models import Job, JobSkill
 from jobfinch.jobs.terms import extract_job_terms
 from jobfinch.search.criteria import SearchCriteria
-from jobfinch.search.planning import SearchPlan
+from jobfinch.search.planning import MatchLevel, SearchPlan
 from jobfinch.search.schemas import SearchSuggestion
 
 SAMPLE_JOB_COUNT = 60
@@ -34,10 +34,10 @@ def suggest_queries(session: Session, criteria: SearchCriteria) -> list[SearchSu
     if not criteria.terms:
         return []
     plan = SearchPlan(session, criteria)
-    title_job_ids = plan.fetch_newest_ids(MatchRank.TITLE_PREFIX, SAMPLE_JOB_COUNT)
+    title_job_ids = plan.fetch_newest_ids(MatchLevel.TITLE_PREFIXES, SAMPLE_JOB_COUNT)
     titles = session.scalars(select(Job.title).where(Job.id.in_(title_job_ids))).all()
 
-    job_ids = plan.fetch_newest_ids(MatchRank.SKILL_OR_COMPANY, SAMPLE_JOB_COUNT)
+    job_ids = plan.fetch_newest_ids(MatchLevel.SKILL_OR_COMPANY, SAMPLE_JOB_COUNT)
     skills = select(Skill.name).join_from(JobSkill, Skill).prefix_with("STRAIGHT_JOIN")
     skill_names = session.scalars(
         skills.where(JobSkill.job_id.in_(job_ids), build_match_condition(Skill, criteria.query))

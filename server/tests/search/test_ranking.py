@@ -24,6 +24,17 @@ def test_job_ranks_by_its_worst_matching_word(client, employer):
     assert search_titles(client, q="python sql") == ["Engineer", "Python Tutor"]
 
 
+def test_whole_earlier_word_outranks_its_use_as_a_prefix(client, employer):
+    post_titles(client, employer, "Java Dev", "Java Developer", "JavaScript Developer", "JavaScript Dev")
+
+    assert search_titles(client, q="java dev") == [
+        "Java Dev",
+        "Java Developer",
+        "JavaScript Dev",
+        "JavaScript Developer",
+    ]
+
+
 def test_newer_job_comes_first_within_a_rank(client, employer):
     post_titles(client, employer, "Nurse", "Night Nurse")
 
