@@ -20,8 +20,14 @@ COMPANY_CURSOR = TypeAdapter(tuple[int, str, int])
 
 
 def count_open_jobs(session: Session, company_ids: list[int]) -> dict[int, int]:
-    statement = select(Job.company_id, func.count()).where(Job.company_id.in_(company_ids), Job.is_open)
-    return dict.fromkeys(company_ids, 0) | dict(session.execute(statement.group_by(Job.company_id)).all())
+    statement = (
+        select(Job.company_id, func.count())
+        # Without the hint, MySQL takes the index on `company_id` alone and reads every job row.
+        .with_hint(Job, "USE INDEX (ix_jobs_company_id_status_deadline)")
+        .where(Job.company_id.in_(company_ids), Job.is_open)
+        .group_by(Job.company_id)
+    )
+    return dict.fromkeys(company_ids, 0) | dict(session.execute(statement).all())
 
 
 def list_followed_company_ids(session: Session, user: User | None) -> list[int]:
