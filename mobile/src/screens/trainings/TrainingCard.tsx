@@ -18,6 +18,8 @@ export const TRAINING_FORMAT_ICONS: Record<TrainingFormat, IconName> = {
 
 export function TrainingCard({ training, badges }: { training: TrainingSummary; badges?: ReactNode }): ReactElement {
   const navigation = useAppNavigation();
+  // No-break spaces keep a day with its month when the line wraps.
+  const dateRange = formatDateRange(training.startDate, training.endDate).replace(/ /g, '\u00a0');
   return (
     <Card onPress={() => navigation.navigate('TrainingDetail', { trainingId: training.id })}>
       <View style={styles.heading}>
@@ -27,21 +29,23 @@ export function TrainingCard({ training, badges }: { training: TrainingSummary; 
             {training.title}
           </Text>
           <Text variant="caption" color="muted" numberOfLines={2}>
-            {joinFacts(training.provider, formatDateRange(training.startDate, training.endDate))}
+            {joinFacts(training.provider, dateRange)}
           </Text>
         </View>
       </View>
-      <BadgeGroup>
-        <Badge
-          icon={TRAINING_FORMAT_ICONS[training.format]}
-          label={joinFacts(TRAINING_FORMAT_LABELS[training.format], training.region?.name)}
-        />
-        {training.hasStarted && <Badge tone="amber" label="Already started" />}
-        {badges}
+      <View style={styles.facts}>
+        <BadgeGroup>
+          <Badge
+            icon={TRAINING_FORMAT_ICONS[training.format]}
+            label={joinFacts(TRAINING_FORMAT_LABELS[training.format], training.region?.name)}
+          />
+          {training.hasStarted && <Badge tone="amber" label="Already started" />}
+          {badges}
+        </BadgeGroup>
         <Text weight="semibold" numberOfLines={1} style={styles.price}>
           {training.priceText}
         </Text>
-      </BadgeGroup>
+      </View>
     </Card>
   );
 }
@@ -49,5 +53,6 @@ export function TrainingCard({ training, badges }: { training: TrainingSummary; 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', gap: spacing.gap },
   text: { flex: 1, justifyContent: 'center' },
-  price: { maxWidth: '100%', marginLeft: 'auto' },
+  facts: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', gap: 6 },
+  price: { maxWidth: '40%', flexShrink: 0 },
 });
