@@ -33,12 +33,16 @@ export default async function startStack(): Promise<() => Promise<void>> {
   const config = await createStackConfig();
   await checkPrerequisites(config);
 
+  // These listen before the export, during which another process could take their ports.
+  // With `dev`, sirv finds files that are written after it has started.
+  const servePreview = sirv(EXPORT_DIRECTORY, { dev: true, single: true });
+  const stopPreviewServer = await startHttpServer(config.ports.preview, servePreview);
+  const stopOpenIdProvider = await startOpenIdProvider(config);
+
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   const log = createWriteStream(LOG_PATH);
   const processGroup = new ProcessGroup((name, line) => log.write(`[${name}] ${line}\n`));
   await Promise.all([exportPreview(), startEmptyBackend(config, processGroup)]);
-  const stopOpenIdProvider = await startOpenIdProvider(config);
-  const stopPreviewServer = await startHttpServer(config.ports.preview, sirv(EXPORT_DIRECTORY, { single: true }));
 
   return async () => {
     stopPreviewServer();
