@@ -108,7 +108,7 @@ test('an offline edit merges with another phone’s edit, with the editor closed
   await goOffline(page);
   await writeAbout(page);
   await expectSaveStatus(page, 'Saved on this phone');
-  await openApp(page);
+  await tapButton(page, 'Back');
   await expect(page.getByRole('tab', { name: 'Jobs' })).toBeVisible();
   await seeker.api.put('/cv', { ...(await seeker.api.get('/cv')).data, headline: 'Senior analyst' });
 

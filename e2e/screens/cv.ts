@@ -62,7 +62,7 @@ for (const [sceneName, formName, fieldName] of [
 
 scene('education', ({ page }) => openForm(page, 'Add education'));
 
-scene('language', ({ page }) => openForm(page, /^English/));
+scene('language', ({ page }) => openForm(page, 'Add language'));
 
 scene('skills', async ({ page }) => {
   await openForm(page, 'Add skills');

@@ -7,7 +7,12 @@ import { useShallow } from 'zustand/react/shallow';
 import { getUserId, useUserId } from './session';
 
 /** Form input that is not valid yet, so the CV draft cannot hold it. */
-export type UnfinishedForm = { location: CvLocation; description: string; state: CvFormState<unknown> };
+export type UnfinishedForm = {
+  location: CvLocation;
+  description: string;
+  isNewEntry: boolean;
+  state: CvFormState<unknown>;
+};
 
 type StoredForm = UnfinishedForm & { userId: string | null };
 
@@ -27,10 +32,14 @@ export function readUnfinishedForm(location: CvLocation): UnfinishedForm | undef
   return useCvFormStore.getState().forms.find((form) => isFormAt(form, location));
 }
 
+export function findUnfinishedNewEntry(section: CvLocation['section']): UnfinishedForm | undefined {
+  const { forms } = useCvFormStore.getState();
+  return forms.find((form) => form.userId === getUserId() && form.isNewEntry && form.location.section === section);
+}
+
 export function writeUnfinishedForm(unfinishedForm: UnfinishedForm): void {
   const otherForms = useCvFormStore.getState().forms.filter((form) => !isFormAt(form, unfinishedForm.location));
-  // A form that Undo restores keeps the `userId` that it was stored with.
-  useCvFormStore.setState({ forms: [...otherForms, { userId: getUserId(), ...unfinishedForm }] });
+  useCvFormStore.setState({ forms: [...otherForms, { ...unfinishedForm, userId: getUserId() }] });
 }
 
 export function deleteUnfinishedForm(location: CvLocation): void {

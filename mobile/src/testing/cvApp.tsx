@@ -32,7 +32,7 @@ export function serveCv(cv = buildCv()): CvServer {
 
 export async function renderCvEditor(options: Parameters<typeof renderApp>[0] = {}): ReturnType<typeof renderApp> {
   const services = await renderApp({ route: { name: 'CvEditor' }, ...options });
-  await screen.findByRole('progressbar', { name: 'CV completeness' });
+  await screen.findByRole('button', { name: 'Add experience' });
   return services;
 }
 

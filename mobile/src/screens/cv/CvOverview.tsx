@@ -28,7 +28,7 @@ function ConnectionBanner(): ReactElement | null {
     <Banner
       tone="amber"
       icon="cloud-offline-outline"
-      message={`${isOnline ? 'We can’t reach Jobfinch' : 'Offline'}. Keep editing: your changes will sync later.`}
+      message={`${isOnline ? 'We can’t reach Jobfinch' : 'Offline'}. Your changes will sync later.`}
       action={isOnline ? { label: 'Retry', onPress: startCvSync } : undefined}
     />
   );
@@ -60,7 +60,7 @@ export function CvOverview({ cv, returnToJobId }: { cv: Cv; returnToJobId?: numb
 
   return (
     <ScrollScreen footer={renderFooter()} onRefresh={refetch}>
-      <CompletenessHeader cv={cv} onOpen={openForm} />
+      {!isEmpty && <CompletenessHeader cv={cv} onOpen={openForm} />}
       <ConnectionBanner />
       <ProblemList onOpen={openForm} />
       <UnfinishedFormList onOpen={openForm} />

@@ -30,7 +30,7 @@ export function PersonalCard({ cv, onPress }: { cv: Cv; onPress: () => void }): 
       <View style={styles.text}>
         <Text variant="cardTitle">{cv.fullName || 'Personal info'}</Text>
         <Text variant="caption" color="muted">
-          {details || (cv.fullName ? 'Add a headline and your phone.' : 'Your name, headline, phone and photo.')}
+          {details || (cv.fullName ? 'Add a headline and your phone.' : 'Name, headline, phone and photo.')}
         </Text>
       </View>
       <Icon name="create-outline" size={23} color="accent" />

@@ -12,7 +12,7 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createEntryLocation, isEntrySection } from './locations';
+import { locateNewEntry, isEntrySection } from './locations';
 import { SkillChips } from './SkillChips';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -66,7 +66,7 @@ export function SectionCard({
         message: 'Delete one first.',
       });
     } else {
-      onOpen(isEntrySection(section) ? createEntryLocation(section) : { section });
+      onOpen(isEntrySection(section) ? locateNewEntry(section) : { section });
     }
   }
 

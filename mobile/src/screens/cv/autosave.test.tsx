@@ -71,6 +71,16 @@ test('a failed sync is retried without a tap', async () => {
   await waitFor(() => expect(server.cv.about).toBe(ABOUT));
 });
 
+test('deleting an entry also deletes its invalid input', async () => {
+  await renderCvEditor();
+  await pressControl('Finance Assistant');
+  await enterText('Job title', '');
+
+  await pressControl('Delete');
+
+  expect(await screen.findByRole('status', { name: 'Saved' })).toBeOnTheScreen();
+});
+
 test('a deliberate sign-out leaves no CV on the phone', async () => {
   const services = await renderCvEditor();
   await writeAboutOffline();
@@ -91,12 +101,22 @@ describe('text in an invalid entry, after the app is killed', () => {
     await killApp();
   });
 
-  test('is restored', async () => {
+  test.each(['Finish editing experience', 'Add experience'])('is restored by "%s"', async (buttonName) => {
     await renderCvEditor();
 
-    await pressControl('Finish editing experience');
+    await pressControl(buttonName);
 
     expect(await screen.findByLabelText('Description')).toHaveDisplayValue('Ran the night shift');
+  });
+
+  test('can be discarded and restored with Undo', async () => {
+    await renderCvEditor();
+    await pressControl('Discard unfinished experience');
+    expect(screen.queryByText('Ran the night shift')).toBeNull();
+
+    await pressControl('Undo');
+
+    expect(screen.getByText('Ran the night shift')).toBeOnTheScreen();
   });
 
   test('is not shown to another account', async () => {

@@ -73,7 +73,8 @@ export function ImportReview({
           Here’s what we found
         </Text>
         <Text color="muted">
-          {`${selectedKeys.length} of ${formatCount(items.length, 'item')} ticked. Untick anything you’d rather leave out.`}
+          {`${selectedKeys.length} of ${formatCount(items.length, 'item')} ticked. Untick any you don’t want.`}
+          {proposal.notes.length > 0 && ' What we changed or left out is listed at the end.'}
         </Text>
       </View>
       {sections.map((section) => (

@@ -11,7 +11,7 @@ import { FormTextField } from '../../../components/TextField';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { DateField, DateFieldRow } from '../fields/DateField';
 import { IndustryField } from '../fields/IndustryField';
-import { createEntryLocation } from '../locations';
+import { locateNewEntry } from '../locations';
 
 const HINTS = [
   'Start each line with what you did: led, built, served, repaired.',
@@ -27,7 +27,7 @@ export function ExperienceForm(props: SectionFormProps): ReactElement {
   const hasOtherEntries = [...cv.experiences, ...cv.educations].some(({ id }) => id !== location.entryId);
 
   function openEducation(): void {
-    navigation.replace('CvSection', { location: createEntryLocation('education'), returnToJobId });
+    navigation.replace('CvSection', { location: locateNewEntry('education'), returnToJobId });
   }
 
   return (
@@ -60,7 +60,6 @@ export function ExperienceForm(props: SectionFormProps): ReactElement {
         autoCorrect={false}
         enterKeyHint="done"
       />
-      <IndustryField control={control} />
       <RowGroup>
         <SwitchRow title="I currently work here" isOn={currentField.value} onChange={currentField.onChange} />
       </RowGroup>
@@ -75,6 +74,7 @@ export function ExperienceForm(props: SectionFormProps): ReactElement {
           isDisabled={currentField.value}
         />
       </DateFieldRow>
+      <IndustryField control={control} />
       <FormTextField
         control={control}
         name="description"

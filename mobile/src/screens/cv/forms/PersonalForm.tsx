@@ -9,7 +9,7 @@ import { PhotoField } from '../../photo/PhotoField';
 
 const FIELDS = [
   { name: 'fullName', label: 'Full name', autoComplete: 'name', autoCapitalize: 'words', autoCorrect: false },
-  { name: 'headline', label: 'Headline', hint: 'Your role in a few words, such as “Staff nurse, acute care”.' },
+  { name: 'headline', label: 'Headline', hint: 'Your role in a few words, such as “Staff nurse”.' },
   { name: 'phone', label: 'Phone', autoComplete: 'tel', inputMode: 'tel' },
   {
     name: 'city',

@@ -12,6 +12,7 @@ import {
 } from '@jobfinch/core/cv';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { playSuccessHaptic } from '../../../components/haptics';
 import { editCv } from '../../../data/cv';
@@ -34,8 +35,8 @@ export function useCvForm<Values extends FieldValues>(
   { cv, location, returnToJobId }: SectionFormProps,
 ): Pick<UseFormReturn<Values>, 'control' | 'setFocus'> & { actions: CvFormActions; isBlank: boolean } {
   const finishEditing = useFinishEditing(returnToJobId);
+  const blank = definition.createBlankValues(location.entryId ?? '');
   const [initial] = useState(() => {
-    const blank = definition.createBlankValues(location.entryId ?? '');
     const unfinishedState = readUnfinishedForm(location)?.state as CvFormState<Values> | undefined;
     const state = resumeForm(definition, cv, unfinishedState ?? { typed: blank, saved: blank });
     return { ...state, isBlank: isDeepEqual(state.typed, blank), isOnCv: !!definition.readValues(cv, state.saved) };
@@ -54,8 +55,12 @@ export function useCvForm<Values extends FieldValues>(
       savedValues.current = values;
     }
     const state = { typed, saved: savedValues.current };
-    if (definition.schema.safeParse(typed).success || isDeepEqual(typed, state.saved)) deleteUnfinishedForm(location);
-    else writeUnfinishedForm({ location, description: definition.describeValues(typed), state });
+    if (definition.schema.safeParse(typed).success || isDeepEqual(typed, state.saved)) {
+      deleteUnfinishedForm(location);
+    } else {
+      const isNewEntry = !definition.readValues(cv, state.saved) && !values;
+      writeUnfinishedForm({ location, description: definition.describeValues(typed), isNewEntry, state });
+    }
   });
 
   useEffect(() => {
@@ -72,10 +77,14 @@ export function useCvForm<Values extends FieldValues>(
     return () => errors.forEach(({ name }) => clearErrors(name));
   }, [problems, location, setError, clearErrors]);
 
-  const finishForm = handleSubmit(() => {
-    playSuccessHaptic();
-    finishEditing();
-  });
+  const finishForm = handleSubmit(
+    () => {
+      playSuccessHaptic();
+      finishEditing();
+    },
+    // A picker cannot take the focus, so its error would otherwise stay behind the keyboard.
+    () => Keyboard.dismiss(),
+  );
 
   function deleteEntry(): void {
     const saved = savedValues.current;
