@@ -14,7 +14,6 @@ const FIELDS = [
   {
     name: 'city',
     label: 'City',
-    autoComplete: 'postal-address-locality',
     textContentType: 'addressCity',
     autoCapitalize: 'words',
   },
