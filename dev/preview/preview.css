@@ -67,3 +67,8 @@
   background: light-dark(#b3261e, #ffa39b);
   color: light-dark(#ffffff, #0c0f18);
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #ffffff !important;
+}
