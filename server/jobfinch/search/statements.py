@@ -57,6 +57,9 @@ def build_match_statement(term_count: int, jobs_position: int, job_conditions: C
     statement = (
         select(job_id).prefix_with("STRAIGHT_JOIN").select_from(job_id.table).where(Job.is_open, *job_conditions)
     )
+    if term_count and jobs_position == 0:
+        # To avoid a sort, MySQL would scan all jobs by id instead of using the index of a filter with several values.
+        statement = statement.with_hint(Job.__table__, "IGNORE INDEX (PRIMARY)")
     for id_column in id_columns[1:]:
         statement = statement.join(id_column.table, id_column == job_id)
     rank_conditions = []
