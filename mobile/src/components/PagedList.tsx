@@ -7,6 +7,7 @@ import { useBottomInset } from '../hooks/useBottomInset';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { spacing } from '../theme';
 import { Banner } from './Banner';
+import { ListCell, ListRefContext } from './ListCell';
 import { QueryPlaceholder, StaleDataBanner, type QueryState } from './QueryView';
 import { SkeletonCards } from './Skeleton';
 import { Text } from './Text';
@@ -75,34 +76,37 @@ export function PagedList<Item>({
   return (
     <View style={styles.container}>
       <StaleDataBanner query={query} subject={subject} />
-      <FlashList
-        ref={listRef}
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={(item) => String(getKey(item))}
-        ItemSeparatorComponent={hasItemGap ? ItemGap : undefined}
-        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-        ListEmptyComponent={pages ? empty : <QueryPlaceholder query={query} subject={subject} skeleton={skeleton} />}
-        ListFooterComponent={
-          items.length > 0 ? (
-            <View style={styles.footer}>
-              <ListEnd query={query} endText={endText} />
-            </View>
-          ) : null
-        }
-        onEndReached={() => setItemsAtEnd(items)}
-        onEndReachedThreshold={1}
-        // The default anchors the first visible row, which would leave a new first row hidden above it.
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={{
-          paddingHorizontal: spacing.page,
-          paddingTop: spacing.sm,
-          paddingBottom: spacing.lg + bottomInset,
-        }}
-      />
+      <ListRefContext value={listRef}>
+        <FlashList
+          ref={listRef}
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={(item) => String(getKey(item))}
+          CellRendererComponent={ListCell}
+          ItemSeparatorComponent={hasItemGap ? ItemGap : undefined}
+          ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+          ListEmptyComponent={pages ? empty : <QueryPlaceholder query={query} subject={subject} skeleton={skeleton} />}
+          ListFooterComponent={
+            items.length > 0 ? (
+              <View style={styles.footer}>
+                <ListEnd query={query} endText={endText} />
+              </View>
+            ) : null
+          }
+          onEndReached={() => setItemsAtEnd(items)}
+          onEndReachedThreshold={1}
+          // The default anchors the first visible row, which would leave a new first row hidden above it.
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={{
+            paddingHorizontal: spacing.page,
+            paddingTop: spacing.sm,
+            paddingBottom: spacing.lg + bottomInset,
+          }}
+        />
+      </ListRefContext>
     </View>
   );
 }
