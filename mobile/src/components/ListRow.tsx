@@ -120,12 +120,14 @@ export function Toggle({
   const { colors } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      // The native switch ignores `aria-label`.
+      accessibilityLabel={label}
       value={isOn}
       onValueChange={onChange}
       disabled={isDisabled}
       trackColor={{ false: colors.muted, true: colors.accent }}
       thumbColor={lightTheme.colors.surface}
+      style={styles.toggle}
     />
   );
 }
@@ -192,4 +194,6 @@ const styles = StyleSheet.create({
   row: { minHeight: sizes.button, flexDirection: 'row', alignItems: 'center', gap: spacing.gap, paddingVertical: 10 },
   fill: { flex: 1 },
   value: { maxWidth: '45%' },
+  // The iOS default is `flex-start`, which overrides the row's `alignItems`.
+  toggle: { alignSelf: 'center' },
 });

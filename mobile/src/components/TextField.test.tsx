@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 
 import { FormTextField, TextField } from './TextField';
 
@@ -30,4 +31,10 @@ it('shows the form error beside its field', async () => {
   fireEvent.changeText(screen.getByLabelText('Name'), 'M');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('M is too short');
+});
+
+it('announces an error to screen readers', () => {
+  render(<TextField label="Name" value="" error="Fill this in." />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Fill this in.');
 });

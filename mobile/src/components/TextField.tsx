@@ -1,7 +1,7 @@
 import { countCodePoints, formatNumber } from '@jobfinch/core/format';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
 import { InputBox, type InputProps } from './InputBox';
@@ -19,8 +19,13 @@ type TextFieldProps = InputProps & {
 };
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  // iOS has no live regions, and React Native's `Text` ignores `aria-live`.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
-    <Text role="alert" aria-live="polite" variant="caption" weight="medium" color="red">
+    <Text role="alert" variant="caption" weight="medium" color="red">
       {message}
     </Text>
   );
