@@ -19,11 +19,14 @@ export function Text({
   align?: 'center' | 'right';
 }): ReactElement {
   const { colors } = useTheme();
+  const { lineHeight, ...font } = typography[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        typography[variant],
+        font,
+        // iOS does not shrink a fixed line height, so a rounding error in the frame would reduce the font to 4 points.
+        !textProps.adjustsFontSizeToFit && { lineHeight },
         { color: colors[color], textAlign: align },
         weight && { fontFamily: fonts[weight] },
         style,
