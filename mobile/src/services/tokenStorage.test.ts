@@ -6,7 +6,7 @@ jest.mock('expo-secure-store', () => {
   const items = new Map<string, string>();
   return {
     AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
-    getItemAsync: async (key: string) => items.get(key) ?? null,
+    getItemAsync: jest.fn(async (key: string) => items.get(key) ?? null),
     setItemAsync: jest.fn(async (key: string, value: string) => items.set(key, value)),
     deleteItemAsync: async (key: string) => items.delete(key),
   };
@@ -21,6 +21,13 @@ test('reads the token that was written', async () => {
 test('reads null after the token is deleted', async () => {
   await tokenStorage.writeToken('token-1');
   await tokenStorage.deleteToken();
+
+  expect(await tokenStorage.readToken()).toBeNull();
+});
+
+test('reads null if the token cannot be decrypted', async () => {
+  await tokenStorage.writeToken('token-1');
+  jest.mocked(SecureStore.getItemAsync).mockRejectedValueOnce(new Error('Could not decrypt the value'));
 
   expect(await tokenStorage.readToken()).toBeNull();
 });

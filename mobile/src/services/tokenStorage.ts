@@ -8,7 +8,8 @@ const TOKEN_KEY = 'sessionToken';
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const tokenStorage: TokenStorage = {
-  readToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
+  // Android's keystore can fail to decrypt. A rejection would leave the stored account signed in without a token.
+  readToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS).catch(() => null),
   writeToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
   deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
 };
