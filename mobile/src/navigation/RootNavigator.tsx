@@ -63,6 +63,9 @@ export function RootNavigator({ onReady }: { onReady?: () => void }): ReactEleme
             headerStyle: { backgroundColor: theme.colors.background },
             headerTitleStyle: { fontFamily: fonts.semibold, fontSize: typography.cardTitle.fontSize },
             headerBackVisible: false,
+            // iOS 26 would draw a button's glass capsule around the save status, and around an empty `headerRight`.
+            headerLeftBackgroundVisible: false,
+            headerRightBackgroundVisible: false,
             headerLeft: () => <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />,
           })}
         >

@@ -11,3 +11,8 @@ it.each([
 ])('opens %s above the tabs', (path, name, params) => {
   expect(getStateFromPath(path, linking.config)?.routes).toMatchObject([{ name: 'Tabs' }, { name, params }]);
 });
+
+// Android delivers the redirect of a Google sign-in to the navigator as well as to the auth session.
+it('opens no screen for the OAuth redirect', () => {
+  expect(getStateFromPath('oauth?code=abc', linking.config)).toBeUndefined();
+});
