@@ -14,7 +14,7 @@ const FOREGROUND_COLORS = {
   link: 'accent',
 } satisfies Record<string, ForegroundColor>;
 
-export type ButtonVariant = keyof typeof FOREGROUND_COLORS;
+type ButtonVariant = keyof typeof FOREGROUND_COLORS;
 
 /** A labelled callback, for components that render their own button. */
 export type Action = { label: string; onPress: () => void };

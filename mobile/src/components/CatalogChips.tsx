@@ -23,6 +23,7 @@ export function CatalogChips({
   selectedIds,
   onChange,
   isInitiallyExpanded = false,
+  jobCounts = {},
 }: {
   catalog: ListedCatalog;
   title: string;
@@ -30,6 +31,8 @@ export function CatalogChips({
   selectedIds: readonly string[];
   onChange: (selectedIds: string[]) => void;
   isInitiallyExpanded?: boolean;
+  /** Jobs by entry id. The collapsed list shows the entries with the most. */
+  jobCounts?: Record<string, number>;
 }): ReactElement {
   const { data: items = [], isPending, isLoadingError, isPaused, refetch } = useCatalog(catalog);
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
@@ -38,7 +41,11 @@ export function CatalogChips({
   const isSearchable = isExpanded && items.length >= MIN_SEARCHABLE_ITEM_COUNT;
   const searchTerm = isSearchable ? foldText(searchText.trim()) : '';
   const matches = searchTerm ? items.filter((item) => foldText(item.name).includes(searchTerm)) : items;
-  const listedItems = matches.slice(0, isExpanded ? EXPANDED_ITEM_COUNT : COLLAPSED_ITEM_COUNT);
+  const listedItems = isExpanded
+    ? matches.slice(0, EXPANDED_ITEM_COUNT)
+    : [...items]
+        .sort((first, second) => (jobCounts[second.id] ?? 0) - (jobCounts[first.id] ?? 0))
+        .slice(0, COLLAPSED_ITEM_COUNT);
   const otherSelectedItems = items.filter((item) => selectedIds.includes(item.id) && !listedItems.includes(item));
   const toggleLabel = isExpanded ? 'Show fewer' : `All ${formatNumber(items.length)}`;
   const toggleAction = {

@@ -12,7 +12,7 @@ const STATUS_APPEARANCES = {
   notSaved: { label: 'Not saved', icon: 'alert-circle-outline', color: 'red' },
 } satisfies Record<string, { label: string; icon: IconName; color: ForegroundColor }>;
 
-export type SaveState = keyof typeof STATUS_APPEARANCES;
+type SaveState = keyof typeof STATUS_APPEARANCES;
 
 /** The autosave indicator, for a screen's `headerRight`. */
 export function SaveStatus({ status }: { status: SaveState }): ReactElement {

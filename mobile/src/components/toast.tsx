@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { createStyles, radius, spacing, type Tone } from '../theme';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -21,7 +21,7 @@ const TOAST_ICONS = {
   error: { name: 'alert-circle', color: 'red' },
 } satisfies Record<string, { name: IconName; color: Tone }>;
 
-export type ToastOptions = { tone: keyof typeof TOAST_ICONS; title: string; message?: string; action?: Action };
+type ToastOptions = { tone: keyof typeof TOAST_ICONS; title: string; message?: string; action?: Action };
 
 /** Shows one toast at a time: a new one replaces the current one. */
 export function showToast(options: ToastOptions): void {
@@ -31,6 +31,10 @@ export function showToast(options: ToastOptions): void {
     visibilityTime: options.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility([options.title, options.message].filter(Boolean).join('. '));
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }
 
 function ToastCard({ tone, title, message, action }: ToastOptions): ReactElement {
@@ -54,7 +58,7 @@ function ToastCard({ tone, title, message, action }: ToastOptions): ReactElement
           size="small"
           label={action.label}
           onPress={() => {
-            Toast.hide();
+            hideToast();
             action.onPress();
           }}
         />
@@ -73,7 +77,7 @@ const toastConfig: ToastConfig = {
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   // The library avoids the keyboard only on iOS, and an edge-to-edge Android window does not resize for it.
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const bottomOffset = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
   return <Toast config={toastConfig} type="card" position="bottom" bottomOffset={bottomOffset} avoidKeyboard={false} />;
 }
