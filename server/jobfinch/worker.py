@@ -4,7 +4,6 @@ from jobfinch.task_queue import celery_app
 
 FEATURES_WITH_TASKS = [
     "alerts",
-    "applications",
     "auth",
     "mail",
     "notifications",

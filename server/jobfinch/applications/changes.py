@@ -25,7 +25,7 @@ def mark_updated(session: Session, application: Application) -> None:
     """Make the employer's next `updatedSince` poll return `application`.
 
     The feed stays locked until the commit. Otherwise a transaction could commit after one with a later
-    `updated_at`, and a poll between the two commits would skip it for good.
+    `updated_at`, and a poll between the two commits would skip it permanently.
     """
     company_id = application.company_id
     # The upsert takes the exclusive row lock, whether or not the row existed.

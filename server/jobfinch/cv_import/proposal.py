@@ -96,7 +96,7 @@ def select_new_entries(
     notes: list[ImportNote], candidates: Iterable[EntryT | None], existing: list[EntryT], max_count: int
 ) -> list[EntryT]:
     existing_keys = {key for entry in existing for key in identify_entry(entry)[1]}
-    # Within the file, only an entry with all the same keys is a repetition: one year can hold two stints in a job.
+    # Within the file, only an entry with all the same keys is a repetition: one year can hold two periods in a job.
     unique_candidates = {frozenset(identify_entry(entry)[1]): entry for entry in candidates if entry is not None}
     selected: list[EntryT] = []
     for entry in unique_candidates.values():

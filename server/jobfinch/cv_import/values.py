@@ -25,7 +25,7 @@ ONGOING_WORDS = {"", "present", "current", "now", "ongoing"}
 # The first pattern that matches decides, so "full professional" precedes "professional".
 LEVEL_PATTERNS = [
     (r"near.native|full professional", LanguageLevel.C2),
-    (r"native|bilingual|mother tongue", LanguageLevel.NATIVE),
+    (r"(?<!non.)(?<!not.)\bnative|bilingual|mother tongue", LanguageLevel.NATIVE),
     (r"upper.intermediate|professional", LanguageLevel.B2),
     (r"fluent|advanced|proficient", LanguageLevel.C1),
     (r"limited|intermediate|conversational", LanguageLevel.B1),

@@ -1,8 +1,9 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter, Query
 
 from jobfinch.auth.dependencies import OptionalUser
+from jobfinch.companies.dependencies import CompanyId
 from jobfinch.database import DatabaseSession
 from jobfinch.directory import service
 from jobfinch.directory.schemas import CompanyDetail, CompanySummary
@@ -23,7 +24,5 @@ def list_companies(
 
 
 @router.get("/{companyId}")
-def get_company(
-    company_id: Annotated[int, Path(alias="companyId")], session: DatabaseSession, user: OptionalUser
-) -> CompanyDetail:
+def get_company(company_id: CompanyId, session: DatabaseSession, user: OptionalUser) -> CompanyDetail:
     return service.get_company_detail(session, user, company_id)

@@ -1,8 +1,7 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Path
+from fastapi import APIRouter
 
 from jobfinch.auth.dependencies import CurrentUser
+from jobfinch.companies.dependencies import CompanyId
 from jobfinch.companies.service import get_company
 from jobfinch.database import DatabaseSession
 from jobfinch.hidden_items import service
@@ -12,8 +11,6 @@ from jobfinch.jobs.service import get_job
 from jobfinch.pagination import Page, PageQuery
 
 router = APIRouter(prefix="/hidden", tags=["hidden-items"])
-
-CompanyId = Annotated[int, Path(alias="companyId")]
 
 
 @router.get("")

@@ -2,6 +2,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session, joinedload
 
 from jobfinch.accounts.models import User
+from jobfinch.accounts.service import lock_user
 from jobfinch.hidden_items.models import HiddenItem
 from jobfinch.hidden_items.schemas import HiddenItemSummary
 from jobfinch.jobs.service import REFERENCE_OPTIONS
@@ -10,7 +11,7 @@ from jobfinch.pagination import Page, PageRequest, fetch_newest_first
 
 def hide_item(session: Session, user: User, *, job_id: int | None = None, company_id: int | None = None) -> None:
     # An upsert on a secondary unique key takes gap locks, which deadlock; the user's row lock does not.
-    session.execute(select(User.id).where(User.id == user.id).with_for_update())
+    lock_user(session, user)
     key = {"user_id": user.id, "job_id": job_id, "company_id": company_id}
     if session.scalar(select(HiddenItem.id).filter_by(**key)) is None:
         session.add(HiddenItem(**key))

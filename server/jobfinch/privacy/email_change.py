@@ -1,3 +1,4 @@
+from sqlalchemy import update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
@@ -8,6 +9,7 @@ from jobfinch.errors import ConflictError
 from jobfinch.mail.service import Email
 from jobfinch.mail.tasks import enqueue_email
 from jobfinch.settings import get_settings
+from jobfinch.support.models import SupportMessage
 
 
 def change_user_email(session: Session, user: User, new_email: str) -> None:
@@ -20,10 +22,12 @@ def change_user_email(session: Session, user: User, new_email: str) -> None:
         paragraphs=[f"Your Jobfinch account now uses {new_email}.", "If this wasn’t you, reply to this email."],
         reply_to=get_settings().support_email,
     )
-    user.email = new_email
+    previous_email, user.email = user.email, new_email
     try:
         session.flush()
     except IntegrityError as error:
         raise ConflictError("email_taken", "email belongs to another account") from error
+    # The export and the purge find a guest's messages only by the account's current address.
+    session.execute(update(SupportMessage).filter_by(user_id=None, email=previous_email).values(user_id=user.id))
     mark_applications_updated(session, user)
     run_after_commit(session, lambda: enqueue_email(notice))

@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Path, Query
 
 from jobfinch.auth.dependencies import CurrentUser
+from jobfinch.companies.dependencies import CompanyId
 from jobfinch.database import DatabaseSession
 from jobfinch.subscriptions.follows import add_followed_company, remove_followed_company
 from jobfinch.subscriptions.references import describe_subscription, describe_subscriptions
@@ -19,7 +20,6 @@ from jobfinch.subscriptions.topics import find_topics
 
 router = APIRouter(prefix="/subscriptions", tags=["subscriptions"])
 
-CompanyId = Annotated[int, Path(alias="companyId")]
 SubscriptionId = Annotated[int, Path(alias="subscriptionId")]
 
 

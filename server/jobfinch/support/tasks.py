@@ -1,8 +1,8 @@
-from datetime import timedelta
-
 from jobfinch.database import begin_transaction
 from jobfinch.support.service import forward_to_support, list_unmailed_message_ids
 from jobfinch.task_queue import celery_app
+
+RECOVERY_INTERVAL_SECONDS = 60
 
 
 @celery_app.task
@@ -17,7 +17,10 @@ def enqueue_unmailed_messages() -> None:
     with begin_transaction() as session:
         message_ids = list_unmailed_message_ids(session)
     for message_id in message_ids:
-        mail_support_message.delay(message_id)
+        # The next run enqueues the message again, so the expiry keeps duplicates from delaying sign-in codes.
+        mail_support_message.apply_async((message_id,), expires=RECOVERY_INTERVAL_SECONDS)
 
 
-celery_app.add_periodic_task(timedelta(minutes=1).total_seconds(), enqueue_unmailed_messages.s())
+celery_app.add_periodic_task(
+    RECOVERY_INTERVAL_SECONDS, enqueue_unmailed_messages.s(), expires=RECOVERY_INTERVAL_SECONDS
+)

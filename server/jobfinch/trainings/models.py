@@ -42,6 +42,10 @@ class Training(Base):
     region: Mapped[Region | None] = relationship()
     skills: Mapped[list[Skill]] = relationship(secondary="training_skills", order_by=Skill.name)
 
+    @property
+    def skill_ids(self) -> list[str]:
+        return [skill.id for skill in self.skills]
+
 
 class TrainingSkill(Base):
     __tablename__ = "training_skills"

@@ -51,3 +51,4 @@ class TrainingDetail(TrainingSummary):
 
 class EmployerTraining(TrainingDetail):
     external_id: str
+    skill_ids: list[str]

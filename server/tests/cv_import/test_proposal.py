@@ -147,6 +147,7 @@ def test_unusable_end_is_listed_and_the_job_is_kept(client, seeker, text):
         ("Full professional proficiency", "C2"),
         ("Fluent (b2)", "B2"),
         ("Native speaker", "native"),
+        ("Fluent, non-native", "C1"),
     ],
 )
 def test_reads_language_level(client, seeker, fluency, expected_level):

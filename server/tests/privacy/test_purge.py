@@ -8,9 +8,10 @@ from jobfinch.auth.google_grants import create_grant
 from jobfinch.clock import get_now
 from jobfinch.privacy.tasks import enqueue_due_purges, purge_account
 from tests.applications.factories import get_history_statuses, post_message, read_as_employer
-from tests.auth.factories import sign_in
+from tests.auth.factories import read_code, sign_in
 from tests.cv.factories import read_cv, save_cv
 from tests.database_dump import dump_tables
+from tests.images.factories import build_image_bytes
 from tests.notifications.factories import simulate_redis_outage
 from tests.privacy.factories import PERSONAL_TEXT, create_populated_account
 
@@ -67,6 +68,26 @@ def test_no_table_mentions_the_person_after_the_purge(client, account):
     database_text = str(dump_tables()).lower()
     assert PERSONAL_TEXT.lower() not in database_text
     assert account.seeker.id not in database_text
+
+
+def test_purge_removes_a_guest_message_from_a_previous_address(client, outbox, account):
+    body = {"email": "new@example.com"}
+    headers = account.seeker.headers
+    client.post("/me/email/code", json=body, headers=headers).raise_for_status()
+    client.put("/me/email", json={**body, "code": read_code(outbox[-1])}, headers=headers).raise_for_status()
+
+    delete_and_run_purge(client, account)
+
+    assert not dump_tables()["support_messages"]
+
+
+def test_purge_removes_both_the_sent_photo_and_its_replacement(client, account):
+    client.put("/cv/photo", files={"file": build_image_bytes()}, headers=account.seeker.headers).raise_for_status()
+    assert len(dump_tables()["images"]) == 2
+
+    delete_and_run_purge(client, account)
+
+    assert not dump_tables()["images"]
 
 
 def test_purge_keeps_the_history_of_an_application(client, account):

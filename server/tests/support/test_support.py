@@ -1,9 +1,10 @@
+from concurrent.futures import ThreadPoolExecutor
 from unittest.mock import Mock
 
 import kombu.exceptions
 import pytest
 
-from jobfinch.support.tasks import enqueue_unmailed_messages, mail_support_message
+from jobfinch.support.tasks import RECOVERY_INTERVAL_SECONDS, enqueue_unmailed_messages, mail_support_message
 
 MESSAGE = {"topic": "feedback", "body": 'Merci! <b> & "谢谢" 🎉', "email": "guest@example.com"}
 
@@ -31,6 +32,13 @@ def test_eleventh_message_in_an_hour_is_refused(client):
     assert statuses == [201] * 10 + [429]
 
 
+def test_rate_limit_holds_under_concurrent_requests(client):
+    with ThreadPoolExecutor(6) as executor:
+        statuses = list(executor.map(lambda _: client.post("/support", json=MESSAGE).status_code, range(14)))
+
+    assert sorted(statuses) == [201] * 10 + [429] * 4
+
+
 def test_message_sent_during_a_broker_outage_is_mailed_once_afterwards(client, outbox, monkeypatch):
     with monkeypatch.context() as outage:
         outage.setattr(mail_support_message, "delay", Mock(side_effect=kombu.exceptions.OperationalError))
@@ -40,3 +48,13 @@ def test_message_sent_during_a_broker_outage_is_mailed_once_afterwards(client, o
     enqueue_unmailed_messages()
 
     assert len(outbox) == 1
+
+
+def test_recovered_task_expires_at_the_next_recovery(client, monkeypatch):
+    apply_async = Mock()
+    monkeypatch.setattr(mail_support_message, "apply_async", apply_async)
+    message_id = client.post("/support", json=MESSAGE).json()["id"]
+
+    enqueue_unmailed_messages()
+
+    apply_async.assert_called_with((message_id,), expires=RECOVERY_INTERVAL_SECONDS)

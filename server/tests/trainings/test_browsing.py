@@ -83,9 +83,9 @@ def test_paging_returns_each_training_once_despite_equal_dates_and_new_rows(clie
     assert training_ids == expected_ids
 
 
-def test_the_detail_is_the_published_training_without_its_external_id(client, employer):
+def test_the_detail_is_the_published_training_without_the_employer_fields(client, employer):
     training = post_training(client, employer, region="Leeds", skills=["SQL", "Excel"], description="Two days.")
-    del training["externalId"]
+    del training["externalId"], training["skillIds"]
 
     assert client.get(f"/trainings/{training['id']}").json() == training
 

@@ -25,6 +25,12 @@ def test_publishing_a_known_external_id_replaces_the_training(client, employer):
     assert [skill["name"] for skill in replaced["skills"]] == ["SQL"]
 
 
+def test_a_response_can_be_sent_back_unchanged(client, employer):
+    training = post_training(client, employer, "t-1", skills=["SQL"])
+
+    assert client.put("/hr/trainings/t-1", json=training, headers=employer.headers).json() == training
+
+
 def test_an_external_id_may_contain_a_slash(client, employer):
     assert post_training(client, employer, "2027%2F14")["externalId"] == "2027/14"
 

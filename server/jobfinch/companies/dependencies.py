@@ -1,0 +1,5 @@
+from typing import Annotated
+
+from fastapi import Path
+
+CompanyId = Annotated[int, Path(alias="companyId")]
