@@ -1,7 +1,8 @@
 import type { Cv } from '../api';
 import { getCvContent, type CvContent } from './content';
-import { isDeepEqual, mergeCv } from './merge';
+import { mergeCv } from './merge';
 import type { CvProblem } from './problems';
+import { isDeepEqual } from '../utilities';
 
 /** One account's CV on one device. It is stored as JSON. */
 export type CvDraft = {

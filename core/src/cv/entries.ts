@@ -1,7 +1,7 @@
 import type { CatalogItem, Education, Experience, Language } from '../api';
 import type { CvContent } from './content';
 
-export type DatedEntry = Experience | Education;
+type DatedEntry = Experience | Education;
 
 /** Sorts after every month and year. */
 const OPEN_END = '9999';

@@ -1,7 +1,8 @@
 import type * as z from 'zod';
 
 import type { CvContent } from './content';
-import { isDeepEqual, mergeFields } from './merge';
+import { mergeFields } from './merge';
+import { isDeepEqual } from '../utilities';
 
 /** Binds a form's values to their part of the CV. `saved`, the values last written, identifies an entry. */
 export type CvFormDefinition<Values extends object> = {

@@ -40,7 +40,7 @@ function createTextSchema(name: keyof typeof CV_TEXT_LIMITS): z.ZodString {
   return z.string().trim().max(CV_TEXT_LIMITS[name]);
 }
 
-export type PersonalValues = Record<'fullName' | 'headline' | 'phone' | 'city', string>;
+type PersonalValues = Record<'fullName' | 'headline' | 'phone' | 'city', string>;
 
 export const personalForm: CvFormDefinition<PersonalValues> = {
   schema: z.object({

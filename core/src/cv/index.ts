@@ -5,6 +5,5 @@ export * from './forms';
 export * from './formState';
 export * from './importItems';
 export * from './labels';
-export { isDeepEqual } from './merge';
 export type { CvProblem } from './problems';
 export * from './syncEngine';

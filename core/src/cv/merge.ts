@@ -1,14 +1,9 @@
 // Three-way merges. `local` and `remote` were both edited from `base`, and `local` wins where both changed.
 
-import { replaceEqualDeep } from '@tanstack/react-query';
-
 import type { Education, Experience } from '../api';
 import type { CvContent } from './content';
 import { getEntryId, getLanguageId, hasEndBeforeStart, sortNewestFirst } from './entries';
-
-export function isDeepEqual(first: unknown, second: unknown): boolean {
-  return replaceEqualDeep(first, second) === first;
-}
+import { isDeepEqual } from '../utilities';
 
 function mergeValue<Value>(base: Value | undefined, local: Value, remote: Value): Value {
   return isDeepEqual(base, local) ? remote : local;

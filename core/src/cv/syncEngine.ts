@@ -1,10 +1,10 @@
 import { getErrorBody, getFieldErrors, hasFieldErrors, type Cv, type CvConflict, type CvInput } from '../api';
 import { buildCvInput, type CvContent } from './content';
 import { confirmDraft, createDraft, isDraftDirty, rebaseDraft, setDraftContent, type CvDraft } from './draft';
-import { isDeepEqual } from './merge';
 import { locateProblems } from './problems';
+import { createTaskQueue, isDeepEqual } from '../utilities';
 
-export type CvSyncOptions = {
+type CvSyncOptions = {
   readDraft: () => CvDraft | undefined;
   /** `readDraft` must return `draft` at once. The promise resolves when it is in persistent storage. */
   writeDraft: (draft: CvDraft) => Promise<void>;
@@ -23,14 +23,8 @@ export type CvSyncEngine = {
 };
 
 export function createCvSyncEngine({ readDraft, writeDraft, fetchCv, saveCv }: CvSyncOptions): CvSyncEngine {
-  let queue: Promise<unknown> = Promise.resolve();
-
   // Tasks that change `synced` run one at a time, so each response is merged against the base of its own request.
-  function enqueueTask(task: () => Promise<void>): Promise<void> {
-    const result = queue.then(task);
-    queue = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   async function updateDraft(update: (draft: CvDraft) => CvDraft): Promise<void> {
     const draft = readDraft();

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { countDaysUntil, formatDate, formatDateRange, formatMonth, formatMonthRange, getMonthName } from './calendar';
+import { countDaysUntil, formatDate, formatDateRange, formatMonth, getMonthName } from './calendar';
 
 const NOW = new Date(2027, 0, 9, 12);
 
@@ -38,13 +38,6 @@ it.each([
   ['2027-01-18', '2028-01-20', '18 Jan – 20 Jan 2028'],
 ])('formats the range %s to %s as %s', (startDate, endDate, expected) => {
   expect(formatDateRange(startDate, endDate, NOW)).toBe(expected);
-});
-
-it.each([
-  ['2024-02', 'Sep 2022 – Feb 2024'],
-  [null, 'Sep 2022 – now'],
-])('formats a month range that ends in %s', (end, expected) => {
-  expect(formatMonthRange('2022-09', end)).toBe(expected);
 });
 
 it('rejects a month outside 1 to 12', () => {

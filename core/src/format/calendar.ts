@@ -44,11 +44,6 @@ export function formatMonth(value: string, style: MonthStyle = 'long'): string {
   return `${getMonthName(month, style)} ${year}`;
 }
 
-/** "Sep 2022 – Feb 2024", or "Mar 2024 – now" without `end`. */
-export function formatMonthRange(start: string, end?: string | null): string {
-  return `${formatMonth(start, 'short')} – ${end ? formatMonth(end, 'short') : 'now'}`;
-}
-
 /** "18 Jan", "21 – 23 Jan" or "18 Jan – 12 Feb". */
 export function formatDateRange(startDate: string, endDate: string, now = new Date()): string {
   const endText = formatDate(endDate, 'short', now);

@@ -1,7 +1,7 @@
 import type { MissingSkill, TrainingSummary } from '../api';
 import { formatCount, formatDate, joinFacts, TRAINING_FORMAT_LABELS } from '../format';
 
-export type TrainingOffer = { training: TrainingSummary; skillNames: string[] };
+type TrainingOffer = { training: TrainingSummary; skillNames: string[] };
 
 export function describeSkillCoverage(sharedCount: number, skillCount: number): string {
   if (sharedCount === 0) return `This job asks for ${formatCount(skillCount, 'skill')}`;

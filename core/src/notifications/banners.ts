@@ -9,7 +9,7 @@ const CHANNEL_RULES = {
   applications: { maxSeparateCount: 3, summaryNoun: 'updates on your applications' },
 };
 
-export type NotificationBanner = {
+type NotificationBanner = {
   id: string;
   channel: keyof typeof CHANNEL_RULES;
   title: string;

@@ -12,7 +12,7 @@ import { invalidateTags, pagingOptions } from './queryClient';
 import { useWriteMutation, type WriteMutation } from './useWriteMutation';
 import { useIsSignedIn } from '../stores/session';
 
-export type HiddenKind = 'job' | 'company';
+type HiddenKind = 'job' | 'company';
 
 export function useHiddenItems(): UseInfiniteQueryResult<InfiniteData<ListHiddenItemsResponse>> {
   return useInfiniteQuery({ ...listHiddenItemsInfiniteOptions(), ...pagingOptions, enabled: useIsSignedIn() });

@@ -1,5 +1,6 @@
 // Records the notifications that this phone has handled, so that the stream and the polls present each one once.
 
+import { createTaskQueue } from '@jobfinch/core/utilities';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const STORAGE_KEY = 'handledNotifications';
@@ -13,13 +14,7 @@ type HandledState = {
   ids: number[];
 };
 
-let lastOperation: Promise<unknown> = Promise.resolve();
-
-function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-  const result = lastOperation.then(operation, operation);
-  lastOperation = result;
-  return result;
-}
+const enqueueTask = createTaskQueue();
 
 async function readState(userId: string): Promise<HandledState> {
   const state: HandledState | null = JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? 'null');
@@ -39,7 +34,7 @@ function isHandled({ floorId, ids }: HandledState, id: number): boolean {
 
 /** Marks a streamed notification as handled. Resolves with false if it already was. */
 export function claimNotification({ id, userId }: { id: number; userId: string }): Promise<boolean> {
-  return runExclusively(async () => {
+  return enqueueTask(async () => {
     const state = await readState(userId);
     if (isHandled(state, id)) return false;
     await writeState(state, [{ id }]);
@@ -55,7 +50,7 @@ export function claimNotificationPage<Item extends { id: number }>(
   userId: string,
   { items, nextPage }: { items: Item[]; nextPage: string | null },
 ): Promise<Item[]> {
-  return runExclusively(async () => {
+  return enqueueTask(async () => {
     const state = await readState(userId);
     const newItems = items.filter(({ id }) => !isHandled(state, id));
     const pageFloorId = nextPage === null ? 0 : Math.min(...items.map(({ id }) => id));
@@ -65,5 +60,5 @@ export function claimNotificationPage<Item extends { id: number }>(
 }
 
 export function clearHandledNotifications(): Promise<void> {
-  return runExclusively(() => AsyncStorage.removeItem(STORAGE_KEY));
+  return enqueueTask(() => AsyncStorage.removeItem(STORAGE_KEY));
 }

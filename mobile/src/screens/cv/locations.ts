@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { findUnfinishedNewEntry } from '../../stores/cvForms';
 
-export type EntrySection = 'experience' | 'education' | 'languages';
+type EntrySection = 'experience' | 'education' | 'languages';
 
 export function isEntrySection(section: CvLocation['section']): section is EntrySection {
   return section === 'experience' || section === 'education' || section === 'languages';

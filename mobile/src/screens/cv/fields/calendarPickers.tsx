@@ -8,7 +8,7 @@ import { Text } from '../../../components/Text';
 
 const YEARS_PER_PAGE = 12;
 
-export type PickerProps<Value> = { value: Value | null; onSelect: (value: Value) => void };
+type PickerProps<Value> = { value: Value | null; onSelect: (value: Value) => void };
 
 function isValidYear(year: number): boolean {
   return zEducationInput.shape.start.safeParse(year).success;

@@ -3,13 +3,13 @@ import { describeIssue, type Cv } from '@jobfinch/core/api';
 import {
   getLocationKey,
   getSavableValues,
-  isDeepEqual,
   resumeForm,
   writeChangedValues,
   type CvFormDefinition,
   type CvFormState,
   type CvLocation,
 } from '@jobfinch/core/cv';
+import { isDeepEqual } from '@jobfinch/core/utilities';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
