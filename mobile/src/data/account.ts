@@ -14,7 +14,7 @@ import {
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { queryClient } from './queryClient';
+import { invalidateTags, queryClient } from './queryClient';
 import { useWriteMutation, type WriteMutation } from './useWriteMutation';
 import { useServices } from '../services';
 import { useSessionStore } from '../stores/session';
@@ -83,6 +83,8 @@ export function useChangeEmail(): WriteMutation<void, CodeVerification> {
   return useWriteMutation({
     action: 'change your email',
     mutationFn: async (body: CodeVerification) => storeAccountResponse(await changeEmail({ body })),
+    // The CV document prints the address.
+    onSuccess: () => void invalidateTags('cv'),
     errorMessages: { email_taken: 'Another Jobfinch account already uses this address.' },
     isErrorHandled: hasFieldErrors,
   });

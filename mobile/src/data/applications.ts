@@ -20,7 +20,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { invalidateTags, pagingOptions, queryClient } from './queryClient';
+import { invalidateTags, pagingOptions, queryClient, refreshQueries } from './queryClient';
 import { useWriteMutation, type WriteMutation } from './useWriteMutation';
 import { confirmNoteDraft } from '../stores/noteDrafts';
 import { getUserId, useIsSignedIn } from '../stores/session';
@@ -49,8 +49,8 @@ export async function storeApplication(application: ApplicationDetail): Promise<
   // A response that arrives after sign-out must not put personal data back on the phone.
   if (application.userId !== getUserId()) return;
   queryClient.setQueryData(queryKey, application);
-  void queryClient.invalidateQueries({ queryKey: listApplicationsQueryKey() });
-  void queryClient.invalidateQueries({ queryKey: countApplicationsQueryKey() });
+  void refreshQueries(listApplicationsQueryKey());
+  void refreshQueries(countApplicationsQueryKey());
 }
 
 export function useWithdrawApplication(applicationId: number): WriteMutation<ApplicationDetail> {

@@ -1,9 +1,10 @@
 import { listCoverLettersQueryKey, type CoverLetter } from '@jobfinch/core/api';
 import { saveLetterDraft } from '@jobfinch/core/letters';
+import { createTaskQueue } from '@jobfinch/core/utilities';
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import { queryClient } from './queryClient';
+import { queryClient, refreshQueries } from './queryClient';
 import { showToast } from '../components/toast';
 import {
   findDirtyDraftKey,
@@ -13,20 +14,14 @@ import {
   useLetterSyncStore,
 } from '../stores/letterDrafts';
 
-let lastWrite: Promise<unknown> = Promise.resolve();
-
 /** Runs letter writes one at a time, because each needs the version that the previous one returned. */
-export function enqueueLetterWrite(write: () => Promise<void>): Promise<void> {
-  const result = lastWrite.then(write);
-  lastWrite = result.catch(() => undefined);
-  return result;
-}
+export const enqueueLetterWrite = createTaskQueue();
 
 export function updateCachedLetters(update: (letters: CoverLetter[]) => CoverLetter[]): void {
   const queryKey = listCoverLettersQueryKey();
   queryClient.setQueryData<CoverLetter[]>(queryKey, (letters) => letters && update(letters));
   // A fetch that started before the write would restore the previous list.
-  if (queryClient.isFetching({ queryKey })) void queryClient.invalidateQueries({ queryKey });
+  if (queryClient.isFetching({ queryKey })) void refreshQueries(queryKey);
 }
 
 function syncDraft(key: string): Promise<void> {

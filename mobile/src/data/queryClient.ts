@@ -1,5 +1,5 @@
 import { getErrorCode } from '@jobfinch/core/api';
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 
@@ -27,9 +27,16 @@ export const pagingOptions = {
   select: undefined,
 };
 
+/** Refetches the queries that match `queryKey`, or all of them, after a change on the server. */
+export async function refreshQueries(queryKey?: QueryKey): Promise<void> {
+  // `invalidateQueries` keeps a first fetch that is in flight, although its response can predate the change.
+  await queryClient.cancelQueries({ queryKey, predicate: ({ state }) => state.data === undefined });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
 /** Refetches the queries whose OpenAPI operations have one of `tags`. */
 export async function invalidateTags(...tags: string[]): Promise<void> {
-  await Promise.all(tags.map((tag) => queryClient.invalidateQueries({ queryKey: [{ tags: [tag] }] })));
+  await Promise.all(tags.map((tag) => refreshQueries([{ tags: [tag] }])));
 }
 
 function updateOnlineState({ isConnected }: NetworkState): void {
