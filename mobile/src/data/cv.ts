@@ -15,7 +15,7 @@ import { useMemo } from 'react';
 import { invalidateTags } from './queryClient';
 import { showToast } from '../components/toast';
 import { readCvDraft, useCvDraft, useCvSyncStore, writeCvDraft } from '../stores/cvDraft';
-import { deleteUnfinishedForms, useUnfinishedForms } from '../stores/cvForms';
+import { useUnfinishedForms } from '../stores/cvForms';
 import { getUserId, useIsSignedIn, useSessionStore } from '../stores/session';
 
 const enginesByUserId = new Map<string, CvSyncEngine>();
@@ -102,19 +102,12 @@ export function revertCvEdits(): void {
   if (draft) void writeCvDraft(userId, createDraft(draft.synced));
 }
 
-/** Call before a deliberate sign-out. The end of the session then removes the CV from the phone. */
-export function discardCvDraft(): void {
-  const userId = getUserId();
-  if (userId) deleteUnfinishedForms(userId);
-  revertCvEdits();
-}
-
 /** Whether the CV has edits that the server has not confirmed. */
 export function useHasUnsyncedCvEdits(): boolean {
   return useCvDraft((draft) => draft !== undefined && isDraftDirty(draft));
 }
 
-/** Whether `discardCvDraft` would lose anything: unsynced edits or an unfinished form. */
+/** Whether signing out would lose anything: unsynced edits or an unfinished form. */
 export function useHasLocalCvInput(): boolean {
   const hasUnfinishedForms = useUnfinishedForms().length > 0;
   return useHasUnsyncedCvEdits() || hasUnfinishedForms;

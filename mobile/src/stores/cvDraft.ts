@@ -34,6 +34,12 @@ export async function writeCvDraft(userId: string, draft: CvDraft): Promise<void
   }
 }
 
+export function discardCvDraft(userId: string): void {
+  useCvDraftStore.setState(({ draftsByUserId: { [userId]: discardedDraft, ...draftsByUserId } }) => ({
+    draftsByUserId,
+  }));
+}
+
 /** Selects from the signed-in user's draft, which is undefined until the CV has loaded once. */
 export function useCvDraft<Value>(selector: (draft: CvDraft | undefined) => Value): Value {
   const userId = useUserId();

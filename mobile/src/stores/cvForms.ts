@@ -47,7 +47,7 @@ export function deleteUnfinishedForm(location: CvLocation): void {
   useCvFormStore.setState(({ forms }) => ({ forms: forms.filter((form) => !isFormAt(form, location)) }));
 }
 
-export function deleteUnfinishedForms(userId: string): void {
+export function discardUnfinishedForms(userId: string): void {
   useCvFormStore.setState(({ forms }) => ({ forms: forms.filter((form) => form.userId !== userId) }));
 }
 

@@ -96,7 +96,6 @@ export function discardLetterDraft(key: string): void {
   void writeDrafts((drafts) => drafts.filter((other) => other !== draft));
 }
 
-/** Removes the signed-in account's drafts. Call it before a deliberate sign-out. */
-export function discardLetterDrafts(): void {
-  void writeDrafts((drafts) => drafts.filter(({ userId }) => userId !== getUserId()));
+export function discardLetterDrafts(userId: string): void {
+  void writeDrafts((drafts) => drafts.filter((draft) => draft.userId !== userId));
 }
