@@ -3,7 +3,7 @@ import { configureApi, type SignInResult } from '@jobfinch/core/api';
 import { queryClient } from './queryClient';
 import { navigationRef } from '../navigation/navigationRef';
 import type { AppServices } from '../services';
-import { setPendingAction } from '../stores/pendingAction';
+import { setPendingAction, type PendingAction } from '../stores/pendingAction';
 import { useSessionStore } from '../stores/session';
 
 export async function startSession(services: AppServices, { token, user }: SignInResult): Promise<void> {
@@ -19,6 +19,11 @@ export async function endSession(services: AppServices): Promise<void> {
   await Promise.all([services.tokenStorage.deleteToken(), services.clearCachedFiles()]);
 }
 
+export function openSignIn(pendingAction: PendingAction): void {
+  setPendingAction(pendingAction);
+  if (navigationRef.isReady()) navigationRef.navigate('SignIn');
+}
+
 /** Loads the stored session and connects the API client to it. A background task calls this too. */
 export async function restoreSession(services: AppServices): Promise<void> {
   configureApi({
@@ -26,8 +31,7 @@ export async function restoreSession(services: AppServices): Promise<void> {
     getToken: () => useSessionStore.getState().token,
     onUnauthorized: () => {
       void endSession(services);
-      setPendingAction({ action: 'continue' });
-      if (navigationRef.isReady()) navigationRef.navigate('SignIn');
+      openSignIn({ action: 'continue' });
     },
   });
   const [token] = await Promise.all([services.tokenStorage.readToken(), useSessionStore.persist.rehydrate()]);

@@ -7,8 +7,8 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 
-import { showToast } from '../components/toast';
-import { setPendingAction } from '../stores/pendingAction';
+import { openSignIn } from './session';
+import { hideToast, showToast } from '../components/toast';
 import { getUserId } from '../stores/session';
 
 type WriteOptions<Data, Variables, Context> = UseMutationOptions<Data, Error, Variables, Context> & {
@@ -42,6 +42,8 @@ export function useWriteMutation<Data, Variables = void, Context = unknown>({
 
   function runMutation(variables: Variables, callbacks?: MutateOptions<Data, Error, Variables>): void {
     if (!requireConnection(action)) return;
+    // The previous attempt's toast would contradict a success, and its Retry would repeat the write.
+    if (mutation.isError) hideToast();
     const userId = getUserId();
     const retryMutation = (): void => {
       // Another account can sign in before the retry.
@@ -49,8 +51,7 @@ export function useWriteMutation<Data, Variables = void, Context = unknown>({
     };
     mutation.mutateAsync(variables, callbacks).catch((error: Error) => {
       if (getErrorStatus(error) === 401) {
-        // The API client has already opened Sign in.
-        setPendingAction({ action, resume: retryMutation });
+        openSignIn({ action, resume: retryMutation });
       } else if (!isErrorHandled?.(error)) {
         showToast({
           tone: 'error',

@@ -1,19 +1,16 @@
-import type { DigestPage, JobSummary } from '@jobfinch/core/api';
+import type { DigestPage } from '@jobfinch/core/api';
 import { formatDateTime } from '@jobfinch/core/format';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { JobCard } from '../../components/JobCard';
 import { ListRow, RowGroup } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { useDigestJobs } from '../../data/notifications';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-
-function renderJob({ item }: { item: JobSummary }): ReactElement {
-  return <JobCard job={item} />;
-}
+import { SignInGate } from '../account/SignInGate';
+import { getJobKey, renderJobCard } from '../jobs/jobRows';
 
 function DigestHeading({ digest: { title, createdAt, subscriptionId } }: { digest: DigestPage }): ReactElement {
   const navigation = useAppNavigation();
@@ -35,21 +32,23 @@ export function DigestJobsScreen({ navigation, route }: RootScreenProps<'DigestJ
   const jobs = useDigestJobs(route.params.notificationId);
   const digest = jobs.data?.pages[0];
   return (
-    <PagedList
-      query={jobs}
-      subject="these jobs"
-      renderItem={renderJob}
-      getKey={(job) => job.id}
-      header={digest && <DigestHeading digest={digest} />}
-      endText="That’s every job in this digest."
-      empty={
-        <EmptyState
-          icon="eye-off"
-          title="No jobs to show"
-          message="You’ve hidden every job in this digest."
-          action={{ label: 'See what’s hidden', onPress: () => navigation.navigate('HiddenItems') }}
-        />
-      }
-    />
+    <SignInGate action="see your digest">
+      <PagedList
+        query={jobs}
+        subject="these jobs"
+        renderItem={renderJobCard}
+        getKey={getJobKey}
+        header={digest && <DigestHeading digest={digest} />}
+        endText="That’s every job in this digest."
+        empty={
+          <EmptyState
+            icon="eye-off"
+            title="No jobs to show"
+            message="You’ve hidden every job in this digest."
+            action={{ label: 'See what’s hidden', onPress: () => navigation.navigate('HiddenItems') }}
+          />
+        }
+      />
+    </SignInGate>
   );
 }

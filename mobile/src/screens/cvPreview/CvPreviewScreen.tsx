@@ -14,20 +14,23 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { useCv } from '../../data/cv';
 import { setCvTemplate, useCvTemplateStore } from '../../stores/cvTemplate';
 import { spacing } from '../../theme';
+import { SignInGate } from '../account/SignInGate';
 
 export function CvPreviewScreen(): ReactElement {
   return (
-    <QueryView query={useCv()} subject="your CV">
-      {(cv) =>
-        isCvEmpty(cv) ? (
-          <ScrollScreen>
-            <CreateCvPrompt />
-          </ScrollScreen>
-        ) : (
-          <CvPreview cv={cv} />
-        )
-      }
-    </QueryView>
+    <SignInGate action="see your CV">
+      <QueryView query={useCv()} subject="your CV">
+        {(cv) =>
+          isCvEmpty(cv) ? (
+            <ScrollScreen>
+              <CreateCvPrompt />
+            </ScrollScreen>
+          ) : (
+            <CvPreview cv={cv} />
+          )
+        }
+      </QueryView>
+    </SignInGate>
   );
 }
 

@@ -10,6 +10,7 @@ import { useHideToggle, type HideTarget } from '../../components/useHideToggle';
 import { useHiddenItems } from '../../data/hiddenItems';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { SignInGate } from '../account/SignInGate';
 
 function HiddenRow({ target }: { target: HideTarget }): ReactElement {
   const navigation = useAppNavigation();
@@ -52,20 +53,22 @@ function renderHiddenItem({ item: { id, job, company } }: { item: HiddenItemSumm
 export function HiddenItemsScreen({ navigation }: RootScreenProps<'HiddenItems'>): ReactElement {
   const hiddenItems = useHiddenItems();
   return (
-    <PagedList
-      query={hiddenItems}
-      subject="what you hid"
-      renderItem={renderHiddenItem}
-      getKey={(item) => item.id}
-      endText="These stay out of your lists, matches and alerts."
-      empty={
-        <EmptyState
-          icon="eye-off"
-          title="Nothing hidden"
-          message="Hide a job or company from a job’s menu to keep it out of your lists, matches and alerts."
-          action={{ label: 'Browse jobs', onPress: () => navigation.popTo('Tabs', { screen: 'Jobs' }) }}
-        />
-      }
-    />
+    <SignInGate action="see what you hid">
+      <PagedList
+        query={hiddenItems}
+        subject="what you hid"
+        renderItem={renderHiddenItem}
+        getKey={(item) => item.id}
+        endText="These stay out of your lists, matches and alerts."
+        empty={
+          <EmptyState
+            icon="eye-off"
+            title="Nothing hidden"
+            message="Hide a job or company from a job’s menu to keep it out of your lists, matches and alerts."
+            action={{ label: 'Browse jobs', onPress: () => navigation.popTo('Tabs', { screen: 'Jobs' }) }}
+          />
+        }
+      />
+    </SignInGate>
   );
 }

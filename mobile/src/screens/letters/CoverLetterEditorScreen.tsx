@@ -11,12 +11,23 @@ import { useCoverLetters, useSaveLetter } from '../../data/coverLetters';
 import { syncLetterDrafts } from '../../data/letterSync';
 import type { RootScreenProps } from '../../navigation/types';
 import { editLetterDraft, findDirtyDraftKey, useLetterDraft } from '../../stores/letterDrafts';
-import { useIsSignedIn } from '../../stores/session';
+import { SignInGate } from '../account/SignInGate';
 
-export function CoverLetterEditorScreen({ navigation, route }: RootScreenProps<'CoverLetterEditor'>): ReactElement {
+type ScreenProps = RootScreenProps<'CoverLetterEditor'>;
+
+export function CoverLetterEditorScreen(props: ScreenProps): ReactElement {
+  const { params } = props.route;
+  const [draftKey] = useState(() => params?.draftKey ?? findDirtyDraftKey(params?.letterId) ?? randomUUID());
+  // The gate also unmounts the rich text editor, whose own copy of the text the next account must not see.
+  return (
+    <SignInGate action="keep writing" message="Anything you wrote is still on this phone.">
+      <LetterEditor {...props} draftKey={draftKey} />
+    </SignInGate>
+  );
+}
+
+function LetterEditor({ navigation, route, draftKey }: ScreenProps & { draftKey: string }): ReactElement {
   const { letterId, returnToJobId, suggestedTitle = '' } = route.params ?? {};
-  const [draftKey] = useState(() => route.params?.draftKey ?? findDirtyDraftKey(letterId) ?? randomUUID());
-  const isSignedIn = useIsSignedIn();
   const query = useCoverLetters();
   const saving = useSaveLetter();
   const draft = useLetterDraft(draftKey);
@@ -26,18 +37,6 @@ export function CoverLetterEditorScreen({ navigation, route }: RootScreenProps<'
     navigation.setOptions({ headerRight: () => <LetterSaveStatus draftKey={draftKey} /> });
     return () => void syncLetterDrafts();
   }, [navigation, draftKey]);
-
-  // This also unmounts the rich text editor, whose own copy of the text the next account must not see.
-  if (!isSignedIn) {
-    return (
-      <EmptyState
-        icon="lock-closed"
-        title="Sign in to keep writing"
-        message="Anything you wrote is still on this phone."
-        action={{ label: 'Sign in', onPress: () => navigation.navigate('SignIn') }}
-      />
-    );
-  }
 
   if (letterId && !letter && !draft) {
     return (

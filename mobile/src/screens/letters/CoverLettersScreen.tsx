@@ -12,6 +12,7 @@ import { showToast } from '../../components/toast';
 import { useCoverLetters, useDeleteLetter, useLetterEntries, type LetterEntry } from '../../data/coverLetters';
 import type { RootScreenProps } from '../../navigation/types';
 import { useServices } from '../../services';
+import { SignInGate } from '../account/SignInGate';
 
 const SUBJECT = 'your letters';
 
@@ -37,7 +38,7 @@ export function CoverLettersScreen({ navigation }: RootScreenProps<'CoverLetters
   }
 
   return (
-    <>
+    <SignInGate action="see your letters">
       <StaleDataBanner query={query} subject={SUBJECT} />
       <ScrollScreen onRefresh={query.refetch} footer={!isEmpty && <Button icon="add" {...writeAction} />}>
         {entries.map((entry) => (
@@ -64,6 +65,6 @@ export function CoverLettersScreen({ navigation }: RootScreenProps<'CoverLetters
           onClose={() => setSelectedEntry(null)}
         />
       )}
-    </>
+    </SignInGate>
   );
 }

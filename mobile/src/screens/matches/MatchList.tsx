@@ -6,9 +6,8 @@ import { IconLine } from '../../components/IconLine';
 import { QueryView, type QueryState } from '../../components/QueryView';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SkeletonCards } from '../../components/Skeleton';
-import { useRequireSignIn } from '../../hooks/useRequireSignIn';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useIsSignedIn } from '../../stores/session';
+import { SignInGate } from '../account/SignInGate';
 
 /** A whole screen of matches. The server sends at most 20, so the list is not virtualized. */
 export function MatchList<Match>({
@@ -23,43 +22,28 @@ export function MatchList<Match>({
   renderMatch: (match: Match) => ReactElement;
 }): ReactElement {
   const navigation = useAppNavigation();
-  const requireSignIn = useRequireSignIn();
-  const isSignedIn = useIsSignedIn();
-
-  // The session can expire while this screen is open.
-  if (!isSignedIn) {
-    return (
-      <ScrollScreen>
-        <EmptyState
-          icon="sparkles"
-          title={`See ${kind} that fit you`}
-          message="Matches come from your CV and your job alerts."
-          action={{ label: 'Sign in', onPress: () => requireSignIn({ action: 'see your matches' }) }}
-        />
-      </ScrollScreen>
-    );
-  }
-
   return (
-    <QueryView query={query} subject="your matches" skeleton={<SkeletonCards />}>
-      {({ items, hasCriteria }) => (
-        <ScrollScreen onRefresh={query.refetch}>
-          {items.length > 0 ? (
-            <IconLine icon="sparkles" iconColor="green" text={explanation} />
-          ) : (
-            <EmptyState
-              icon="sparkles"
-              {...describeMissingMatches(kind, hasCriteria)}
-              action={{ label: 'Add skills', onPress: () => navigation.navigate('CvEditor', { item: 'skills' }) }}
-              secondaryAction={{
-                label: 'Create a job alert',
-                onPress: () => navigation.navigate('SubscriptionEditor', {}),
-              }}
-            />
-          )}
-          {items.map(renderMatch)}
-        </ScrollScreen>
-      )}
-    </QueryView>
+    <SignInGate action="see your matches">
+      <QueryView query={query} subject="your matches" skeleton={<SkeletonCards />}>
+        {({ items, hasCriteria }) => (
+          <ScrollScreen onRefresh={query.refetch}>
+            {items.length > 0 ? (
+              <IconLine icon="sparkles" iconColor="green" text={explanation} />
+            ) : (
+              <EmptyState
+                icon="sparkles"
+                {...describeMissingMatches(kind, hasCriteria)}
+                action={{ label: 'Add skills', onPress: () => navigation.navigate('CvEditor', { item: 'skills' }) }}
+                secondaryAction={{
+                  label: 'Create a job alert',
+                  onPress: () => navigation.navigate('SubscriptionEditor', {}),
+                }}
+              />
+            )}
+            {items.map(renderMatch)}
+          </ScrollScreen>
+        )}
+      </QueryView>
+    </SignInGate>
   );
 }

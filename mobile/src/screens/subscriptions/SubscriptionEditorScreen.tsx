@@ -6,8 +6,20 @@ import { QueryView } from '../../components/QueryView';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useSubscriptions } from '../../data/subscriptions';
 import type { RootScreenProps } from '../../navigation/types';
+import { useUserId } from '../../stores/session';
+import { SignInGate } from '../account/SignInGate';
 
-export function SubscriptionEditorScreen({ navigation, route }: RootScreenProps<'SubscriptionEditor'>): ReactElement {
+type ScreenProps = RootScreenProps<'SubscriptionEditor'>;
+
+/** The form's input outlives an expired session, and is discarded if another account signs in. */
+export function SubscriptionEditorScreen(props: ScreenProps): ReactElement {
+  const userId = useUserId();
+  const [ownerId, setOwnerId] = useState(userId);
+  if (userId !== null && userId !== ownerId) setOwnerId(userId);
+  return <SubscriptionEditor key={ownerId} {...props} />;
+}
+
+function SubscriptionEditor({ navigation, route }: ScreenProps): ReactElement {
   const { subscriptionId, prefill } = route.params ?? {};
   const subscriptions = useSubscriptions();
   const listedSubscription = subscriptions.data?.items.find(({ id }) => id === subscriptionId);
@@ -20,18 +32,20 @@ export function SubscriptionEditorScreen({ navigation, route }: RootScreenProps<
     return <SubscriptionForm subscription={subscription} prefill={prefill} />;
   }
   return (
-    <QueryView query={subscriptions} subject="this subscription">
-      {() => (
-        <ScrollScreen>
-          <EmptyState
-            icon="notifications-off"
-            tone="gray"
-            title="This subscription was deleted"
-            message="It no longer sends you alerts."
-            action={{ label: 'See your subscriptions', onPress: () => navigation.popTo('Subscriptions') }}
-          />
-        </ScrollScreen>
-      )}
-    </QueryView>
+    <SignInGate action="edit this subscription">
+      <QueryView query={subscriptions} subject="this subscription">
+        {() => (
+          <ScrollScreen>
+            <EmptyState
+              icon="notifications-off"
+              tone="gray"
+              title="This subscription was deleted"
+              message="It no longer sends you alerts."
+              action={{ label: 'See your subscriptions', onPress: () => navigation.popTo('Subscriptions') }}
+            />
+          </ScrollScreen>
+        )}
+      </QueryView>
+    </SignInGate>
   );
 }

@@ -11,6 +11,7 @@ import { SkeletonCards } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useSubscriptions } from '../../data/subscriptions';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { SignInGate } from '../account/SignInGate';
 
 function SubscriptionCards({
   list: { items, maxCount },
@@ -60,8 +61,10 @@ function SubscriptionCards({
 export function SubscriptionsScreen(): ReactElement {
   const subscriptions = useSubscriptions();
   return (
-    <QueryView query={subscriptions} subject="your subscriptions" skeleton={<SkeletonCards count={3} />}>
-      {(list) => <SubscriptionCards list={list} onRefresh={subscriptions.refetch} />}
-    </QueryView>
+    <SignInGate action="see your subscriptions">
+      <QueryView query={subscriptions} subject="your subscriptions" skeleton={<SkeletonCards count={3} />}>
+        {(list) => <SubscriptionCards list={list} onRefresh={subscriptions.refetch} />}
+      </QueryView>
+    </SignInGate>
   );
 }
