@@ -8,6 +8,7 @@ import {
   type SubscriptionDetail,
   type SubscriptionInput,
 } from '../api';
+import { isDeepEqual } from '../utilities';
 
 export const MAX_NAME_LENGTH = getMaxLength(zSubscriptionInput.shape.name);
 export const MAX_KEYWORDS_LENGTH = getMaxLength(zSubscriptionInput.shape.keywords);
@@ -61,4 +62,12 @@ export function hasCriteria(criteria: Required<SubscriptionCriteria>): boolean {
 export function buildSubscriptionInput(values: SubscriptionFormValues, suggestedName: string): SubscriptionInput {
   const { name, frequency, active } = values;
   return { ...extractCriteria(values), name: name || suggestedName, frequency, active };
+}
+
+/** Returns the entry of `subscriptions` that has exactly the fields of `input`. */
+export function findSubscription(
+  subscriptions: SubscriptionDetail[],
+  input: SubscriptionInput,
+): SubscriptionDetail | undefined {
+  return subscriptions.find((subscription) => isDeepEqual(subscription, { ...subscription, ...input }));
 }

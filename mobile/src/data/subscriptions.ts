@@ -3,6 +3,7 @@ import {
   deleteSubscription,
   followCompany,
   getFieldErrors,
+  listSubscriptions,
   listSubscriptionsOptions,
   previewSubscription,
   searchSubscriptionTopicsOptions,
@@ -13,8 +14,9 @@ import {
   type SubscriptionInput,
   type SubscriptionList,
 } from '@jobfinch/core/api';
-import { hasCriteria, listTopics, type Topic } from '@jobfinch/core/subscriptions';
+import { findSubscription, hasCriteria, listTopics, type Topic } from '@jobfinch/core/subscriptions';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { invalidateTags, queryClient } from './queryClient';
 import { useWriteMutation, type WriteMutation } from './useWriteMutation';
@@ -59,16 +61,31 @@ function updateCachedList(updateItems: (items: SubscriptionDetail[]) => Subscrip
 
 /** Creates a subscription, or replaces the one with `subscriptionId`. The caller shows an error in `keywords`. */
 export function useSaveSubscription(subscriptionId?: number): WriteMutation<SubscriptionDetail, SubscriptionInput> {
-  const isNew = subscriptionId === undefined;
+  const unconfirmedInput = useRef<SubscriptionInput>(undefined);
+
+  // A creation whose response was lost can have succeeded, and repeating it would add a duplicate.
+  async function findCreatedId(): Promise<number | undefined> {
+    const input = unconfirmedInput.current;
+    return input && findSubscription((await listSubscriptions()).data.items, input)?.id;
+  }
+
+  async function saveSubscription(body: SubscriptionInput): Promise<SubscriptionDetail> {
+    const id = subscriptionId ?? (await findCreatedId());
+    if (id !== undefined) return (await updateSubscription({ path: { subscriptionId: id }, body })).data;
+    unconfirmedInput.current = body;
+    return (await createSubscription({ body })).data;
+  }
+
   return useWriteMutation({
     action: 'save this subscription',
     errorMessages: { subscription_limit: 'You’ve reached the limit of subscriptions. Delete one to add another.' },
     isErrorHandled: (error) => 'keywords' in getFieldErrors(error),
-    mutationFn: async (body: SubscriptionInput) =>
-      (await (isNew ? createSubscription({ body }) : updateSubscription({ path: { subscriptionId }, body }))).data,
+    mutationFn: saveSubscription,
     onSuccess: (saved) =>
       updateCachedList((items) =>
-        isNew ? [saved, ...items] : items.map((item) => (item.id === saved.id ? saved : item)),
+        items.some(({ id }) => id === saved.id)
+          ? items.map((item) => (item.id === saved.id ? saved : item))
+          : [saved, ...items],
       ),
   });
 }
