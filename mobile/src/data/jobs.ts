@@ -2,6 +2,7 @@ import {
   countJobsOptions,
   getJobDetailOptions,
   listJobsInfiniteOptions,
+  listJobsInfiniteQueryKey,
   listSearchSuggestionsOptions,
   listSimilarJobsOptions,
   type CountJobsData,
@@ -20,7 +21,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { pagingOptions } from './queryClient';
+import { pagingOptions, queryClient } from './queryClient';
 
 export type JobCriteria = NonNullable<CountJobsData['query']>;
 
@@ -42,6 +43,16 @@ export function useJobCount(criteria: JobCriteria): UseQueryResult<number> {
     select: ({ count }) => count,
     placeholderData: keepPreviousData,
   });
+}
+
+/** Counts the distinct jobs of all cached lists by their value of `field`. */
+export function countCachedJobs(field: 'regionId' | 'industryId'): Record<string, number> {
+  const lists = queryClient.getQueriesData<InfiniteData<JobPage>>({ queryKey: listJobsInfiniteQueryKey() });
+  const jobs = lists.flatMap(([, list]) => list?.pages ?? []).flatMap((page) => page.items);
+  const valuesByJobId = new Map(jobs.map((job) => [job.id, job[field]]));
+  const jobCounts: Record<string, number> = {};
+  for (const value of valuesByJobId.values()) jobCounts[value] = (jobCounts[value] ?? 0) + 1;
+  return jobCounts;
 }
 
 export function useSearchSuggestions(criteria: JobCriteria): UseQueryResult<SearchSuggestion[]> {

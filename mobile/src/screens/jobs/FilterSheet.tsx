@@ -9,7 +9,7 @@ import { CatalogChips } from '../../components/CatalogChips';
 import { ChoiceChips, JOB_TYPE_CHOICES } from '../../components/ChoiceChips';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Sheet } from '../../components/Sheet';
-import { useJobCount } from '../../data/jobs';
+import { countCachedJobs, useJobCount } from '../../data/jobs';
 import { EMPTY_FILTERS, updateJobSearch, type JobFilters } from '../../stores/jobSearch';
 import { spacing } from '../../theme';
 
@@ -31,6 +31,9 @@ export function FilterSheet({
   onClose: () => void;
 }): ReactElement {
   const [draft, setDraft] = useState(filters);
+  // Counted once, so that no chip moves while the sheet is open.
+  const [regionCounts] = useState(() => countCachedJobs('regionId'));
+  const [industryCounts] = useState(() => countCachedJobs('industryId'));
   const { data: jobCount, isPlaceholderData } = useJobCount(buildCriteria(query, draft));
   const groupOrder = scope === 'all' ? GROUP_ORDER : [scope, ...GROUP_ORDER.filter((group) => group !== scope)];
 
@@ -51,6 +54,7 @@ export function FilterSheet({
         key="regions"
         catalog="regions"
         title="Region"
+        jobCounts={regionCounts}
         isInitiallyExpanded={scope === 'regionIds'}
         selectedIds={draft.regionIds}
         onChange={(regionIds) => setDraft({ ...draft, regionIds })}
@@ -61,6 +65,7 @@ export function FilterSheet({
         key="industries"
         catalog="industries"
         title="Industry"
+        jobCounts={industryCounts}
         isInitiallyExpanded={scope === 'industryIds'}
         selectedIds={draft.industryIds}
         onChange={(industryIds) => setDraft({ ...draft, industryIds })}

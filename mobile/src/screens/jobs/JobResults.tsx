@@ -1,4 +1,4 @@
-import { formatCount } from '@jobfinch/core/format';
+import { formatCount, truncateText } from '@jobfinch/core/format';
 import { memo, type ReactElement } from 'react';
 
 import { buildCriteria } from './criteria';
@@ -107,7 +107,9 @@ function NoResults({
     );
   }
   const filterText = filterCount === 1 ? 'this filter' : `these ${formatCount(filterCount, 'filter')}`;
-  const searchText = [query && `“${query}”`, filterCount > 0 && filterText].filter(Boolean).join(' with ');
+  const searchText = [query && `“${truncateText(query, 40)}”`, filterCount > 0 && filterText]
+    .filter(Boolean)
+    .join(' with ');
   return (
     <EmptyState
       icon="search"
