@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-virtualized-view';
 
 import { ApplicationLoader } from './ApplicationLoader';
+import { HiredCard } from './HiredCard';
 import { JobHeading } from './JobHeading';
 import { MessageCard } from './MessageCard';
 import { NoteSection } from './NoteSection';
@@ -13,6 +14,7 @@ import { WithdrawButton } from './WithdrawButton';
 import { Card } from '../../components/Card';
 import { ListRow, RowGroup } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
+import { SimilarJobs } from '../../components/SimilarJobs';
 import { refreshApplications } from '../../data/applications';
 import { useMarkApplicationRead } from '../../data/notifications';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -49,6 +51,7 @@ const ApplicationContent = memo(function ApplicationContent({
           <JobHeading job={job} />
         </Card>
         <OutlookCard application={application} />
+        {application.status === 'hired' && <HiredCard job={job} />}
 
         <SectionHeader title="Status" />
         <StatusTimeline history={application.history} />
@@ -74,6 +77,7 @@ const ApplicationContent = memo(function ApplicationContent({
         </RowGroup>
         <NoteSection application={application} />
         {application.canWithdraw && <WithdrawButton application={application} />}
+        {application.status === 'rejected' && <SimilarJobs jobId={job.id} />}
       </View>
     </ScrollView>
   );
