@@ -21,7 +21,7 @@ export function SeekerProfile(): ReactElement {
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: 'Sign out and lose your edits?',
-      message: 'Some changes to your CV or letters are only on this phone. Signing out deletes them.',
+      message: 'Some changes to your CV, letters or notes are only on this phone. Signing out deletes them.',
       confirmLabel: 'Sign out',
       isDestructive: true,
     });

@@ -9,6 +9,7 @@ import { IconLine } from '../../components/IconLine';
 import { ListRow, RowGroup } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Text } from '../../components/Text';
+import { showToast } from '../../components/toast';
 import { spacing } from '../../theme';
 
 export const MAX_FILE_MEGABYTES = 20;
@@ -19,6 +20,10 @@ const LINKEDIN_STEPS = [
   'Download the ZIP when LinkedIn emails you.',
   'Choose it here. There’s no need to unzip it.',
 ];
+
+function openLinkedIn(): void {
+  Linking.openURL(LINKEDIN_EXPORT_URL).catch(() => showToast({ tone: 'error', title: 'Couldn’t open your browser' }));
+}
 
 export function ImportSources({
   error,
@@ -59,13 +64,7 @@ export function ImportSources({
             <Text style={styles.stepText}>{step}</Text>
           </View>
         ))}
-        <Button
-          variant="tonal"
-          size="small"
-          icon="open-outline"
-          label="Get my LinkedIn data"
-          onPress={() => void Linking.openURL(LINKEDIN_EXPORT_URL)}
-        />
+        <Button variant="tonal" size="small" icon="open-outline" label="Get my LinkedIn data" onPress={openLinkedIn} />
       </Card>
       <RowGroup>
         <ListRow

@@ -35,7 +35,7 @@ export function SkillSearch({ cvSkills }: { cvSkills: CatalogItem[] }): ReactEle
       return <SkillOptions label="Search results" skills={skills} cvSkills={cvSkills} onAdded={() => setText('')} />;
     }
     if (skills && !isPlaceholderData) {
-      const action = { label: 'Suggest it', onPress: suggestSkill };
+      const action = { label: 'Suggest this skill', onPress: suggestSkill };
       return <Banner tone="gray" icon="search-outline" message={`No skill matches “${searchTerm}”.`} action={action} />;
     }
     return (
