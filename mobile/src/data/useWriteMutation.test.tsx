@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { startSession } from './session';
+import { pressControl } from '../testing/interactions';
 import { setNetworkConnected } from '../testing/networkMock';
 import { api, renderApp, TEST_ACCOUNT } from '../testing/renderApp';
 
@@ -34,9 +35,20 @@ test('a timeout offers Retry, which repeats the write', async () => {
   await renderApp({ route });
   startWrite();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressControl('Retry');
 
   await waitFor(() => expect(api.history.patch).toHaveLength(2));
+});
+
+test('a second attempt removes the toast of the first', async () => {
+  api.onPatch('/me').timeoutOnce().onPatch('/me').reply(200, TEST_ACCOUNT);
+  await renderApp({ route });
+  startWrite();
+  await screen.findByRole('button', { name: 'Retry' });
+
+  await act(async () => startWrite());
+
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
 test('a write that got 401 is repeated with the new token', async () => {

@@ -58,6 +58,6 @@ export function mockSubscriptions(items: SubscriptionDetail[]): void {
 }
 
 /** The parsed JSON bodies that the app sent to `path`, oldest first. */
-export function getRequestBodies(path: string): unknown[] {
+export function getRequestBodies(path: string): object[] {
   return api.history.filter(({ url, data }) => url === path && data).map(({ data }) => JSON.parse(data));
 }

@@ -1,6 +1,6 @@
 import type { ApplicationDetail } from '@jobfinch/core/api';
 
-import { buildCv } from './cvFixtures';
+import { buildCv } from './cvFactories';
 import { buildJobSummary } from './jobFactories';
 
 const SENT_AT = '2027-01-05T18:11:00Z';

@@ -7,14 +7,12 @@ export function BottomSheetModal({
   ref,
   children,
   handleComponent: Handle,
-  footerComponent: Footer,
   onChange,
   onDismiss,
 }: {
   ref: Ref<unknown>;
   children: ReactNode;
   handleComponent?: ComponentType | null;
-  footerComponent?: ComponentType;
   onChange?: (index: number) => void;
   onDismiss?: () => void;
 }): ReactNode {
@@ -40,10 +38,6 @@ export function BottomSheetModal({
     <View>
       {Handle && <Handle />}
       {children}
-      {Footer && <Footer />}
     </View>
   );
 }
-
-export const BottomSheetFooter = View;
-export const BottomSheetView = View;

@@ -1,8 +1,8 @@
 import type { Cv, CvInput } from '@jobfinch/core/api';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { cleanup, screen } from '@testing-library/react-native';
 
-import { buildCv, CV_SKILLS } from './cvFixtures';
+import { buildCv, CV_SKILLS } from './cvFactories';
 import { api, renderApp } from './renderApp';
 import { queryClient } from '../data/queryClient';
 import { useCvDraftStore } from '../stores/cvDraft';
@@ -45,14 +45,4 @@ export async function killApp(): Promise<void> {
   useCvFormStore.setState(useCvFormStore.getInitialState());
   for (const [key, value] of storedItems) if (value) await AsyncStorage.setItem(key, value);
   await Promise.all([useCvDraftStore.persist.rehydrate(), useCvFormStore.persist.rehydrate()]);
-}
-
-export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
-export async function enterText(label: string, text: string): Promise<void> {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
 }

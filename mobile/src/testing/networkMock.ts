@@ -1,5 +1,3 @@
-import { useSyncExternalStore } from 'react';
-
 interface NetworkState {
   isConnected: boolean;
   isInternetReachable: boolean;
@@ -21,11 +19,4 @@ export async function getNetworkStateAsync(): Promise<NetworkState> {
 export function addNetworkStateListener(listener: (state: NetworkState) => void): { remove: () => void } {
   listeners.add(listener);
   return { remove: () => listeners.delete(listener) };
-}
-
-export function useNetworkState(): NetworkState {
-  return useSyncExternalStore(
-    (onChange) => addNetworkStateListener(onChange).remove,
-    () => networkState,
-  );
 }

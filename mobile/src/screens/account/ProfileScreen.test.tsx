@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { editCv } from '../../data/cv';
-import { buildCv, EMPTY_CV } from '../../testing/cvFixtures';
+import { buildCv, EMPTY_CV } from '../../testing/cvFactories';
 import { setNetworkConnected } from '../../testing/networkMock';
 import { api, renderApp, TEST_TOKEN } from '../../testing/renderApp';
 

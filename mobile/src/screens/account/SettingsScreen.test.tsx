@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../testing/fakeServices';
+import { pressControl } from '../../testing/interactions';
 import { api, renderApp, TEST_ACCOUNT } from '../../testing/renderApp';
 
 const route = { name: 'Settings' } as const;
@@ -19,7 +20,7 @@ test('a denied notification permission links to the system settings', async () =
   services.push.getPermission.mockResolvedValue('denied');
   await renderApp({ route, services });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
+  await pressControl('Open Settings');
 
   await waitFor(() => expect(services.openSettings).toHaveBeenCalled());
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { setPendingAction } from '../../stores/pendingAction';
+import { pressControl } from '../../testing/interactions';
 import { api, renderApp, TEST_ACCOUNT } from '../../testing/renderApp';
 
 jest.mock('expo-crypto', () => ({
@@ -31,7 +32,7 @@ async function continueWithGoogle(resultUrl: string | null) {
   api.onGet('/auth/providers').reply(200, { google: true, googleStartUrl: 'https://api.jobfinch.test/start' });
   const services = await openSignIn();
   services.authBrowser.openSession.mockResolvedValue(resultUrl);
-  fireEvent.press(await screen.findByRole('button', { name: 'Continue with Google' }));
+  await pressControl('Continue with Google');
   await waitFor(() => expect(services.authBrowser.openSession).toHaveBeenCalled());
   return services;
 }

@@ -1,9 +1,9 @@
 import type { Account } from '@jobfinch/core/api';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../navigation/navigationRef';
 import { buildApplication } from '../../testing/applicationFactories';
-import { pressButton } from '../../testing/interactions';
+import { pressControl } from '../../testing/interactions';
 import { buildJobSummary } from '../../testing/jobFactories';
 import { api, renderApp } from '../../testing/renderApp';
 
@@ -43,7 +43,7 @@ it('leads to Jobs when there are no applications', async () => {
   api.onGet('/applications').reply(200, { items: [], nextPage: null });
   await renderActivity();
 
-  await pressButton('Find jobs');
+  await pressControl('Find jobs');
 
   expect(navigationRef.getCurrentRoute()?.name).toBe('Jobs');
 });
@@ -61,7 +61,7 @@ it('switches to saved jobs', async () => {
     .reply(200, { items: [buildJobSummary({ title: 'BI Developer', isSaved: true })], nextPage: null });
   await renderActivity();
 
-  fireEvent.press(await screen.findByRole('tab', { name: 'Saved' }));
+  await pressControl('Saved', 'tab');
 
   expect(await screen.findByText('BI Developer')).toBeOnTheScreen();
 });

@@ -10,6 +10,7 @@ import {
 } from '../../testing/alertFactories';
 import { createFakeServices } from '../../testing/fakeServices';
 import { getLatestSocket } from '../../testing/fakeWebSocket';
+import { pressControl } from '../../testing/interactions';
 import { buildJobSummary } from '../../testing/jobFactories';
 import { api, renderApp } from '../../testing/renderApp';
 
@@ -52,7 +53,7 @@ test.each([
 ])('a tap marks the alert as read and opens $name', async ({ notification, ...expectedRoute }) => {
   await renderAlerts([notification]);
 
-  await userEvent.press(await screen.findByRole('button', { name: /^Unread/ }));
+  await pressControl(/^Unread/);
 
   expect(navigationRef.getCurrentRoute()).toMatchObject(expectedRoute);
   expect(getRequestBodies('/notifications/read')).toContainEqual({ ids: [1] });
@@ -64,7 +65,7 @@ test('a digest opens the list of its jobs', async () => {
   api.onGet('/notifications/5/jobs').reply(200, { ...digest, subscriptionId: 7, items, nextPage: null });
   await renderAlerts([digest]);
 
-  await userEvent.press(await screen.findByRole('button', { name: /^Unread/ }));
+  await pressControl(/^Unread/);
 
   expect(await screen.findByText('BI Developer')).toBeOnTheScreen();
 });
@@ -74,7 +75,7 @@ test('offers notifications when the permission is undecided', async () => {
   services.push.getPermission.mockResolvedValue('undetermined');
   await renderAlerts([buildJobAlert()], services);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Turn on' }));
+  await pressControl('Turn on');
 
   expect(services.push.register).toHaveBeenCalledTimes(1);
 });

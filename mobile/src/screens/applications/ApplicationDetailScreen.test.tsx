@@ -2,8 +2,9 @@ import type { ApplicationDetail } from '@jobfinch/core/api';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { buildSubscription, mockSubscriptions } from '../../testing/alertFactories';
 import { buildApplication } from '../../testing/applicationFactories';
-import { pressButton } from '../../testing/interactions';
+import { pressControl } from '../../testing/interactions';
 import { buildJobSummary } from '../../testing/jobFactories';
 import { api, renderApp } from '../../testing/renderApp';
 
@@ -51,7 +52,7 @@ it('states that the job has closed', async () => {
 it('shows the snapshot of a deleted letter', async () => {
   await renderApplication({ coverLetterTitle: 'Data roles', coverLetterSnapshot: '<p>Dear team,</p>' });
 
-  await pressButton('Cover letter you sent');
+  await pressControl('Cover letter you sent');
 
   expect(await screen.findByText('Dear team,')).toBeOnTheScreen();
 });
@@ -67,7 +68,7 @@ describe('messages', () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await renderApplication({ messages: [MESSAGE] });
 
-    await pressButton('Reply by email');
+    await pressControl('Reply by email');
 
     expect(openUrl).toHaveBeenCalledWith(expect.stringMatching(/^mailto:sam@example\.com\?/));
   });
@@ -76,7 +77,7 @@ describe('messages', () => {
     jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No handler for mailto'));
     await renderApplication({ messages: [MESSAGE] });
 
-    await pressButton('Reply by email');
+    await pressControl('Reply by email');
 
     expect(await screen.findByText('You can write to sam@example.com.')).toBeOnTheScreen();
   });
@@ -93,7 +94,7 @@ describe('withdrawal', () => {
     api.onPost('/applications/5/withdraw').reply(200, buildWithStatus('withdrawn'));
     await renderApplication();
 
-    await pressButton('Withdraw application');
+    await pressControl('Withdraw application');
 
     expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
   });
@@ -102,7 +103,7 @@ describe('withdrawal', () => {
     const { confirmAction } = await renderApplication();
     confirmAction.mockResolvedValue(false);
 
-    await pressButton('Withdraw application');
+    await pressControl('Withdraw application');
 
     await waitFor(() => expect(confirmAction).toHaveBeenCalled());
     expect(api.history.post).toEqual([]);
@@ -113,7 +114,7 @@ describe('withdrawal', () => {
     api.onPost('/applications/5/withdraw').reply(409, conflict);
     await renderApplication();
 
-    await pressButton('Withdraw application');
+    await pressControl('Withdraw application');
 
     await screen.findByText('In review');
     expect(screen.queryByRole('button', { name: 'Withdraw application' })).toBeNull();
@@ -123,7 +124,7 @@ describe('withdrawal', () => {
 describe('private note', () => {
   async function typeNote(text: string) {
     await renderApplication();
-    await pressButton(/^Add a private note/);
+    await pressControl(/^Add a private note/);
     fireEvent.changeText(await screen.findByLabelText('Note'), text);
   }
 
@@ -131,7 +132,7 @@ describe('private note', () => {
     api.onPut('/applications/5/note', { note: 'Call Sam' }).reply(200, buildApplication({ note: 'Call Sam' }));
     await typeNote('Call Sam');
 
-    await pressButton('Save note');
+    await pressControl('Save note');
 
     await screen.findByText('Call Sam');
     expect(screen.queryByText(/^Draft/)).toBeNull();
@@ -141,7 +142,7 @@ describe('private note', () => {
     api.onPut('/applications/5/note').networkError();
     await typeNote('Call Sam');
 
-    await pressButton('Save note');
+    await pressControl('Save note');
 
     await screen.findByText('Couldn’t save your note');
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Call Sam');
@@ -150,7 +151,7 @@ describe('private note', () => {
   it('drops a discarded draft', async () => {
     await typeNote('Call Sam');
 
-    await pressButton('Discard');
+    await pressControl('Discard');
 
     expect(await screen.findByText('Add a private note')).toBeOnTheScreen();
   });
@@ -161,4 +162,21 @@ describe('private note', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Use at most 2,000 characters.');
     expect(screen.getByRole('button', { name: 'Save note' })).toBeDisabled();
   });
+});
+
+it('leads a hired applicant to their active job alerts', async () => {
+  mockSubscriptions([buildSubscription()]);
+  await renderApplication({ status: 'hired', isInProgress: false });
+
+  await pressControl(/Finished looking/);
+
+  expect(await screen.findByRole('switch', { name: 'Alerts for Data roles' })).toBeOnTheScreen();
+});
+
+it('offers similar jobs after a rejection', async () => {
+  api.onGet('/jobs/1/similar').reply(200, { items: [buildJobSummary({ id: 2, title: 'BI Analyst' })], nextPage: null });
+
+  await renderApplication({ status: 'rejected', isInProgress: false });
+
+  expect(await screen.findByText('BI Analyst')).toBeOnTheScreen();
 });

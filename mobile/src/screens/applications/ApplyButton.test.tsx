@@ -5,10 +5,10 @@ import { editCv } from '../../data/cv';
 import { navigationRef } from '../../navigation/navigationRef';
 import { editLetterDraft } from '../../stores/letterDrafts';
 import { buildApplication } from '../../testing/applicationFactories';
-import { buildCv, EMPTY_CV } from '../../testing/cvFixtures';
-import { pressButton } from '../../testing/interactions';
+import { buildCv, EMPTY_CV } from '../../testing/cvFactories';
+import { pressControl } from '../../testing/interactions';
 import { buildJobDetail, buildJobSummary } from '../../testing/jobFactories';
-import { buildLetter, createLetterReply } from '../../testing/letterFixtures';
+import { buildLetter, createLetterReply } from '../../testing/letterFactories';
 import { setNetworkConnected } from '../../testing/networkMock';
 import { api, renderApp } from '../../testing/renderApp';
 
@@ -25,13 +25,13 @@ function renderJob({ cv = buildCv(), job }: { cv?: Cv; job?: Partial<JobDetail> 
 
 async function openSheet() {
   const services = await renderJob();
-  await pressButton('Apply');
+  await pressControl('Apply');
   await screen.findByRole('radio', { name: LETTER.title });
   return services;
 }
 
 async function sendApplication() {
-  await pressButton('Send');
+  await pressControl('Send');
   await screen.findByRole('heading', { name: 'Application sent' });
 }
 
@@ -74,7 +74,7 @@ it('sends nothing when pending CV edits cannot be saved', async () => {
   api.onPut('/cv').networkError();
   act(() => editCv((cv) => ({ ...cv, headline: 'Data analyst' })));
 
-  await pressButton('Send');
+  await pressControl('Send');
 
   await screen.findByText('Couldn’t send your application');
   expect(api.history.post).toEqual([]);
@@ -104,7 +104,7 @@ it('shows the existing application after a 409', async () => {
   await openSheet();
   api.onPost('/applications').reply(409, { code: 'already_applied', application: buildApplication() });
 
-  await pressButton('Send');
+  await pressControl('Send');
 
   await screen.findByText('You’ve already applied');
   expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'ApplicationDetail', params: { applicationId: 5 } });
@@ -113,7 +113,7 @@ it('shows the existing application after a 409', async () => {
 it('opens the application of an applied job', async () => {
   await renderJob({ job: { applicationId: 5 } });
 
-  await pressButton('View application');
+  await pressControl('View application');
 
   expect(await screen.findByRole('heading', { name: 'Status' })).toBeOnTheScreen();
 });
@@ -123,7 +123,7 @@ it('removes Apply when the job closes before Send', async () => {
   api.onGet('/jobs/1').reply(200, buildJobDetail({ isOpen: false }));
   api.onPost('/applications').reply(403, { code: 'job_closed' });
 
-  await pressButton('Send');
+  await pressControl('Send');
 
   await screen.findByRole('button', { name: 'Find open jobs' });
   expect(screen.queryByRole('button', { name: /^(Apply|Send)$/ })).toBeNull();
@@ -133,7 +133,7 @@ it('blocks Send while offline', async () => {
   await openSheet();
   act(() => setNetworkConnected(false));
 
-  await pressButton('Send');
+  await pressControl('Send');
 
   await screen.findByText('You’re offline');
   expect(getWrites()).toEqual([]);
@@ -142,7 +142,7 @@ it('blocks Send while offline', async () => {
 it('can send without a letter when the letters fail to load', async () => {
   await renderJob();
   api.onGet('/cover-letters').reply(503);
-  await pressButton('Apply');
+  await pressControl('Apply');
   await screen.findByText('Couldn’t load your letters');
 
   await sendApplication();
@@ -153,7 +153,7 @@ it('can send without a letter when the letters fail to load', async () => {
 describe('with an empty CV', () => {
   beforeEach(async () => {
     await renderJob({ cv: EMPTY_CV });
-    await pressButton('Apply');
+    await pressControl('Apply');
     await screen.findByRole('heading', { name: 'CV 0% – needs 60%' });
   });
 
@@ -166,7 +166,7 @@ describe('with an empty CV', () => {
     [/^Edit my CV/, { name: 'CvEditor', params: { returnToJobId: 1 } }],
     [/^Import from LinkedIn/, { name: 'CvImport', params: { returnToJobId: 1 } }],
   ])('opens the screen of %s', async (buttonName, expectedRoute) => {
-    await pressButton(buttonName);
+    await pressControl(buttonName);
 
     expect(navigationRef.getCurrentRoute()).toMatchObject(expectedRoute);
   });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCompany } from '../../testing/companyFactories';
-import { pressButton } from '../../testing/interactions';
+import { pressControl } from '../../testing/interactions';
 import { api, renderApp } from '../../testing/renderApp';
 
 const COMPANIES = [
@@ -37,7 +37,7 @@ it('returns to every company from a search without results', async () => {
   fireEvent.changeText(screen.getByLabelText('Search companies'), 'glassworks');
   await screen.findByText('Nothing matches “glassworks”.');
 
-  await pressButton('Clear filters');
+  await pressControl('Clear filters');
 
   expect(await screen.findByText('Oakfield Bank')).toBeOnTheScreen();
 });
@@ -46,7 +46,7 @@ it('opens a company', async () => {
   api.onGet('/companies/7').reply(200, buildCompany());
   await renderCompanies();
 
-  await pressButton(/Northwave/);
+  await pressControl(/Northwave/);
 
   expect(await screen.findByText('We run fibre networks.')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../navigation/navigationRef';
 import { buildCompany } from '../../testing/companyFactories';
-import { pressButton } from '../../testing/interactions';
+import { pressControl } from '../../testing/interactions';
 import { buildJobSummary } from '../../testing/jobFactories';
 import { api, renderApp } from '../../testing/renderApp';
 
@@ -65,7 +65,7 @@ it('shows further testimonials on request', async () => {
   });
   expect(screen.queryByText('Midwife')).toBeNull();
 
-  await pressButton('Read all 3');
+  await pressControl('Read all 3');
 
   expect(screen.getByText('Midwife')).toBeOnTheScreen();
 });
@@ -73,7 +73,7 @@ it('shows further testimonials on request', async () => {
 it('opens all of the company’s jobs', async () => {
   await renderCompany();
 
-  await pressButton('See all 12');
+  await pressControl('See all 12');
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'CompanyJobs', params: { companyId: 7 } });
 });
@@ -81,7 +81,7 @@ it('opens all of the company’s jobs', async () => {
 it('hides the company', async () => {
   await renderCompany();
 
-  await pressButton('Hide this company');
+  await pressControl('Hide this company');
 
   expect(await screen.findByText('Hidden from your lists, matches and alerts.')).toBeOnTheScreen();
 });
@@ -89,7 +89,7 @@ it('hides the company', async () => {
 it('unhides the company', async () => {
   await renderCompany({ isHidden: true });
 
-  await pressButton('Show again');
+  await pressControl('Show again');
 
   expect(await screen.findByRole('button', { name: 'Hide this company' })).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl, renderCvEditor, serveCv } from '../../testing/cvApp';
-import { buildCv, CV_EXPERIENCE, EMPTY_CV } from '../../testing/cvFixtures';
+import { renderCvEditor, serveCv } from '../../testing/cvApp';
+import { buildCv, CV_EXPERIENCE, EMPTY_CV } from '../../testing/cvFactories';
+import { pressControl } from '../../testing/interactions';
 import { api, renderApp } from '../../testing/renderApp';
 
 test('lists the sections in the user’s order', async () => {

@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { discardCvDraft, flushCvDraft } from '../../data/cv';
+import { flushCvDraft } from '../../data/cv';
 import { queryClient } from '../../data/queryClient';
 import { endSession } from '../../data/session';
-import { enterText, killApp, pressControl, renderCvEditor, serveCv, type CvServer } from '../../testing/cvApp';
-import { EMPTY_CV } from '../../testing/cvFixtures';
+import { discardCvDraft } from '../../stores/cvDraft';
+import { killApp, renderCvEditor, serveCv, type CvServer } from '../../testing/cvApp';
+import { EMPTY_CV } from '../../testing/cvFactories';
+import { enterText, pressControl } from '../../testing/interactions';
 import { setNetworkConnected } from '../../testing/networkMock';
 import { TEST_ACCOUNT } from '../../testing/renderApp';
 
@@ -86,7 +88,7 @@ test('a deliberate sign-out leaves no CV on the phone', async () => {
   await writeAboutOffline();
 
   await act(async () => {
-    discardCvDraft();
+    discardCvDraft(TEST_ACCOUNT.id);
     await endSession(services);
   });
 

@@ -2,8 +2,9 @@ import type { CvImportProposal } from '@jobfinch/core/api';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { flushCvDraft } from '../../data/cv';
-import { pressControl, serveCv, type CvServer } from '../../testing/cvApp';
-import { buildCv, CV_EXPERIENCE, EMPTY_CV } from '../../testing/cvFixtures';
+import { serveCv, type CvServer } from '../../testing/cvApp';
+import { buildCv, CV_EXPERIENCE, EMPTY_CV } from '../../testing/cvFactories';
+import { pressControl } from '../../testing/interactions';
 import { api, renderApp } from '../../testing/renderApp';
 
 const PROPOSAL: CvImportProposal = {

@@ -1,7 +1,7 @@
 import type { Cv } from '@jobfinch/core/api';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildCv, EMPTY_CV } from '../../testing/cvFixtures';
+import { buildCv, EMPTY_CV } from '../../testing/cvFactories';
 import type { FakeServices } from '../../testing/fakeServices';
 import { api, renderApp } from '../../testing/renderApp';
 

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '../../navigation/navigationRef';
 import type { FakeServices } from '../../testing/fakeServices';
-import { pressButton } from '../../testing/interactions';
+import { pressControl } from '../../testing/interactions';
 import { buildJobDetail, buildJobSummary } from '../../testing/jobFactories';
 import { api, renderApp } from '../../testing/renderApp';
 
@@ -54,7 +54,7 @@ it('offers no Retry for an unknown job', async () => {
 it('shares the public link', async () => {
   const services = await renderJob({ shareUrl: 'https://jobs.example.com/1' });
 
-  await pressButton('Share this job');
+  await pressControl('Share this job');
 
   expect(services.shareLink).toHaveBeenCalledWith({
     title: 'Data Analyst at Northwave',
@@ -65,8 +65,8 @@ it('shares the public link', async () => {
 it('reports the job through Contact us', async () => {
   await renderJob({ shareUrl: 'https://jobs.example.com/1' });
 
-  await pressButton('More options');
-  await pressButton('Report this job');
+  await pressControl('More options');
+  await pressControl('Report this job');
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'Contact',
@@ -80,11 +80,11 @@ it.each([
 ])('undoes "%s" after the screen has closed', async (optionName, path) => {
   api.onAny(path).reply(204);
   await renderJob();
-  await pressButton('More options');
-  await pressButton(optionName);
+  await pressControl('More options');
+  await pressControl(optionName);
   await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('Jobs'));
 
-  await pressButton('Undo');
+  await pressControl('Undo');
 
   await waitFor(() => expect(api.history.delete.map((request) => request.url)).toEqual([path]));
 });
@@ -93,7 +93,7 @@ it('shows a hidden company again from its banner', async () => {
   api.onDelete('/hidden/companies/7').reply(204);
   await renderJob({ isCompanyHidden: true });
 
-  await pressButton('Show again');
+  await pressControl('Show again');
 
   expect(await screen.findByText('Company shown again')).toBeOnTheScreen();
 });

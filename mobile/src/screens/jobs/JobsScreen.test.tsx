@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '../../navigation/navigationRef';
 import { EMPTY_FILTERS, updateJobSearch } from '../../stores/jobSearch';
-import { pressButton } from '../../testing/interactions';
+import { pressControl } from '../../testing/interactions';
 import { buildJobSummary } from '../../testing/jobFactories';
 import { setNetworkConnected } from '../../testing/networkMock';
 import { api, renderApp } from '../../testing/renderApp';
@@ -48,7 +48,7 @@ describe('the list', () => {
       .reply(200, buildPage(['Data Analyst']));
     await renderApp({ account: null });
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText('Data Analyst')).toBeOnTheScreen();
   });
@@ -79,7 +79,7 @@ describe('the list', () => {
   it('requests the selected sort', async () => {
     await renderJobs();
 
-    await pressButton('Sort: Newest first');
+    await pressControl('Sort: Newest first');
     fireEvent.press(screen.getByRole('radio', { name: 'Closing soon' }));
 
     await waitFor(() => expect(getLastListParams().get('sort')).toBe('closing_soon'));
@@ -130,7 +130,7 @@ describe('search', () => {
     await renderJobs();
 
     typeSearch('pow');
-    fireEvent.press(await screen.findByRole('menuitem', { name: 'Power BI' }));
+    await pressControl('Power BI', 'menuitem');
 
     await waitFor(() => expect(getLastListParams().get('q')).toBe('Power BI'));
   });
@@ -142,7 +142,7 @@ describe('search', () => {
       fireEvent(screen.getByLabelText('Search jobs'), 'submitEditing');
     }
 
-    await pressButton('Clear search');
+    await pressControl('Clear search');
 
     const entries = await screen.findAllByRole('menuitem');
     expect(entries.map((entry) => entry.props.accessibilityLabel)).toEqual(['Nurse', 'welder']);
@@ -153,7 +153,7 @@ describe('search', () => {
     updateJobSearch({ text: 'pyhton', filters: { ...EMPTY_FILTERS, regionIds: ['leeds'] } });
     await renderApp();
 
-    await pressButton('Create a job alert');
+    await pressControl('Create a job alert');
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'SubscriptionEditor',
@@ -163,10 +163,21 @@ describe('search', () => {
 });
 
 describe('filters', () => {
+  it('lists the region of the loaded jobs while the group is collapsed', async () => {
+    const names = ['Belfast', 'Bristol', 'Cardiff', 'Edinburgh', 'Glasgow', 'Leeds', 'Manchester'];
+    const items = names.map((name) => ({ id: name.toLowerCase(), name }));
+    api.onGet('/catalog/regions').reply(200, { items, nextPage: null });
+    await renderJobs();
+
+    await pressControl('Filters');
+
+    expect(await screen.findByRole('checkbox', { name: 'Manchester' })).toBeOnTheScreen();
+  });
+
   it('shows the count of a selection before it is applied', async () => {
     await renderJobs();
 
-    await pressButton('Filters');
+    await pressControl('Filters');
     fireEvent.press(screen.getByRole('checkbox', { name: 'Remote' }));
 
     expect(await screen.findByRole('button', { name: 'Apply · 86 jobs' })).toBeOnTheScreen();
@@ -181,7 +192,7 @@ describe('filters', () => {
       .reply(({ params }) => [200, params.has('page') ? lastPage : { items: towns, nextPage: 'cursor' }]);
     await renderJobs();
 
-    await pressButton('Region');
+    await pressControl('Region');
     fireEvent.changeText(await screen.findByLabelText('Search regions'), 'mon');
 
     expect(screen.getByRole('checkbox', { name: 'Ynys Môn' })).toBeOnTheScreen();
@@ -192,7 +203,7 @@ describe('filters', () => {
     updateJobSearch({ text: 'glass', filters: { ...EMPTY_FILTERS, types: ['remote'] } });
     await renderApp({ account: null });
 
-    await pressButton('Clear filters');
+    await pressControl('Clear filters');
 
     expect(await screen.findByText('Glassblower')).toBeOnTheScreen();
     expect(getLastListParams().get('q')).toBe('glass');

@@ -1,7 +1,7 @@
 import type { JobSummary } from '@jobfinch/core/api';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../../testing/interactions';
+import { pressControl } from '../../testing/interactions';
 import { buildJobDetail, buildJobSummary } from '../../testing/jobFactories';
 import { setNetworkConnected } from '../../testing/networkMock';
 import { api, renderApp } from '../../testing/renderApp';
@@ -16,7 +16,7 @@ describe('saving', () => {
     api.onPut('/saved/1').reply(() => new Promise((resolve) => (sendResponse = () => resolve([204]))));
     await renderApp();
 
-    await pressButton('Save job');
+    await pressControl('Save job');
 
     expect(await screen.findByRole('button', { name: 'Remove from saved' })).toBeOnTheScreen();
     await act(async () => sendResponse?.());
@@ -26,7 +26,7 @@ describe('saving', () => {
     api.onPut('/saved/1').reply(503);
     await renderApp();
 
-    await pressButton('Save job');
+    await pressControl('Save job');
 
     expect(await screen.findByText('Couldn’t save this job')).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: 'Save job' })).toBeOnTheScreen();
@@ -37,7 +37,7 @@ describe('saving', () => {
     await screen.findByText('Data Analyst');
     act(() => setNetworkConnected(false));
 
-    await pressButton('Save job');
+    await pressControl('Save job');
 
     expect(screen.getByText('Connect to save this job.')).toBeOnTheScreen();
   });
@@ -48,9 +48,9 @@ describe('saving', () => {
     await renderApp();
     fireEvent.press(await screen.findByText('Data Analyst'));
 
-    await pressButton('Save');
+    await pressControl('Save');
     await waitFor(() => expect(api.history.put).toHaveLength(1));
-    await pressButton('Back');
+    await pressControl('Back');
 
     expect(await screen.findByRole('button', { name: 'Remove from saved' })).toBeOnTheScreen();
   });
@@ -80,10 +80,10 @@ describe('the Saved list', () => {
 
   it('restores a removed job on Undo', async () => {
     await renderSavedJob(buildJobSummary({ isSaved: true }));
-    await pressButton('Remove from saved');
+    await pressControl('Remove from saved');
     await screen.findByText('No saved jobs');
 
-    await pressButton('Undo');
+    await pressControl('Undo');
 
     expect(await screen.findByText('Data Analyst')).toBeOnTheScreen();
   });

@@ -4,7 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { LettersParamList } from './routes';
 import { navigationRef } from '../../navigation/navigationRef';
-import { buildLetter, createLetterReply } from '../../testing/letterFixtures';
+import { buildLetter, createLetterReply } from '../../testing/letterFactories';
 import { setNetworkConnected } from '../../testing/networkMock';
 import { api, renderApp } from '../../testing/renderApp';
 

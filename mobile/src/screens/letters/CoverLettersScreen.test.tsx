@@ -2,7 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useLetterDraftStore } from '../../stores/letterDrafts';
 import type { FakeServices } from '../../testing/fakeServices';
-import { buildLetter, createLetterReply } from '../../testing/letterFixtures';
+import { pressControl } from '../../testing/interactions';
+import { buildLetter, createLetterReply } from '../../testing/letterFactories';
 import { setNetworkConnected } from '../../testing/networkMock';
 import { api, renderApp, TEST_ACCOUNT } from '../../testing/renderApp';
 
@@ -12,7 +13,7 @@ async function openList(letters = [buildLetter()]): Promise<FakeServices> {
 }
 
 async function chooseOption(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name: 'Options for Analyst roles' }));
+  await pressControl('Options for Analyst roles');
   await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 

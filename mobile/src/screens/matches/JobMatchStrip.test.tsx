@@ -2,8 +2,8 @@ import type { JobMatch } from '@jobfinch/core/api';
 import { screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../navigation/navigationRef';
-import { CV_SKILLS } from '../../testing/cvFixtures';
-import { pressButton } from '../../testing/interactions';
+import { CV_SKILLS } from '../../testing/cvFactories';
+import { pressControl } from '../../testing/interactions';
 import { buildJobSummary } from '../../testing/jobFactories';
 import { api, renderApp } from '../../testing/renderApp';
 
@@ -55,7 +55,7 @@ describe('the strip', () => {
     await screen.findByText('Couldn’t load your matches.');
     mockMatches([MATCH]);
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText('BI Developer')).toBeOnTheScreen();
   });
@@ -64,7 +64,7 @@ describe('the strip', () => {
     mockMatches([], false);
     await renderApp();
 
-    await pressButton(/Add skills or experience to your CV/);
+    await pressControl(/Add skills or experience to your CV/);
 
     expect(navigationRef.getRootState()?.routes[1]).toMatchObject({ name: 'CvEditor' });
   });
@@ -74,7 +74,7 @@ describe('the full list', () => {
   it('shows every reason', async () => {
     await renderApp();
 
-    await pressButton('See all matching jobs');
+    await pressControl('See all matching jobs');
 
     expect(await screen.findByRole('button', { name: /BI Developer/ })).toHaveTextContent(
       /3 of 5 skills match.*Your “Data roles” alert.*Your Retail experience/,

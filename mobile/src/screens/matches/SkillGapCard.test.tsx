@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '../../navigation/navigationRef';
-import { buildCv, CV_SKILLS } from '../../testing/cvFixtures';
-import { pressButton } from '../../testing/interactions';
+import { buildCv, CV_SKILLS } from '../../testing/cvFactories';
+import { pressControl } from '../../testing/interactions';
 import { buildJobDetail } from '../../testing/jobFactories';
 import { api, renderApp, TEST_ACCOUNT } from '../../testing/renderApp';
 import { buildTraining } from '../../testing/trainingFactories';
@@ -40,7 +40,7 @@ it('shows a guest the plain skills', async () => {
 it('saves a skill to the CV in one tap', async () => {
   await renderJob();
 
-  await pressButton('Add Power BI to your CV');
+  await pressControl('Add Power BI to your CV');
 
   await waitFor(() => expect(JSON.parse(api.history.put[0]?.data).skillIds).toContain('power-bi'));
 });
@@ -49,7 +49,7 @@ it('counts an added skill and drops its training while the server is unavailable
   await renderJob();
   await screen.findByText('Learn Power BI');
 
-  await pressButton('Add Power BI to your CV');
+  await pressControl('Add Power BI to your CV');
 
   expect(await screen.findByRole('heading', { name: 'You have every skill for this job' })).toBeOnTheScreen();
   expect(screen.queryByText('Learn Power BI')).toBeNull();
@@ -57,9 +57,9 @@ it('counts an added skill and drops its training while the server is unavailable
 
 it('removes the skill again on Undo', async () => {
   await renderJob();
-  await pressButton('Add Power BI to your CV');
+  await pressControl('Add Power BI to your CV');
 
-  await pressButton('Undo');
+  await pressControl('Undo');
 
   expect(await screen.findByRole('heading', { name: 'You have 3 of 4 skills' })).toBeOnTheScreen();
 });
@@ -67,7 +67,7 @@ it('removes the skill again on Undo', async () => {
 it('opens the training for a missing skill', async () => {
   await renderJob();
 
-  await pressButton(/Learn Power BI/);
+  await pressControl(/Learn Power BI/);
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'TrainingDetail', params: { trainingId: 3 } });
 });
@@ -75,7 +75,7 @@ it('opens the training for a missing skill', async () => {
 it('collapses a long list of missing skills', async () => {
   await renderJob({ skills: Array.from({ length: 12 }, (_, index) => ({ id: `${index}`, name: `Skill ${index}` })) });
 
-  await pressButton('4 more');
+  await pressControl('4 more');
 
   expect(screen.getAllByRole('button', { name: /^Add Skill/ })).toHaveLength(12);
 });

@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { PickedFile } from '../../services';
-import { buildCv } from '../../testing/cvFixtures';
+import { buildCv } from '../../testing/cvFactories';
 import type { FakeServices } from '../../testing/fakeServices';
-import { pressButton } from '../../testing/interactions';
+import { pressControl } from '../../testing/interactions';
 import { setNetworkConnected } from '../../testing/networkMock';
 import { api, renderApp } from '../../testing/renderApp';
 
@@ -25,7 +25,7 @@ test('a picked photo is uploaded as form data', async () => {
   api.onPut('/cv/photo').reply(200, buildCv({ photoUrl: '/images/new', version: 2 }));
   await openPhotoField();
 
-  await pressButton('Gallery');
+  await pressControl('Gallery');
 
   expect(await screen.findByText('Your photo')).toBeOnTheScreen();
   expect(api.history.put[0]?.data).toBeInstanceOf(FormData);
@@ -39,7 +39,7 @@ test('an upload shows its progress', async () => {
   });
   await openPhotoField();
 
-  await pressButton('Camera');
+  await pressControl('Camera');
 
   expect(await screen.findByRole('progressbar', { name: 'Photo upload', value: { now: 40 } })).toBeOnTheScreen();
   await act(async () => finishUpload());
@@ -49,7 +49,7 @@ test('a refused upload names the cause', async () => {
   api.onPut('/cv/photo').reply(422, { code: 'unsupported_image' });
   await openPhotoField();
 
-  await pressButton('Gallery');
+  await pressControl('Gallery');
 
   expect(await screen.findByText('Choose a JPEG or PNG photo.')).toBeOnTheScreen();
 });
@@ -58,7 +58,7 @@ test('a photo that the phone cannot decode is explained', async () => {
   const services = await openPhotoField();
   services.pickPhoto.mockRejectedValue(new Error('Could not decode the image'));
 
-  await pressButton('Gallery');
+  await pressControl('Gallery');
 
   expect(await screen.findByText('That photo can’t be opened. Choose another one.')).toBeOnTheScreen();
 });
@@ -67,8 +67,8 @@ test('a denied permission is explained, with a link to the settings', async () =
   const services = await openPhotoField();
   services.pickPhoto.mockResolvedValue({ status: 'permissionDenied' });
 
-  await pressButton('Camera');
-  await pressButton('Settings');
+  await pressControl('Camera');
+  await pressControl('Settings');
 
   expect(screen.getByText('To take a photo, allow Jobfinch to use your camera.')).toBeOnTheScreen();
   expect(services.openSettings).toHaveBeenCalled();
@@ -79,7 +79,7 @@ test('the picker does not open while offline', async () => {
   await screen.findByText('Add a photo');
   act(() => setNetworkConnected(false));
 
-  await pressButton('Gallery');
+  await pressControl('Gallery');
 
   expect(screen.getByText('Connect to change your photo.')).toBeOnTheScreen();
   expect(services.pickPhoto).not.toHaveBeenCalled();
@@ -89,7 +89,7 @@ test('a confirmed removal deletes the photo', async () => {
   api.onDelete('/cv/photo').reply(200, buildCv({ photoUrl: null, version: 2 }));
   await openPhotoField('/images/old');
 
-  await pressButton('Remove photo');
+  await pressControl('Remove photo');
 
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Remove photo' })).toBeNull());
 });

@@ -1,10 +1,12 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { SubscriptionsParamList } from './routes';
+import { endSession, startSession } from '../../data/session';
 import { navigationRef } from '../../navigation/navigationRef';
 import { buildSubscription, getRequestBodies, mockSubscriptions } from '../../testing/alertFactories';
 import { createFakeServices } from '../../testing/fakeServices';
-import { api, renderApp } from '../../testing/renderApp';
+import { pressControl } from '../../testing/interactions';
+import { api, renderApp, TEST_ACCOUNT } from '../../testing/renderApp';
 
 beforeEach(() => {
   mockSubscriptions([buildSubscription()]);
@@ -22,10 +24,6 @@ function renderEditor(params?: SubscriptionsParamList['SubscriptionEditor']) {
   return renderApp({ route: { name: 'SubscriptionEditor', params } });
 }
 
-async function pressControl(role: string, name: string) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function waitForEditorToClose() {
   await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('Jobs'));
 }
@@ -33,7 +31,7 @@ async function waitForEditorToClose() {
 test('refuses empty criteria without a request', async () => {
   await renderEditor();
 
-  await pressControl('button', 'Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('Choose at least one thing to be alerted about.')).toBeOnTheScreen();
   expect(getRequestBodies('/subscriptions')).toEqual([]);
@@ -44,9 +42,9 @@ test('saves a company, a skill and a category from the one search field', async 
 
   for (const name of ['company Powell Foods', 'skill Power BI', 'category Power and utilities']) {
     fireEvent.changeText(screen.getByLabelText('Search companies, skills and categories'), 'pow');
-    await pressControl('button', `Add ${name}`);
+    await pressControl(`Add ${name}`);
   }
-  await pressControl('button', 'Save');
+  await pressControl('Save');
 
   await waitForEditorToClose();
   expect(getRequestBodies('/subscriptions')).toMatchObject([
@@ -58,13 +56,13 @@ test('saves a changed region, type and frequency', async () => {
   api.onPut('/subscriptions/1').reply(200, buildSubscription());
   const services = await renderEditor({ subscriptionId: 1 });
 
-  await pressControl('button', 'Remove SQL');
-  await pressControl('button', 'Add region');
-  await pressControl('checkbox', 'Leeds');
-  await pressControl('button', 'Done');
-  await pressControl('checkbox', 'Remote');
-  await pressControl('radio', 'Right away');
-  await pressControl('button', 'Save');
+  await pressControl('Remove SQL');
+  await pressControl('Add region');
+  await pressControl('Leeds', 'checkbox');
+  await pressControl('Done');
+  await pressControl('Remote', 'checkbox');
+  await pressControl('Right away', 'radio');
+  await pressControl('Save');
 
   await waitForEditorToClose();
   expect(getRequestBodies('/subscriptions/1')).toMatchObject([
@@ -77,7 +75,7 @@ test('saves a job search with one tap, under a suggested name', async () => {
   await renderEditor({ prefill: { keywords: 'python', regionIds: ['leeds'] } });
   await screen.findByRole('button', { name: 'Remove Leeds' });
 
-  await pressControl('button', 'Save');
+  await pressControl('Save');
 
   await waitForEditorToClose();
   expect(getRequestBodies('/subscriptions')).toMatchObject([
@@ -88,7 +86,7 @@ test('saves a job search with one tap, under a suggested name', async () => {
 test('counts the jobs that match', async () => {
   await renderEditor();
 
-  await pressControl('checkbox', 'Remote');
+  await pressControl('Remote', 'checkbox');
 
   expect(await screen.findByText('14 open jobs match right now')).toBeOnTheScreen();
   expect(getRequestBodies('/subscriptions/preview')).toMatchObject([{ types: ['remote'] }]);
@@ -100,7 +98,7 @@ test('requests the notification permission after saving, not before', async () =
   await renderApp({ services, route: { name: 'SubscriptionEditor', params: { prefill: { keywords: 'python' } } } });
   expect(services.push.register).not.toHaveBeenCalled();
 
-  await pressControl('button', 'Save');
+  await pressControl('Save');
 
   await waitFor(() => expect(services.push.register).toHaveBeenCalledTimes(1));
 });
@@ -109,7 +107,7 @@ test('refuses a name over the limit', async () => {
   await renderEditor({ prefill: { keywords: 'python' } });
   fireEvent.changeText(screen.getByLabelText('Name'), 'n'.repeat(41));
 
-  await pressControl('button', 'Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('Use at most 40 characters.')).toBeOnTheScreen();
 });
@@ -121,7 +119,7 @@ test.each([
   api.onPost('/subscriptions').reply(422, body);
   await renderEditor({ prefill: { keywords: '?!' } });
 
-  await pressControl('button', 'Save');
+  await pressControl('Save');
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   expect(screen.getByLabelText('Keywords')).toHaveDisplayValue('?!');
@@ -130,9 +128,9 @@ test.each([
 test('asks before discarding an edit', async () => {
   const services = await renderEditor();
   services.confirmAction.mockResolvedValue(false);
-  await pressControl('checkbox', 'Remote');
+  await pressControl('Remote', 'checkbox');
 
-  await pressControl('button', 'Back');
+  await pressControl('Back');
 
   expect(services.confirmAction).toHaveBeenCalledTimes(1);
   expect(screen.getByRole('checkbox', { name: 'Remote' })).toBeChecked();
@@ -142,7 +140,7 @@ test('deletes after a confirmation', async () => {
   api.onDelete('/subscriptions/1').reply(204);
   const services = await renderEditor({ subscriptionId: 1 });
 
-  await pressControl('button', 'Delete');
+  await pressControl('Delete');
 
   await waitForEditorToClose();
   expect(services.confirmAction).toHaveBeenCalledWith(expect.objectContaining({ title: 'Delete “Data roles”?' }));
@@ -161,4 +159,39 @@ test('states that a subscription was deleted', async () => {
   await renderEditor({ subscriptionId: 99 });
 
   expect(await screen.findByRole('heading', { name: 'This subscription was deleted' })).toBeOnTheScreen();
+});
+
+test('a retry after a lost response creates no second subscription', async () => {
+  api.onPost('/subscriptions').networkError();
+  api.onPut('/subscriptions/2').reply(200, buildSubscription({ id: 2 }));
+  await renderEditor({ prefill: { keywords: 'python' } });
+  await pressControl('Save');
+  await screen.findByRole('button', { name: 'Retry' });
+  mockSubscriptions([buildSubscription({ id: 2, ...getRequestBodies('/subscriptions')[0] })]);
+
+  await pressControl('Retry');
+
+  await waitForEditorToClose();
+  expect(getRequestBodies('/subscriptions')).toHaveLength(1);
+});
+
+test('Save opens Sign in after the session has ended', async () => {
+  api.onPost('/subscriptions').reply(401, { code: 'unauthorized' });
+  const services = await renderEditor({ prefill: { keywords: 'python' } });
+  await act(() => endSession(services));
+
+  await pressControl('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Sign in to save this subscription' })).toBeOnTheScreen();
+});
+
+test('another account does not see the open subscription', async () => {
+  const services = await renderEditor({ subscriptionId: 1 });
+  await screen.findByDisplayValue('Data roles');
+  await act(() => endSession(services));
+  mockSubscriptions([]);
+
+  await act(() => startSession(services, { token: 'other-token', user: { ...TEST_ACCOUNT, id: 'user-2' } }));
+
+  expect(screen.queryByDisplayValue('Data roles')).toBeNull();
 });

@@ -1,7 +1,8 @@
 import type { SubscriptionDetail } from '@jobfinch/core/api';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildSubscription, getRequestBodies, mockSubscriptions } from '../../testing/alertFactories';
+import { pressControl } from '../../testing/interactions';
 import { setNetworkConnected } from '../../testing/networkMock';
 import { api, renderApp } from '../../testing/renderApp';
 
@@ -23,7 +24,7 @@ test('shows the criteria and frequency of a subscription', async () => {
 test('opens the editor from the empty state', async () => {
   await renderSubscriptions([]);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'New subscription' }));
+  await pressControl('New subscription');
 
   expect(await screen.findByLabelText('Keywords')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { BackHandler, Linking } from 'react-native';
 
 import { navigationRef } from '../../navigation/navigationRef';
 import type { FakeServices } from '../../testing/fakeServices';
-import { pressButton } from '../../testing/interactions';
+import { pressControl } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
 
 const CHECKOUT_URL = 'https://pay.example.com/checkout';
@@ -53,7 +53,7 @@ it('has no previous page at first', async () => {
 it('returns to the previous page', async () => {
   const { webViewHandle } = await renderSecondPage();
 
-  await pressButton('Previous page');
+  await pressControl('Previous page');
 
   expect(webViewHandle.goBack).toHaveBeenCalledTimes(1);
 });
@@ -71,7 +71,7 @@ it('gives the hardware back button to the page’s history', async () => {
 it('closes from any page', async () => {
   await renderSecondPage();
 
-  await pressButton('Close');
+  await pressControl('Close');
 
   expect(navigationRef.getCurrentRoute()?.name).toBe('Jobs');
 });
@@ -81,7 +81,7 @@ it('retries the page that failed, not the blank page that replaced it', async ()
   emitPageEvent('navigate', { url: 'about:blank', canGoBack: true });
   emitPageEvent('error');
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByLabelText('Registration page')).toHaveProp('source', { uri: CHECKOUT_URL });
 });
@@ -90,7 +90,7 @@ it('opens the current page in the system browser', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderSecondPage();
 
-  await pressButton('Open in browser');
+  await pressControl('Open in browser');
 
   expect(openUrl).toHaveBeenCalledWith(CHECKOUT_URL);
 });

@@ -1,7 +1,7 @@
 import type { TrainingDetail } from '@jobfinch/core/api';
 import { act, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../testing/interactions';
+import { pressControl } from '../../testing/interactions';
 import { setNetworkConnected } from '../../testing/networkMock';
 import { api, renderApp } from '../../testing/renderApp';
 import { buildTraining } from '../../testing/trainingFactories';
@@ -23,7 +23,7 @@ it('shows the training’s facts', async () => {
 it('opens the registration page in the in-app browser', async () => {
   await renderTraining();
 
-  await pressButton('Register');
+  await pressControl('Register');
 
   expect(await screen.findByLabelText('Registration page')).toHaveProp('source', { uri: buildTraining().registerUrl });
 });
@@ -32,7 +32,7 @@ it('blocks Register while offline', async () => {
   await renderTraining();
   await act(async () => setNetworkConnected(false));
 
-  await pressButton('Register');
+  await pressControl('Register');
 
   expect(await screen.findByText('Connect to register.')).toBeOnTheScreen();
 });

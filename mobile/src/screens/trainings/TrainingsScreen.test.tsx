@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '../../navigation/navigationRef';
-import { CV_SKILLS } from '../../testing/cvFixtures';
-import { pressButton } from '../../testing/interactions';
+import { CV_SKILLS } from '../../testing/cvFactories';
+import { pressControl } from '../../testing/interactions';
 import { api, renderApp, TEST_ACCOUNT } from '../../testing/renderApp';
 import { buildTraining } from '../../testing/trainingFactories';
 
@@ -66,7 +66,7 @@ it('omits the matches while a format is selected, because they ignore it', async
 it('lists the remaining matches, with their reasons, under See all', async () => {
   await renderTrainings();
 
-  await pressButton('See all matching trainings');
+  await pressControl('See all matching trainings');
 
   expect(await screen.findByRole('button', { name: /Python Reports/ })).toHaveTextContent(/You have Python/);
 });
@@ -74,7 +74,7 @@ it('lists the remaining matches, with their reasons, under See all', async () =>
 it('opens the training of a skill worth learning', async () => {
   await renderTrainings();
 
-  await pressButton(/14 jobs/);
+  await pressControl(/14 jobs/);
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'TrainingDetail', params: { trainingId: 3 } });
 });

@@ -1,8 +1,9 @@
 import type { CvLocation } from '@jobfinch/core/cv';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { enterText, pressControl, serveCv, type CvServer } from '../../../testing/cvApp';
-import { buildCv, CV_EXPERIENCE, EMPTY_CV } from '../../../testing/cvFixtures';
+import { serveCv, type CvServer } from '../../../testing/cvApp';
+import { buildCv, CV_EXPERIENCE, EMPTY_CV } from '../../../testing/cvFactories';
+import { enterText, pressControl } from '../../../testing/interactions';
 import { api, renderApp } from '../../../testing/renderApp';
 
 const LAST_YEAR = new Date().getFullYear() - 1;
@@ -134,7 +135,7 @@ describe('skills', () => {
     await renderForm({ section: 'skills' });
 
     await enterText('Search skills', 'Falconry');
-    await pressControl('Suggest it');
+    await pressControl('Suggest this skill');
 
     expect(await screen.findByDisplayValue('Please add this skill: Falconry')).toBeOnTheScreen();
   });
