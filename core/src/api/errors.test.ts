@@ -1,7 +1,7 @@
 import { AxiosError, type AxiosResponse } from 'axios';
 import { expect, test } from 'vitest';
 
-import { getErrorMessage, getFieldErrors, isTransientError } from './errors';
+import { getErrorCode, getErrorMessage, getFieldErrors, isTransientError } from './errors';
 
 function createResponseError(status: number, data: unknown, headers = {}) {
   return new AxiosError('Request failed', undefined, undefined, undefined, { status, data, headers } as AxiosResponse);
@@ -41,4 +41,10 @@ test.each([
 
 test('an error without a response has no field errors', () => {
   expect(getFieldErrors(new AxiosError('Network Error'))).toEqual({});
+});
+
+test('getErrorCode recognizes a timeout that Android reports as a network error', () => {
+  const request = { responseType: '', responseText: 'timeout' };
+
+  expect(getErrorCode(new AxiosError('Network Error', AxiosError.ERR_NETWORK, undefined, request))).toBe('timeout');
 });

@@ -21,10 +21,15 @@ export function getErrorStatus(error: unknown): number | undefined {
   return isAxiosError(error) ? error.response?.status : undefined;
 }
 
+function isTimeout({ code, request }: AxiosError): boolean {
+  // React Native on Android reports OkHttp's call timeout as a network error, with its message as the response text.
+  return code === AxiosError.ETIMEDOUT || (request?.responseType === '' && request.responseText === 'timeout');
+}
+
 /** Returns the server's error `code`, or `timeout`, `unreachable` or `unknown` if it sent none. */
 export function getErrorCode(error: unknown): string {
   if (!isAxiosError<ErrorResponse | undefined>(error)) return 'unknown';
-  if (!error.response) return error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable';
+  if (!error.response) return isTimeout(error) ? 'timeout' : 'unreachable';
   // A proxy answers 5xx with its own page, which has no code.
   if (error.response.status >= 500) return 'service_unavailable';
   return error.response.data?.code ?? 'unknown';

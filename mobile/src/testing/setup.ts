@@ -29,6 +29,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
 
+// Testing Library recognizes only the iOS host component as a switch.
+jest.mock('react-native/Libraries/Components/Switch/Switch', () => ({
+  __esModule: true,
+  default: (props: object) =>
+    jest.requireActual('react').createElement('RCTSwitch', { accessibilityRole: 'switch', ...props }),
+}));
+
 // A DOM component renders this WebView with a URL on the development server.
 jest.mock('@expo/dom-webview', () => ({ WebView: 'DomWebView' }));
 jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({

@@ -74,7 +74,7 @@ export function JobResults({
           {hasResults && !isNarrowed && <MemoizedMatchStrip />}
           {hasResults && <ResultsHeader criteria={criteria} sort={sort} />}
           {!!correctedQuery && (
-            <Text color="muted" aria-live="polite">
+            <Text color="muted" accessibilityLiveRegion="polite">
               Showing results for <Text weight="semibold">{correctedQuery}</Text>
             </Text>
           )}

@@ -27,7 +27,7 @@ async function typeBody(text: string): Promise<void> {
 }
 
 beforeEach(() => {
-  jest.mocked(useKeyboardState).mockReturnValue(false);
+  jest.mocked(useKeyboardState).mockReturnValue(0);
 });
 
 test('an edit is saved without a button', async () => {
@@ -95,7 +95,7 @@ test('attaching a new letter returns to the Apply sheet with its id', async () =
 });
 
 test('with the keyboard open, the title is hidden and the action stays reachable', async () => {
-  jest.mocked(useKeyboardState).mockReturnValue(true);
+  jest.mocked(useKeyboardState).mockReturnValue(300);
 
   await openEditor(undefined);
 

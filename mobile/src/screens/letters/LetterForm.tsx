@@ -3,7 +3,7 @@ import { countLetterCharacters, MAX_LETTER_CHARACTER_COUNT, type LetterContent }
 import type { DOMProps } from 'expo/dom';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { KeyboardAvoidingView, KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { LetterTitleField } from './LetterTitleField';
 import { Button } from '../../components/Button';
@@ -11,6 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { MAX_FONT_SCALE, Text } from '../../components/Text';
 import { FieldError } from '../../components/TextField';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { spacing, useTheme } from '../../theme';
 import RichTextEditor from './richText/RichTextEditor';
 
@@ -35,18 +36,21 @@ export function LetterForm({
 }): ReactElement {
   const theme = useTheme();
   const { fontScale } = useWindowDimensions();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  // `KeyboardAvoidingView` cannot measure the header's offset while the screen is being pushed.
+  const keyboardHeight = useKeyboardHeight();
+  const isKeyboardVisible = keyboardHeight > 0;
   const [isTitleFocused, setIsTitleFocused] = useState(false);
+  const isTitleHidden = isKeyboardVisible && !isTitleFocused;
   const characterCount = countLetterCharacters(content.body);
   const excessCount = characterCount - MAX_LETTER_CHARACTER_COUNT;
   // Android's WebView applies the system font scale itself.
   const editorFontScale = Platform.OS === 'ios' ? Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE) : 1;
 
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+    <View style={[styles.fill, { paddingBottom: keyboardHeight }]}>
       <View style={styles.content}>
         {/* On a small phone the keyboard leaves room for the text only without the title and the footer. */}
-        <View style={[styles.title, isKeyboardVisible && !isTitleFocused && styles.hidden]}>
+        <View collapsable={false} aria-hidden={isTitleHidden} style={[styles.title, isTitleHidden && styles.hidden]}>
           <LetterTitleField
             value={content.title}
             onChangeText={(title) => onChange({ title })}
@@ -85,7 +89,7 @@ export function LetterForm({
           <Button {...action} />
         </ScreenFooter>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
@@ -93,6 +97,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flex: 1, paddingHorizontal: spacing.page },
   title: { paddingTop: spacing.sm, paddingBottom: spacing.gap },
-  hidden: { display: 'none' },
+  // The keyboard event can precede `onFocus`, and `display: 'none'` would then unmount the focused native input.
+  hidden: { height: 0, paddingTop: 0, paddingBottom: 0, overflow: 'hidden' },
   statusRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
 });

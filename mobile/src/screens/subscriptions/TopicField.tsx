@@ -44,7 +44,7 @@ function TopicResults({
   const results = data.filter((topic) => isSelectable(topic) && (!isOneLetter || topic.kind === 'skill'));
   if (results.length === 0) {
     return (
-      <Text variant="caption" color="muted" aria-live="polite">
+      <Text variant="caption" color="muted" accessibilityLiveRegion="polite">
         {isOneLetter ? 'Keep typing to search.' : `Nothing to add for “${query}”.`}
       </Text>
     );
