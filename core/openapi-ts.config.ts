@@ -7,7 +7,12 @@ export default defineConfig({
   parser: { filters: { tags: { exclude: ['employer', 'health'] } } },
   plugins: [
     { name: '@hey-api/client-axios', throwOnError: true },
-    { name: '@tanstack/react-query', queryKeys: { tags: true }, infiniteQueryKeys: { tags: true }, mutationOptions: false },
+    {
+      name: '@tanstack/react-query',
+      queryKeys: { tags: true },
+      infiniteQueryKeys: { tags: true },
+      mutationOptions: false,
+    },
     { name: 'zod', requests: false, responses: false },
   ],
 });
