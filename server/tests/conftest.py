@@ -1,29 +1,32 @@
 from tests.environment import DATABASE_URL  # isort: split
 
 import smtplib
-from pathlib import Path
 from unittest.mock import create_autospec
 
+import httpx2
 import pytest
-from alembic import command
-from alembic.config import Config
 from fastapi.testclient import TestClient
-from sqlalchemy import create_engine, text
+from pydantic import SecretStr
+from sqlalchemy import text
 
+from jobfinch.auth.google_client import get_google_client
 from jobfinch.database import engine
 from jobfinch.main import app
 from jobfinch.models import Base
+from jobfinch.settings import get_settings
 from jobfinch.task_queue import celery_app
 from tests.auth.factories import create_seeker
+from tests.auth.google_provider import CLIENT_ID, ISSUER, GoogleProvider
 from tests.companies.factories import create_employer
+from tests.database_setup import create_migrated_database
+
+# The fault tests start their own services, under their own pytest.ini.
+collect_ignore = ["faults"]
 
 
 @pytest.fixture(scope="session", autouse=True)
 def migrated_database():
-    with create_engine(DATABASE_URL.set(database="")).connect() as connection:
-        connection.execute(text(f"DROP DATABASE IF EXISTS `{DATABASE_URL.database}`"))
-        connection.execute(text(f"CREATE DATABASE `{DATABASE_URL.database}`"))
-    command.upgrade(Config(Path(__file__).parents[1] / "alembic.ini"), "head")
+    create_migrated_database(DATABASE_URL)
 
 
 @pytest.fixture(autouse=True)
@@ -62,6 +65,18 @@ def outbox(smtp_connection):
 def client():
     with TestClient(app) as test_client:
         yield test_client
+
+
+@pytest.fixture
+def google(client, monkeypatch):
+    provider = GoogleProvider()
+    monkeypatch.setattr(get_settings(), "google_client_id", CLIENT_ID)
+    monkeypatch.setattr(get_settings(), "google_client_secret", SecretStr("test-secret"))
+    monkeypatch.setattr(get_settings(), "google_discovery_url", f"{ISSUER}/discovery")
+    get_google_client().client_kwargs["transport"] = httpx2.MockTransport(provider.handle_request)
+    yield provider
+    get_google_client.cache_clear()
+    client.cookies.clear()
 
 
 @pytest.fixture

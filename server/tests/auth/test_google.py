@@ -4,28 +4,12 @@ import httpx2
 import pytest
 import time_machine
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
-from pydantic import SecretStr
 
-from jobfinch.auth.google_client import get_google_client
 from jobfinch.clock import get_now
-from jobfinch.settings import get_settings
 from tests.auth.factories import create_seeker, request_code
-from tests.auth.google_provider import CLIENT_ID, ISSUER, GoogleProvider
 
 CODE_VERIFIER = "v" * 43
 START_PARAMETERS = {"redirectUri": "jobfinch://oauth", "codeChallenge": create_s256_code_challenge(CODE_VERIFIER)}
-
-
-@pytest.fixture
-def google(client, monkeypatch):
-    provider = GoogleProvider()
-    monkeypatch.setattr(get_settings(), "google_client_id", CLIENT_ID)
-    monkeypatch.setattr(get_settings(), "google_client_secret", SecretStr("test-secret"))
-    monkeypatch.setattr(get_settings(), "google_discovery_url", f"{ISSUER}/discovery")
-    get_google_client().client_kwargs["transport"] = httpx2.MockTransport(provider.handle_request)
-    yield provider
-    get_google_client.cache_clear()
-    client.cookies.clear()
 
 
 def get_redirect_parameters(client, path, parameters):

@@ -1,65 +1,35 @@
 """Delivery between two real API processes, which share only MySQL and Redis."""
 
-import json
-import socket
-import subprocess
-import sys
-from contextlib import contextmanager
-
-import httpx2
 import pytest
 from websockets.exceptions import ConnectionClosedError
-from websockets.sync.client import connect
 
 from jobfinch.redis_client import redis_client
 from tests.applications.factories import post_status, send_application
 from tests.environment import REDIS_INDEX
 from tests.jobs.factories import post_job
 from tests.notifications.factories import notify_seeker
-from tests.waiting import TIMEOUT_SECONDS
-
-
-@contextmanager
-def start_api_process():
-    # The listening socket queues connections until the process has started.
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        command = [sys.executable, "-m", "uvicorn", "jobfinch.main:app", "--fd", str(listener.fileno())]
-        base_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
-        with (
-            subprocess.Popen(command, pass_fds=[listener.fileno()]) as process,
-            httpx2.Client(base_url=base_url, timeout=TIMEOUT_SECONDS, trust_env=False) as api,
-        ):
-            try:
-                api.get("/health").raise_for_status()
-                yield api
-            finally:
-                process.terminate()
+from tests.notifications.sockets import open_stream, read_until
+from tests.processes import start_api_process
 
 
 @pytest.fixture(scope="module")
-def first_api():
-    with start_api_process() as api:
+def first_api(tmp_path_factory):
+    with start_api_process(tmp_path_factory.mktemp("api") / "output.log") as (process, api):
+        process.wait_until_ready()
         yield api
 
 
 @pytest.fixture(scope="module")
-def second_api():
-    with start_api_process() as api:
+def second_api(tmp_path_factory):
+    with start_api_process(tmp_path_factory.mktemp("api") / "output.log") as (process, api):
+        process.wait_until_ready()
         yield api
 
 
 @pytest.fixture
 def second_api_stream(second_api, seeker):
-    with connect(str(second_api.base_url.copy_with(scheme="ws", path="/notifications/stream")), proxy=None) as stream:
-        stream.send(json.dumps({"token": seeker.token}))
-        read_until(stream, "ready")
+    with open_stream(second_api, seeker) as stream:
         yield stream
-
-
-def read_until(stream, message_type):
-    """Return the first message of `message_type`, which at most two other messages may precede."""
-    messages = (json.loads(stream.recv(TIMEOUT_SECONDS)) for _ in range(3))
-    return next(message for message in messages if message["type"] == message_type)
 
 
 def test_status_change_on_one_process_reaches_a_socket_on_the_other(first_api, second_api_stream, seeker, employer):
