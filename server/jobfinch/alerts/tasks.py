@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from celery.schedules import crontab
 
 from jobfinch.alerts.digests import create_digests, list_digest_user_ids
-from jobfinch.alerts.new_jobs import create_job_alerts, list_unalerted_job_ids
+from jobfinch.alerts.new_jobs import create_job_alerts, list_unalerted_job_ids, prepare_job_alert
 from jobfinch.alerts.reminders import create_reminders, list_reminder_user_ids
 from jobfinch.alerts.schedule import get_cutoffs
 from jobfinch.database import begin_transaction
@@ -26,8 +26,12 @@ def split_into_batches(user_ids: list[str]) -> Iterator[list[str]]:
 
 @celery_app.task(priority=LOW_PRIORITY)
 def deliver_job_alerts(job_id: int) -> None:
+    # Requests lock a user before a job, so the job's lock must end before the alerts lock their users.
     with begin_transaction() as session:
-        create_job_alerts(session, job_id)
+        alert = prepare_job_alert(session, job_id)
+    if alert:
+        with begin_transaction() as session:
+            create_job_alerts(session, alert)
 
 
 @celery_app.task(priority=LOW_PRIORITY)

@@ -37,8 +37,9 @@ def save_cv(session: Session, user: User, body: CvInput) -> Cv:
 
     # In a single flush, a new object with the key of a removed one becomes an UPDATE of that row.
     with session.no_autoflush:
-        skill_ids = dict.fromkeys(body.skill_ids)
-        record.skills = [CvSkill(position=index, skill_id=skill_id) for index, skill_id in enumerate(skill_ids)]
+        skill_ids = list(dict.fromkeys(body.skill_ids))
+        # Each insert locks its skill. A catalog import locks skills in id order too, so the two cannot deadlock.
+        record.skills = [CvSkill(position=skill_ids.index(item), skill_id=item) for item in sorted(skill_ids)]
         record.experiences = [CvExperience(position=index, **dict(item)) for index, item in enumerate(body.experiences)]
         record.educations = [CvEducation(position=index, **dict(item)) for index, item in enumerate(body.educations)]
     record.full_name = body.full_name

@@ -53,11 +53,17 @@ def list_user_ids_to_purge(session: Session) -> list[str]:
 
 def purge_user(session: Session, user_id: str) -> None:
     """Delete everything about the user, unless the deletion was cancelled since the task was enqueued."""
-    user = session.scalar(select(User).where(User.id == user_id, build_purge_due_condition()).with_for_update())
+    statement = select(User).where(User.id == user_id, build_purge_due_condition())
+    email = session.scalar(statement.with_only_columns(User.email))
+    if email is None:
+        return
+    # A sign-in locks its grant, its code and then the user. The same order here prevents a deadlock.
+    for model in (GoogleGrant, EmailCode):
+        session.execute(delete(model).where(model.email == email))
+    user = session.scalar(statement.with_for_update())
     if user is None:
         return
     anonymize_applications(session, user)
-    # These rows name the person by address. All other personal rows cascade from `users`.
-    for model in (EmailCode, GoogleGrant, SupportMessage):
-        session.execute(delete(model).where(model.email == user.email))
+    # Grants, codes and a guest's messages name the person by address. All other personal rows cascade from `users`.
+    session.execute(delete(SupportMessage).where(SupportMessage.email == email))
     session.delete(user)
