@@ -10,12 +10,17 @@ ALLOWED_TAGS = {"p", "br", "strong", "b", "em", "i", "ul", "ol", "li"}
 DISCARDED_TAGS = {"script", "style", "title", "xml"}
 LINE_BOUNDARY = re.compile(r"</?(?:p|br|li)>")
 TAG = re.compile(r"<[^>]+>")
+FORMATTING_TAG_WITH_ATTRIBUTES = re.compile(
+    r"<(a|b|big|code|em|font|i|nobr|s|small|strike|strong|tt|u)[\s/][^>]*", re.IGNORECASE
+)
 
 cleaner = nh3.Cleaner(tags=ALLOWED_TAGS, clean_content_tags=DISCARDED_TAGS, attributes={"*": set()})
 
 
 def sanitize_html(markup: str) -> str:
-    return cleaner.clean(markup).strip()
+    # An HTML parser reopens every distinct unclosed formatting tag in each later paragraph, so attributes
+    # would let 200 KB of markup expand to gigabytes.
+    return cleaner.clean(FORMATTING_TAG_WITH_ATTRIBUTES.sub(r"<\1", markup)).strip()
 
 
 def count_visible_characters(sanitized_html: str) -> int:

@@ -10,9 +10,13 @@ from jobfinch.schemas import ErrorResponse, Schema
 MAX_TITLE_LENGTH = 60
 MAX_VISIBLE_CHARACTER_COUNT = 5000
 MAX_MARKUP_LENGTH = 200_000
+# Parsing time is quadratic in the depth of nesting, which this bounds.
+MAX_TAG_COUNT = 12_000
 
 
 def validate_body(markup: str) -> str:
+    if markup.count("<") > MAX_TAG_COUNT:
+        raise ValueError("Use less formatting, or fewer lines.")
     body = sanitize_html(markup)
     if count_visible_characters(body) > MAX_VISIBLE_CHARACTER_COUNT:
         raise ValueError(f"Use at most {MAX_VISIBLE_CHARACTER_COUNT:,} characters.")

@@ -59,3 +59,16 @@ def test_5001_visible_characters_are_refused(client, seeker):
 
     assert response.status_code == 422
     assert response.json()["fieldErrors"] == {"body": "Use at most 5,000 characters."}
+
+
+def test_unclosed_tags_with_distinct_attributes_are_not_repeated_in_every_paragraph(client, seeker):
+    unclosed_tags = "".join(f'<b id="{index}">' for index in range(100))
+
+    letter = create_letter(client, seeker, body=f"<p>{unclosed_tags}</p><p>Maya</p>")
+
+    # The HTML standard keeps three of any identical tags.
+    assert letter["body"].endswith("<p><b><b><b>Maya</b></b></b></p>")
+
+
+def test_more_than_12000_tags_are_refused(client, seeker):
+    assert post_letter(client, seeker, body="<ul>" * 12_001).status_code == 422
