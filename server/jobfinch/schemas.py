@@ -5,7 +5,15 @@ from typing import Annotated
 from pydantic import AfterValidator, BaseModel, ConfigDict, EmailStr, Field
 from pydantic.alias_generators import to_camel
 
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower), Field(max_length=254)]
+
+def normalize_email_address(address: str) -> str:
+    # Python's mail headers decode an RFC 2047 encoded word, which would send the email to another mailbox.
+    if "=?" in address:
+        raise ValueError("An email address can’t contain “=?”.")
+    return address.lower()
+
+
+EmailAddress = Annotated[EmailStr, AfterValidator(normalize_email_address), Field(max_length=254)]
 
 
 class Schema(BaseModel):

@@ -126,3 +126,7 @@ def test_broker_outage_fails_the_request(client, monkeypatch):
     monkeypatch.setattr("jobfinch.auth.codes.enqueue_email", raise_broker_error)
 
     assert client.post("/auth/register", json={"email": EMAIL}).status_code == 503
+
+
+def test_address_that_a_mail_header_would_decode_to_another_is_refused(client):
+    assert client.post("/auth/register", json={"email": "=?utf-8?q?maya?=@example.com"}).status_code == 422
