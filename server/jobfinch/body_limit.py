@@ -13,16 +13,17 @@ MAX_MULTIPART_BODY_BYTES = 21 * 1024 * 1024
 
 
 class BodyLimitMiddleware:
-    def __init__(self, app: ASGIApp) -> None:
+    def __init__(self, app: ASGIApp, upload_paths: set[str]) -> None:
         self.app = app
+        self.upload_paths = upload_paths
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
             await self.app(scope, receive, send)
             return
         headers = Headers(scope=scope)
-        is_multipart = headers.get("content-type", "").startswith("multipart/form-data")
-        max_bytes = MAX_MULTIPART_BODY_BYTES if is_multipart else MAX_BODY_BYTES
+        # Not by Content-Type: a JSON route reads its body into memory whichever type the client declares.
+        max_bytes = MAX_MULTIPART_BODY_BYTES if scope["path"] in self.upload_paths else MAX_BODY_BYTES
         received_bytes = 0
 
         def check_size(byte_count: int) -> None:

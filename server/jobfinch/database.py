@@ -3,14 +3,14 @@
 import logging
 from collections.abc import AsyncIterator, Callable, Iterator
 from contextlib import contextmanager
-from typing import Annotated
+from typing import Annotated, Any
 
 import anyio
 from fastapi import Depends
-from sqlalchemy import create_engine
+from sqlalchemy import create_engine, event
 from sqlalchemy.orm import Session
 
-from jobfinch.errors import REDIS_ERRORS
+from jobfinch.errors import REDIS_ERRORS, UnavailableError
 from jobfinch.settings import get_settings
 
 POOL_SIZE = 10
@@ -30,6 +30,14 @@ engine = create_engine(
     hide_parameters=True,
 )
 connection_semaphore = anyio.Semaphore(POOL_SIZE)
+
+
+def set_read_timeout(seconds: float) -> None:
+    """Bound each wait for a reply from MySQL. Only the API does this; a migration or a task may take longer."""
+
+    @event.listens_for(engine, "do_connect", named=True)
+    def add_read_timeout(cparams: dict[str, Any], **_event_arguments: object) -> None:
+        cparams["read_timeout"] = seconds
 
 
 @contextmanager
@@ -56,8 +64,16 @@ def run_after_commit(session: Session, callback: Callable[[], object]) -> None:
 
 async def reserve_connection() -> AsyncIterator[None]:
     # Without this, worker threads that wait for a connection starve the threads that would release one.
-    async with connection_semaphore:
+    try:
+        with anyio.fail_after(get_settings().database_timeout_seconds):
+            await connection_semaphore.acquire()
+    except TimeoutError as error:
+        logger.error("No MySQL connection became free within DATABASE_TIMEOUT_SECONDS")
+        raise UnavailableError("MySQL") from error
+    try:
         yield
+    finally:
+        connection_semaphore.release()
 
 
 def get_session(_reservation: Annotated[None, Depends(reserve_connection, scope="function")]) -> Iterator[Session]:

@@ -11,6 +11,7 @@ from sqlalchemy.exc import InterfaceError, OperationalError
 from starlette.exceptions import HTTPException
 
 from jobfinch.errors import REDIS_ERRORS, ApiError, InvalidInputError, NotFoundError, UnavailableError
+from jobfinch.logs import describe_error
 
 HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "too_large"}
 # The app shows field errors to its users, so Pydantic's most common ones are reworded.
@@ -64,7 +65,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     async def handle_outage(_request: Request, error: Exception) -> JSONResponse:
         dependency_name = "Redis" if isinstance(error, REDIS_ERRORS) else "MySQL"
-        logger.error("%s failed: %s", dependency_name, error)
+        logger.error("%s failed: %s", dependency_name, describe_error(error))
         return build_error_response(UnavailableError(dependency_name))
 
     for error_type in (OperationalError, InterfaceError, *REDIS_ERRORS):

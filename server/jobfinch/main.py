@@ -10,15 +10,18 @@ from jobfinch.alerts.router import router as alerts_router
 from jobfinch.applications.router import router as applications_router
 from jobfinch.auth.router import router as auth_router
 from jobfinch.body_limit import BodyLimitMiddleware
+from jobfinch.cache_control import CacheControlMiddleware
 from jobfinch.catalog.router import router as catalog_router
 from jobfinch.cover_letters.router import router as cover_letters_router
 from jobfinch.cv.router import router as cv_router
 from jobfinch.cv_import.router import router as cv_import_router
+from jobfinch.database import set_read_timeout
 from jobfinch.directory.router import router as directory_router
 from jobfinch.error_handlers import register_error_handlers
 from jobfinch.health import router as health_router
 from jobfinch.hidden_items.router import router as hidden_items_router
 from jobfinch.hr.router import router as hr_router
+from jobfinch.logs import configure_api_logging
 from jobfinch.matching.router import router as matching_router
 from jobfinch.notifications.router import router as notifications_router
 from jobfinch.photos.router import router as photos_router
@@ -31,6 +34,9 @@ from jobfinch.sharing.router import router as sharing_router
 from jobfinch.subscriptions.router import router as subscriptions_router
 from jobfinch.support.router import router as support_router
 from jobfinch.trainings.router import router as trainings_router
+
+configure_api_logging()
+set_read_timeout(get_settings().database_timeout_seconds)
 
 app = FastAPI(
     title="Jobfinch API",
@@ -45,7 +51,8 @@ app = FastAPI(
     docs_url=None,
     redoc_url=None,
 )
-app.add_middleware(BodyLimitMiddleware)
+app.add_middleware(BodyLimitMiddleware, upload_paths={"/cv/import", "/cv/photo", "/hr/company/logo"})
+app.add_middleware(CacheControlMiddleware)
 # Holds the state, nonce and PKCE verifier of a Google sign-in between its two browser requests.
 app.add_middleware(
     SessionMiddleware,

@@ -25,6 +25,7 @@ class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_file=".env", env_ignore_empty=True, extra="ignore", hide_input_in_errors=True)
 
     database_url: str = Field(pattern=r"^mysql\+pymysql://")
+    database_timeout_seconds: float = Field(default=15, gt=0)
     redis_url: str
     secret_key: SecretStr
     public_url: BaseUrl

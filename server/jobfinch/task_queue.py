@@ -14,7 +14,11 @@ celery_app.conf.update(
     task_acks_late=True,
     task_reject_on_worker_lost=True,
     task_publish_retry_policy=SINGLE_RETRY_POLICY,
-    broker_transport_options={**SINGLE_RETRY_POLICY, "socket_connect_timeout": REDIS_TIMEOUT_SECONDS},
+    broker_transport_options={
+        **SINGLE_RETRY_POLICY,
+        "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+        "socket_timeout": REDIS_TIMEOUT_SECONDS,
+    },
     broker_connection_max_retries=None,
     worker_prefetch_multiplier=1,
     worker_enable_remote_control=False,

@@ -1,7 +1,9 @@
+import anyio
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from jobfinch.body_limit import MAX_BODY_BYTES
+from jobfinch.settings import get_settings
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -35,3 +37,10 @@ def test_failed_commit_is_not_acknowledged(client, seeker, monkeypatch):
     monkeypatch.setattr(Session, "commit", raise_connection_error)
 
     assert client.patch("/me", json={"timeZone": "Europe/London"}, headers=seeker.headers).status_code == 503
+
+
+def test_request_that_gets_no_connection_in_time_is_refused(client, monkeypatch):
+    monkeypatch.setattr("jobfinch.database.connection_semaphore", anyio.Semaphore(0))
+    monkeypatch.setattr(get_settings(), "database_timeout_seconds", 0.01)
+
+    assert client.get("/jobs").status_code == 503

@@ -7,6 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from jobfinch.clock import get_now
+from jobfinch.logs import describe_error
 from jobfinch.mail.service import Email, send_email
 from jobfinch.notifications.models import PendingEmail
 
@@ -40,8 +41,7 @@ def send_pending_email(session: Session, notification_id: int) -> None:
         try:
             send_email(email)
         except OSError as error:
-            # An SMTP error's text can hold the recipient's address, so only its type is logged.
-            logger.warning("Postponed the email of notification %d after %s", notification_id, type(error).__name__)
+            logger.warning("Postponed the email of notification %d after %s", notification_id, describe_error(error))
             # Waiting for the email's age doubles the delay with each attempt.
             pending_email.next_attempt_at = get_now() + min(max(age, MIN_RETRY_DELAY), MAX_RETRY_DELAY)
             return
