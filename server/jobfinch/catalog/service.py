@@ -58,6 +58,9 @@ def search_catalog(session: Session, model: type[CatalogEntry], query: str, page
     statement = select(rank, model.name, model.id).where(build_match_condition(model, query))
     if last_key := page.decode_cursor(CATALOG_CURSOR):
         statement = statement.where(tuple_(rank, model.name, model.id) > last_key)
+        if not query:
+            # MySQL does not use the row comparison as an index range.
+            statement = statement.where(model.name >= last_key[1])
     rows = session.execute(statement.order_by(rank, model.name, model.id).limit(page.row_limit)).all()
     page_rows, next_page = page.split_rows(rows, tuple)
     return Page(items=[CatalogItem.model_validate(row) for row in page_rows], next_page=next_page)
@@ -81,6 +84,13 @@ def validate_catalog_ids(session: Session, references: Mapping[str, CatalogRefer
             messages.append(f"{path}: {sorted(map(str, invalid_ids))} not found in /catalog/{model.__tablename__}")
     if field_errors:
         raise InvalidInputError("invalid_input", "; ".join(messages), field_errors)
+
+
+def lock_skills(session: Session, skill_ids: list[str]) -> list[Skill]:
+    """Take a shared lock on the skills, and return them by name."""
+    # One statement locks the skills in id order, as a catalog import does, so the two cannot deadlock.
+    skills = select(Skill).where(Skill.id.in_(skill_ids)).with_for_update(read=True)
+    return sorted(session.scalars(skills), key=lambda skill: skill.name.casefold())
 
 
 def resolve_skill_names(session: Session, names: Iterable[str]) -> dict[str, CatalogItem]:

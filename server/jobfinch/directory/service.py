@@ -45,6 +45,9 @@ def list_companies(session: Session, user: User | None, query: str, page: PageRe
         statement = statement.where(~build_hidden_company_condition(user.id, Company.id))
     if last_key := page.decode_cursor(COMPANY_CURSOR):
         statement = statement.where(tuple_(*sort_key) > last_key)
+        if not query.strip():
+            # MySQL does not use the row comparison as an index range.
+            statement = statement.where(Company.name >= last_key[1])
     statement = statement.options(selectinload(Company.industry)).order_by(*sort_key).limit(page.row_limit)
     rows, next_page = page.split_rows(
         session.execute(statement).all(), lambda row: (row.match_rank, row.Company.name, row.Company.id)

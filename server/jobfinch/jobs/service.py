@@ -4,7 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session, joinedload, selectinload
 
 from jobfinch.catalog.models import Category, Industry, Region, Skill
-from jobfinch.catalog.service import validate_catalog_ids
+from jobfinch.catalog.service import lock_skills, validate_catalog_ids
 from jobfinch.companies.models import Company
 from jobfinch.errors import NotFoundError, UnauthorizedError
 from jobfinch.jobs.indexing import index_job
@@ -62,9 +62,7 @@ def upsert_job(session: Session, company: Company, external_id: str, fields: Job
         },
     )
     job = lock_or_build_job(session, company, external_id)
-    # One statement locks the skills in id order, as a catalog import does, so the two cannot deadlock.
-    skills = select(Skill).where(Skill.id.in_(fields.skill_ids)).with_for_update(read=True)
-    job.skills = sorted(session.scalars(skills), key=lambda skill: skill.name.casefold())
+    job.skills = lock_skills(session, fields.skill_ids)
     job.text.description = fields.description
     job.text.requirements = fields.requirements
     job.title = fields.title

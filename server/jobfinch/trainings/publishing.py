@@ -4,7 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from jobfinch.catalog.models import Region, Skill
-from jobfinch.catalog.service import validate_catalog_ids
+from jobfinch.catalog.service import lock_skills, validate_catalog_ids
 from jobfinch.companies.models import Company
 from jobfinch.companies.service import lock_company
 from jobfinch.companies.word_search import build_word_list
@@ -21,8 +21,8 @@ def find_training_for_update(session: Session, company: Company, external_id: st
 
 def upsert_training(session: Session, company: Company, external_id: str, fields: TrainingInput) -> Training:
     validate_catalog_ids(session, {"regionId": (Region, [fields.region_id]), "skillIds": (Skill, fields.skill_ids)})
-    skills = list(session.scalars(select(Skill).where(Skill.id.in_(fields.skill_ids)).order_by(Skill.name)))
     training = find_training_for_update(session, company, external_id)
+    skills = lock_skills(session, fields.skill_ids)
     if training is None:
         training = Training(company_id=company.id, external_id=external_id)
     for field_name, value in fields.model_dump(exclude={"skill_ids", "register_url"}, by_alias=False).items():

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from datetime import date
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, select, tuple_
+from sqlalchemy import ColumnElement, Row, Select, select, tuple_
 from sqlalchemy.orm import Session, joinedload, undefer_group
 
 from jobfinch.catalog.models import Skill
@@ -30,6 +30,17 @@ def build_word_condition(pattern: str) -> ColumnElement[bool]:
     return Training.search_text.like(pattern) | Training.id.in_(ids_with_skill)
 
 
+def fetch_upcoming_keys(
+    session: Session, statement: Select[bool, date, int], last_key: tuple[bool, date, int] | None, limit: int
+) -> list[Row[bool, date, int]]:
+    """Read only the upcoming trainings, whose order is that of an index. `LIST_ORDER` sorts every training."""
+    has_started, start_date, _id = last_key or (False, date.min, 0)
+    if has_started:
+        return []
+    statement = statement.where(~Training.has_started, Training.start_date >= start_date)
+    return list(session.execute(statement.order_by(Training.start_date, Training.id).limit(limit)))
+
+
 def list_trainings(
     session: Session, query: str, formats: list[TrainingFormat], page: PageRequest
 ) -> Page[TrainingSummary]:
@@ -38,9 +49,11 @@ def list_trainings(
         statement = statement.where(Training.format.in_(formats))
     if last_key := page.decode_cursor(TRAINING_CURSOR):
         statement = statement.where(tuple_(*LIST_ORDER) > last_key)
-    rows, next_page = page.split_rows(
-        session.execute(statement.order_by(*LIST_ORDER).limit(page.row_limit)).all(), tuple
-    )
+    # A search is faster as a table scan, since a rare word would make the index lead to every row.
+    rows = [] if query.strip() else fetch_upcoming_keys(session, statement, last_key, page.row_limit)
+    if len(rows) < page.row_limit:
+        rows = list(session.execute(statement.order_by(*LIST_ORDER).limit(page.row_limit)))
+    rows, next_page = page.split_rows(rows, tuple)
     summaries = load_training_summaries(session, [row.id for row in rows])
     return Page(items=[summaries[row.id] for row in rows if row.id in summaries], next_page=next_page)
 
