@@ -1,5 +1,7 @@
+from collections.abc import Sequence
 from typing import Any
 
+from sqlalchemy import delete
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
@@ -13,10 +15,11 @@ from jobfinch.cv.completeness import (
     compute_completeness,
     find_missing_items,
 )
-from jobfinch.cv.models import CvEducation, CvExperience, CvRecord, CvSkill
+from jobfinch.cv.models import CvEducation, CvExperience, CvListItem, CvRecord, CvSkill
 from jobfinch.cv.schemas import Cv, CvInput, CvSection, CvSnapshot
 from jobfinch.errors import ConflictError
 from jobfinch.images.models import build_image_path
+from jobfinch.schemas import Schema
 
 
 def get_cv(session: Session, user: User) -> Cv:
@@ -35,13 +38,15 @@ def save_cv(session: Session, user: User, body: CvInput) -> Cv:
         raise ConflictError("cv_version_conflict", message, cv=build_cv(record, user))
     validate_references(session, body)
 
-    # In a single flush, a new object with the key of a removed one becomes an UPDATE of that row.
-    with session.no_autoflush:
-        skill_ids = list(dict.fromkeys(body.skill_ids))
+    skill_ids = list(dict.fromkeys(body.skill_ids))
+    # Most saves edit only text, and each skill row costs a write to another index page.
+    if skill_ids != [item.skill_id for item in record.skills]:
         # Each insert locks its skill. A catalog import locks skills in id order too, so the two cannot deadlock.
-        record.skills = [CvSkill(position=skill_ids.index(item), skill_id=item) for item in sorted(skill_ids)]
-        record.experiences = [CvExperience(position=index, **dict(item)) for index, item in enumerate(body.experiences)]
-        record.educations = [CvEducation(position=index, **dict(item)) for index, item in enumerate(body.educations)]
+        skill_rows = [{"position": skill_ids.index(skill_id), "skill_id": skill_id} for skill_id in sorted(skill_ids)]
+        replace_list_rows(session, user, CvSkill, skill_rows)
+        session.expire(record, ["skills"])
+    replace_list_rows(session, user, CvExperience, build_entry_rows(body.experiences))
+    replace_list_rows(session, user, CvEducation, build_entry_rows(body.educations))
     record.full_name = body.full_name
     record.headline = body.headline
     record.phone = body.phone
@@ -50,10 +55,19 @@ def save_cv(session: Session, user: User, body: CvInput) -> Cv:
     record.languages = [language.model_dump() for language in body.languages]
     record.section_order = list(body.section_order)
     increment_version(record)
-    session.flush()
-    # Reloading the lists joins the catalog names in one query each.
-    session.expire(record, ["skills", "experiences"])
+    session.expire(record, ["experiences", "educations"])
     return build_cv(record, user)
+
+
+def build_entry_rows(entries: Sequence[Schema]) -> list[dict[str, Any]]:
+    return [{"position": index, **dict(entry)} for index, entry in enumerate(entries)]
+
+
+def replace_list_rows(session: Session, user: User, model: type[CvListItem], rows: list[dict[str, Any]]) -> None:
+    """Use two statements, where assigning to the relationship would use one for each row."""
+    session.execute(delete(model).filter_by(user_id=user.id))
+    if rows:
+        session.connection().execute(insert(model), [{"user_id": user.id, **row} for row in rows])
 
 
 def validate_references(session: Session, body: CvInput) -> None:

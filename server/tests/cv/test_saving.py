@@ -8,6 +8,7 @@ from jobfinch.cv.models import CvEducation, CvExperience, CvRecord, CvSkill
 from jobfinch.database import begin_transaction
 from tests.auth.factories import create_seeker
 from tests.cv.factories import build_cv_body, build_education, build_experience, put_cv, read_cv, save_cv
+from tests.statements import record_statements
 
 SPECIAL_TEXT = "李小龍 Ñandú مريم 👩🏽‍💻 R&D <b> \"a\" 'b' \\ %"
 
@@ -40,6 +41,20 @@ def test_skills_keep_the_order_of_the_last_save(client, seeker):
     save_cv(client, seeker, skills=["Excel", "R", "SQL"])
 
     assert [skill["name"] for skill in read_cv(client, seeker)["skills"]] == ["Excel", "R", "SQL"]
+
+
+def count_statements_of_reordering(client, row_count):
+    seeker = create_seeker()
+    skills = [f"Skill {index}" for index in range(row_count)]
+    cv = save_cv(client, seeker, skills=skills, experiences=[build_experience() for _ in range(row_count)])
+    body = {**cv, "skillIds": cv["skillIds"][::-1], "experiences": cv["experiences"][::-1]}
+    with record_statements() as statements:
+        client.put("/cv", json=body, headers=seeker.headers).raise_for_status()
+    return len(statements)
+
+
+def test_a_save_runs_no_statement_per_row(client):
+    assert count_statements_of_reordering(client, row_count=6) == count_statements_of_reordering(client, row_count=2)
 
 
 def test_repeated_skill_is_stored_once(client, seeker):

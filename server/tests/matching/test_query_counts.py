@@ -1,10 +1,9 @@
 import pytest
-from sqlalchemy import event
 
-from jobfinch.database import engine
 from tests.companies.factories import create_employer
 from tests.cv.factories import save_cv
 from tests.jobs.factories import post_job
+from tests.statements import record_statements
 from tests.trainings.factories import post_training
 
 
@@ -16,16 +15,8 @@ def publish_company(client, name):
 
 
 def count_items_and_queries(client, seeker, path):
-    statements = []
-
-    def record_statement(statement, **_arguments):
-        statements.append(statement)
-
-    event.listen(engine, "before_cursor_execute", record_statement, named=True)
-    try:
+    with record_statements() as statements:
         return len(client.get(path, headers=seeker.headers).json()["items"]), len(statements)
-    finally:
-        event.remove(engine, "before_cursor_execute", record_statement)
 
 
 @pytest.mark.parametrize("path", ["/companies", "/trainings", "/matches/jobs", "/matches/trainings", "/matches/skills"])
