@@ -1,4 +1,4 @@
-from sqlalchemy import JSON, ForeignKey, String, Text
+from sqlalchemy import JSON, ForeignKey, Index, String, Text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from jobfinch.catalog.models import Industry
@@ -11,9 +11,11 @@ SEARCH_TEXT = Text(collation="utf8mb4_bin")
 
 class Company(Base):
     __tablename__ = "companies"
+    # Gives the directory's order, and finds the few suspended companies that training queries exclude.
+    __table_args__ = (Index(None, "is_suspended", "name"),)
 
     id: Mapped[int] = mapped_column(primary_key=True)
-    name: Mapped[str] = mapped_column(String(150), index=True)
+    name: Mapped[str] = mapped_column(String(150))
     search_text: Mapped[str] = mapped_column(SEARCH_TEXT, deferred=True)
     industry_id: Mapped[str] = mapped_column(ForeignKey(Industry.id), index=True)
     logo_id: Mapped[str | None] = mapped_column(ForeignKey(Image.id), index=True)

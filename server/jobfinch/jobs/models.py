@@ -34,6 +34,10 @@ class Job(Base):
         UniqueConstraint("company_id", "external_id"),
         # Gives the closing-soon order, and covers every filter.
         Index("ix_jobs_open", "status", "deadline", "id", "type", "region_id", "industry_id", "company_id"),
+        # Each gives the newest-first order within one filter value, and covers the other filters.
+        Index("ix_jobs_region", "region_id", "id", "industry_id", "type", "status", "deadline", "company_id"),
+        Index("ix_jobs_industry", "industry_id", "id", "region_id", "type", "status", "deadline", "company_id"),
+        Index("ix_jobs_type", "type", "id", "region_id", "industry_id", "status", "deadline", "company_id"),
         # Covers a company's count of open jobs.
         Index(None, "company_id", "status", "deadline"),
     )
@@ -42,10 +46,10 @@ class Job(Base):
     company_id: Mapped[int] = mapped_column(ForeignKey(Company.id), index=True)
     external_id: Mapped[str] = mapped_column(create_exact_string_type(100))
     title: Mapped[str] = mapped_column(String(MAX_TITLE_LENGTH))
-    industry_id: Mapped[str] = mapped_column(ForeignKey(Industry.id), index=True)
-    region_id: Mapped[str] = mapped_column(ForeignKey(Region.id), index=True)
+    industry_id: Mapped[str] = mapped_column(ForeignKey(Industry.id))
+    region_id: Mapped[str] = mapped_column(ForeignKey(Region.id))
     category_id: Mapped[str | None] = mapped_column(ForeignKey(Category.id), index=True)
-    type: Mapped[JobType] = mapped_column(index=True)
+    type: Mapped[JobType]
     salary_text: Mapped[str | None] = mapped_column(String(300))
     posted_at: Mapped[datetime] = mapped_column(default=get_now)
     deadline: Mapped[date] = mapped_column()

@@ -18,6 +18,8 @@ def find_topics(session: Session, query: str) -> SubscriptionTopics:
     page = PageRequest(size=RESULTS_PER_KIND)
     companies = session.scalars(
         select(Company)
+        # Most queries match no company, and reading every row through the index is slower than a table scan.
+        .with_hint(Company, "IGNORE INDEX (ix_companies_is_suspended_name)")
         .where(~Company.is_suspended, build_name_condition(query))
         .order_by(Company.name)
         .limit(page.size)
