@@ -302,8 +302,8 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_index(op.f("ix_companies_industry_id"), "companies", ["industry_id"], unique=False)
+    op.create_index(op.f("ix_companies_is_suspended_name"), "companies", ["is_suspended", "name"], unique=False)
     op.create_index(op.f("ix_companies_logo_id"), "companies", ["logo_id"], unique=False)
-    op.create_index(op.f("ix_companies_name"), "companies", ["name"], unique=False)
     op.create_table(
         "cvs",
         sa.Column("user_id", mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=36), nullable=False),
@@ -492,15 +492,30 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_jobs_company_id_status_deadline"), "jobs", ["company_id", "status", "deadline"], unique=False
     )
-    op.create_index(op.f("ix_jobs_industry_id"), "jobs", ["industry_id"], unique=False)
+    op.create_index(
+        "ix_jobs_industry",
+        "jobs",
+        ["industry_id", "id", "region_id", "type", "status", "deadline", "company_id"],
+        unique=False,
+    )
     op.create_index(
         "ix_jobs_open",
         "jobs",
         ["status", "deadline", "id", "type", "region_id", "industry_id", "company_id"],
         unique=False,
     )
-    op.create_index(op.f("ix_jobs_region_id"), "jobs", ["region_id"], unique=False)
-    op.create_index(op.f("ix_jobs_type"), "jobs", ["type"], unique=False)
+    op.create_index(
+        "ix_jobs_region",
+        "jobs",
+        ["region_id", "id", "industry_id", "type", "status", "deadline", "company_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_jobs_type",
+        "jobs",
+        ["type", "id", "region_id", "industry_id", "status", "deadline", "company_id"],
+        unique=False,
+    )
     op.create_table(
         "trainings",
         sa.Column("id", sa.Integer(), nullable=False),
