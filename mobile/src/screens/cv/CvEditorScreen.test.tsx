@@ -9,7 +9,8 @@ test('lists the sections in the user’s order', async () => {
   serveCv(buildCv({ sectionOrder: ['skills', 'experience', 'about', 'languages', 'education'] }));
   await renderCvEditor();
 
-  const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
+  // On Android, the navigator's title is a heading too.
+  const headings = screen.getAllByRole('heading', { name: /^(?!My CV$)/ }).map((heading) => heading.props.children);
 
   expect(headings).toEqual(['Skills', 'Experience', 'About', 'Languages', 'Education']);
 });
