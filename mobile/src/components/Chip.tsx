@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyles, opacity, radius, sizes, spacing } from '../theme';
+import { createStyles, radius, sizes, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -11,7 +11,6 @@ export function Chip({
   onPress,
   role = 'button',
   isSelected = false,
-  isDisabled = false,
   icon,
   trailingIcon,
   accessibilityLabel = label,
@@ -21,7 +20,6 @@ export function Chip({
   /** A selected checkbox or radio chip shows a check mark and is announced as checked. */
   role?: 'button' | 'checkbox' | 'radio';
   isSelected?: boolean;
-  isDisabled?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
   accessibilityLabel?: string;
@@ -35,9 +33,8 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={isChecked}
-      disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.target, isDisabled && styles.disabled]}
+      style={styles.target}
     >
       <View style={[styles.pill, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={15} color={color} />}
@@ -82,6 +79,5 @@ const useStyles = createStyles(({ colors, fills }) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.accent, backgroundColor: fills.blue },
-  disabled: { opacity: opacity.disabled },
   label: { flexShrink: 1 },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from './Banner';
-import { useHideToggle, type HideTarget } from './useHideToggle';
+import { useHideToggle, type HideTarget } from '../hooks/useHideToggle';
 
 export function HiddenBanner({ target, message }: { target: HideTarget; message: string }): ReactElement {
   const { showItem } = useHideToggle(target);

@@ -8,7 +8,7 @@ import { Badge, BadgeGroup } from './Badge';
 import { Card } from './Card';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { useSaveToggle } from './useSaveToggle';
+import { useSaveToggle } from '../hooks/useSaveToggle';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { spacing } from '../theme';
 

@@ -58,7 +58,6 @@ export function ListRow({
   titleColor,
   leading,
   value,
-  trailing,
   control,
   onPress,
   hasChevron = !!onPress && !control,
@@ -71,8 +70,6 @@ export function ListRow({
   titleColor?: ForegroundColor;
   leading?: ReactNode;
   value?: string;
-  /** Non-interactive content at the end of the row. */
-  trailing?: ReactNode;
   /** A button at the end of the row, outside the row's own touch target. */
   control?: ReactNode;
   onPress?: () => void;
@@ -88,7 +85,6 @@ export function ListRow({
           {value}
         </Text>
       )}
-      {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="muted" />}
     </>
   );

@@ -4,7 +4,7 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 
 import { createStyles, radius, spacing } from '../theme';
 import { playSelectionHaptic } from './haptics';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 const ACTION_WIDTH = 96;
@@ -12,12 +12,10 @@ const ACTION_WIDTH = 96;
 /** Calls `onSwipe` after a swipe to the left. `children` must contain a button with the same effect. */
 export function SwipeableRow({
   label,
-  icon = 'trash',
   onSwipe,
   children,
 }: {
   label: string;
-  icon?: IconName;
   onSwipe: () => void;
   children: ReactNode;
 }): ReactElement {
@@ -35,7 +33,7 @@ export function SwipeableRow({
       }}
       renderRightActions={() => (
         <View aria-hidden style={styles.action}>
-          <Icon name={icon} size={22} color="red" />
+          <Icon name="trash" size={22} color="red" />
           <Text variant="badge" color="red">
             {label}
           </Text>

@@ -10,13 +10,11 @@ import { Text } from './Text';
 export function TabScreen({
   icon,
   title,
-  headerRight,
   controls,
   children,
 }: {
   icon: IconName;
   title: string;
-  headerRight?: ReactNode;
   /** Fixed below the title: a search field or a segmented control. */
   controls?: ReactNode;
   children?: ReactNode;
@@ -30,7 +28,6 @@ export function TabScreen({
         <Text role="heading" variant="title" maxFontSizeMultiplier={1.4} style={styles.title}>
           {title}
         </Text>
-        {headerRight}
       </View>
       {controls && <View style={styles.controls}>{controls}</View>}
       {children}

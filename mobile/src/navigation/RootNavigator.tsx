@@ -43,7 +43,7 @@ function buildNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
 }
 
 /** The screens, with sheets above them and toasts above both. */
-export function RootNavigator({ onReady }: { onReady?: () => void }): ReactElement {
+export function RootNavigator(): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
   return (
@@ -52,7 +52,6 @@ export function RootNavigator({ onReady }: { onReady?: () => void }): ReactEleme
       theme={navigationTheme}
       linking={linking}
       documentTitle={{ formatter: () => 'Jobfinch' }}
-      onReady={onReady}
     >
       <SheetProvider>
         <Stack.Navigator

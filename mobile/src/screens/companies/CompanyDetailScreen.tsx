@@ -14,9 +14,9 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { TextSection } from '../../components/TextSection';
-import { useHideToggle } from '../../components/useHideToggle';
 import { useCompany } from '../../data/companies';
 import { invalidateTags } from '../../data/queryClient';
+import { useHideToggle } from '../../hooks/useHideToggle';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 

@@ -6,7 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow, RowGroup } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { showToast } from '../../components/toast';
-import { useHideToggle } from '../../components/useHideToggle';
+import { useHideToggle } from '../../hooks/useHideToggle';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useServices } from '../../services';
 

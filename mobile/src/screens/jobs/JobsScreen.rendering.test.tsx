@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { useSaveToggle } from '../../components/useSaveToggle';
 import { queryClient } from '../../data/queryClient';
+import { useSaveToggle } from '../../hooks/useSaveToggle';
 import { buildJobSummary } from '../../testing/jobFactories';
 import { api, renderApp } from '../../testing/renderApp';
 
 // A card calls this hook once on each render, so the calls record which cards rendered.
-jest.mock('../../components/useSaveToggle', () => ({
-  useSaveToggle: jest.fn(jest.requireActual('../../components/useSaveToggle').useSaveToggle),
+jest.mock('../../hooks/useSaveToggle', () => ({
+  useSaveToggle: jest.fn(jest.requireActual('../../hooks/useSaveToggle').useSaveToggle),
 }));
 
 function getRenderedJobIds(): number[] {

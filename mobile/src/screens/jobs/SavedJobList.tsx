@@ -6,8 +6,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { JobCard } from '../../components/JobCard';
 import { PagedList } from '../../components/PagedList';
 import { SwipeableRow } from '../../components/SwipeableRow';
-import { useSaveToggle } from '../../components/useSaveToggle';
 import { useSavedJobs } from '../../data/savedJobs';
+import { useSaveToggle } from '../../hooks/useSaveToggle';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 function SavedJobRow({ job }: { job: JobSummary }): ReactElement {

@@ -1,8 +1,8 @@
 import type { CompanyReference, JobReference } from '@jobfinch/core/api';
 
-import { showToast } from './toast';
+import { useRequireSignIn } from './useRequireSignIn';
+import { showToast } from '../components/toast';
 import { useSetHidden } from '../data/hiddenItems';
-import { useRequireSignIn } from '../hooks/useRequireSignIn';
 
 export type HideTarget = { job: JobReference } | { company: CompanyReference };
 

@@ -1,10 +1,10 @@
 import type { JobSummary } from '@jobfinch/core/api';
 
-import { playSelectionHaptic } from './haptics';
-import { showToast } from './toast';
+import { useRequireSignIn } from './useRequireSignIn';
+import { playSelectionHaptic } from '../components/haptics';
+import { showToast } from '../components/toast';
 import { useIsJobSaved, useSetJobSaved } from '../data/savedJobs';
 import { requireConnection } from '../data/useWriteMutation';
-import { useRequireSignIn } from '../hooks/useRequireSignIn';
 
 /** The state and action of a job's Save control. A guest signs in first, and a removal offers Undo. */
 export function useSaveToggle(job: JobSummary): { isSaved: boolean; toggleSaved: () => void } {
