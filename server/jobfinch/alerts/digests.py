@@ -67,6 +67,8 @@ def list_due_entries(session: Session, user_ids: list[str], cutoffs: Cutoffs) ->
             Job.is_open & Subscription.active & User.deletion_requested_at.is_(None) & build_visible_condition(User.id),
             Subscription.criteria_updated_at > PendingDigestJob.opened_at,
         )
+        # Otherwise MySQL may start from the jobs, and read every user's entries for each batch.
+        .prefix_with("STRAIGHT_JOIN")
         .join_from(User, Subscription)
         .join(PendingDigestJob)
         .join(Job)
