@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { tapButton } from '../fixtures/cv';
 import {
   createEmployer,
   createSeeker,
@@ -22,10 +23,6 @@ test.beforeEach(async () => {
   employer = await createEmployer();
   job = await employer.postJob({ title: 'Data Analyst' });
 });
-
-async function tapButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).tap();
-}
 
 async function tapApply(page: Page, seeker?: Seeker): Promise<void> {
   await openApp(page, { seeker, path: `/jobs/${job.id}` });
