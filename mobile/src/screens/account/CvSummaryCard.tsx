@@ -14,14 +14,13 @@ import { CreateCvPrompt } from '../../components/CreateCvPrompt';
 import { QueryPlaceholder } from '../../components/QueryView';
 import { SkeletonCards } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { useCv } from '../../data/cv';
+import type { CvQuery } from '../../data/cv';
 import { useImageSource } from '../../hooks/useImageSource';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../theme';
 
-export function CvSummaryCard(): ReactElement {
+export function CvSummaryCard({ query }: { query: CvQuery }): ReactElement {
   const navigation = useAppNavigation();
-  const query = useCv();
   const cv = query.data;
   const photoSource = useImageSource(cv?.photoUrl);
 

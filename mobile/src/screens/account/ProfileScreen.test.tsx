@@ -18,7 +18,7 @@ test('an empty CV shows the prompt to create one', async () => {
 test('signing out revokes the token', async () => {
   await renderApp({ route });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
 
   await waitFor(() =>
     expect(api.history.post).toMatchObject([

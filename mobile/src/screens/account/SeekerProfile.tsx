@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { CvSummaryCard } from './CvSummaryCard';
 import { ListRow, RowGroup } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/ScrollScreen';
+import { SkeletonCards } from '../../components/Skeleton';
 import { useCoverLetters } from '../../data/coverLetters';
+import { useCv } from '../../data/cv';
 import { invalidateTags } from '../../data/queryClient';
 import { useHasUnsyncedEdits, useSignOut } from '../../data/signOut';
 import { useSubscriptions } from '../../data/subscriptions';
@@ -13,6 +15,7 @@ import { useServices } from '../../services';
 export function SeekerProfile(): ReactElement {
   const navigation = useAppNavigation();
   const { confirmAction } = useServices();
+  const cvQuery = useCv();
   const letterCount = useCoverLetters().data?.length;
   const subscriptionCount = useSubscriptions().data?.items.length;
   const hasUnsyncedEdits = useHasUnsyncedEdits();
@@ -28,9 +31,17 @@ export function SeekerProfile(): ReactElement {
     if (isConfirmed) await signOut();
   }
 
+  // The card's height depends on the CV, so rows shown before it has loaded would move during a tap.
+  if (!cvQuery.data && cvQuery.fetchStatus === 'fetching') {
+    return (
+      <ScrollScreen>
+        <SkeletonCards />
+      </ScrollScreen>
+    );
+  }
   return (
     <ScrollScreen onRefresh={() => invalidateTags('cv', 'cover-letters', 'subscriptions')}>
-      <CvSummaryCard />
+      <CvSummaryCard query={cvQuery} />
       <RowGroup>
         <ListRow
           icon="mail"
