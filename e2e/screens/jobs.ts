@@ -36,7 +36,8 @@ async function openJobs(page: Page, options?: Parameters<typeof openApp>[1]): Pr
 
 async function selectFilters(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Filters' }).tap();
-  for (const name of ['Full-time', 'Part-time', 'Bristol']) await page.getByRole('checkbox', { name }).tap();
+  for (const name of ['Full-time', 'Part-time']) await page.getByRole('checkbox', { name }).tap();
+  await page.getByRole('group', { name: 'Region' }).getByRole('checkbox').first().tap();
   await expect(page.getByRole('button', { name: /^Apply · / })).toBeVisible();
 }
 
