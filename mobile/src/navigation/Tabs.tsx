@@ -9,7 +9,7 @@ import { ActivityScreen } from '../screens/activity/ActivityScreen';
 import { CompaniesScreen } from '../screens/companies/CompaniesScreen';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
 import { TrainingsScreen } from '../screens/trainings/TrainingsScreen';
-import { createStyles, fonts, typography, useTheme } from '../theme';
+import { TabLabel } from './TabLabel';
 import type { TabParamList } from './types';
 
 const TAB_BAR_HEIGHT = 56;
@@ -17,43 +17,34 @@ const MAX_BADGE_COUNT = 99;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+function formatBadge(unreadCount: number): string | undefined {
+  if (unreadCount === 0) return undefined;
+  return unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(unreadCount);
+}
+
 function getTabOptions(
   title: string,
   icon: 'briefcase' | 'business' | 'school' | 'pulse' | 'person-circle',
+  badge?: string,
 ): BottomTabNavigationOptions {
   return {
     title,
-    tabBarAccessibilityLabel: title,
+    tabBarAccessibilityLabel: badge ? `${title}, ${badge} unread` : title,
     tabBarIcon: ({ focused }) => (
       <Icon name={focused ? icon : `${icon}-outline`} size={25} color={focused ? 'accent' : 'muted'} />
     ),
-  };
-}
-
-function getUnreadOptions(unreadCount: number): BottomTabNavigationOptions {
-  if (unreadCount === 0) return {};
-  return {
-    tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
-    tabBarAccessibilityLabel: `My Activity, ${unreadCount} unread`,
+    tabBarLabel: ({ focused }) => <TabLabel title={title} badge={badge} isFocused={focused} />,
   };
 }
 
 export function Tabs(): ReactElement {
-  const styles = useStyles();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const unreadCount = useUnreadCount();
   return (
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        tabBarActiveTintColor: colors.accent,
-        tabBarInactiveTintColor: colors.muted,
-        // Five scaled labels do not fit; iOS shows the large content viewer on a long press.
-        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: styles.label,
-        tabBarBadgeStyle: styles.badge,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
@@ -63,15 +54,9 @@ export function Tabs(): ReactElement {
       <Tab.Screen
         name="Activity"
         component={ActivityScreen}
-        options={{ ...getTabOptions('My Activity', 'pulse'), ...getUnreadOptions(unreadCount) }}
+        options={getTabOptions('My Activity', 'pulse', formatBadge(unreadCount))}
       />
       <Tab.Screen name="Profile" component={ProfileScreen} options={getTabOptions('Profile', 'person-circle')} />
     </Tab.Navigator>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  // The negative margin cancels the item's padding, so that "Companies" fits at 320 points.
-  label: { ...typography.tabLabel, marginHorizontal: -5, maxWidth: 80 },
-  badge: { fontFamily: fonts.semibold, fontSize: 11, color: colors.onAccent, backgroundColor: colors.accent },
-}));
