@@ -1,24 +1,22 @@
 from tests.environment import DATABASE_URL  # isort: split
 
 import smtplib
+from contextlib import nullcontext
 from unittest.mock import create_autospec
 
 import httpx2
 import pytest
 from fastapi.testclient import TestClient
 from pydantic import SecretStr
-from sqlalchemy import text
 
 from jobfinch.auth.google_client import get_google_client
-from jobfinch.database import engine
 from jobfinch.main import app
-from jobfinch.models import Base
 from jobfinch.settings import get_settings
 from jobfinch.task_queue import celery_app
 from tests.auth.factories import create_seeker
 from tests.auth.google_provider import CLIENT_ID, ISSUER, GoogleProvider
 from tests.companies.factories import create_employer
-from tests.database_setup import create_migrated_database
+from tests.database_setup import create_migrated_database, delete_all_rows
 
 # The fault tests start their own services, under their own pytest.ini.
 collect_ignore = ["faults"]
@@ -31,11 +29,7 @@ def migrated_database():
 
 @pytest.fixture(autouse=True)
 def empty_tables(migrated_database):
-    with engine.begin() as connection:
-        connection.execute(text("SET foreign_key_checks = 0"))
-        for table in Base.metadata.tables.values():
-            connection.execute(table.delete())
-        connection.execute(text("SET foreign_key_checks = 1"))
+    delete_all_rows()
 
 
 @pytest.fixture(autouse=True)
@@ -44,13 +38,17 @@ def eager_tasks():
     celery_app.conf.update(task_always_eager=True, task_eager_propagates=True)
 
 
+@pytest.fixture(scope="session")
+def smtp_mock():
+    """Built once, because `create_autospec` takes longer than most tests."""
+    return create_autospec(smtplib.SMTP, instance=True)
+
+
 @pytest.fixture(autouse=True)
-def smtp_connection(monkeypatch):
-    connection = create_autospec(smtplib.SMTP, instance=True)
-    connection.__enter__.return_value = connection
-    connection.__exit__.return_value = False
-    monkeypatch.setattr("jobfinch.mail.service.connect_smtp", lambda: connection)
-    return connection
+def smtp_connection(smtp_mock, monkeypatch):
+    smtp_mock.reset_mock(return_value=True, side_effect=True)
+    monkeypatch.setattr("jobfinch.mail.service.connect_smtp", lambda: nullcontext(smtp_mock))
+    return smtp_mock
 
 
 @pytest.fixture

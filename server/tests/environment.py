@@ -9,7 +9,10 @@ from sqlalchemy import make_url
 development_database_url = make_url(os.environ.get("DATABASE_URL", "mysql+pymysql://root@127.0.0.1:3306/jobfinch"))
 development_redis_url = urlsplit(os.environ.get("REDIS_URL", "redis://127.0.0.1:6379/0"))
 
-DATABASE_URL = development_database_url.set(database=f"{development_database_url.database}_test")
+# Each pytest-xdist worker has its own database. Workers share the Redis index: no test consumes the task queue, and
+# a published message reaches only the sockets of its random user or token id.
+database_suffix = f"test_{worker_id}" if (worker_id := os.environ.get("PYTEST_XDIST_WORKER")) else "test"
+DATABASE_URL = development_database_url.set(database=f"{development_database_url.database}_{database_suffix}")
 REDIS_INDEX = int(development_redis_url.path.strip("/") or 0) + 1
 
 os.environ.update(

@@ -17,11 +17,12 @@ STARTUP_TIMEOUT_SECONDS = 180
 class ServerProcess:
     """A process with its descendants. It has started once its output contains `ready_text`."""
 
-    def __init__(self, command, ready_text, log_path, pass_fds=()):
+    def __init__(self, command, ready_text, log_path, pass_fds=(), environment=None):
         self.command = command
         self.ready_text = ready_text
         self.log_path = log_path
         self.pass_fds = pass_fds
+        self.environment = environment
         self.is_ready = False
 
     def __enter__(self):
@@ -35,7 +36,13 @@ class ServerProcess:
         with self.log_path.open("ab") as log:
             self.log_offset = log.tell()
             self.process = subprocess.Popen(
-                self.command, stdin=subprocess.DEVNULL, stdout=log, stderr=log, pass_fds=self.pass_fds, process_group=0
+                self.command,
+                env=self.environment,
+                stdin=subprocess.DEVNULL,
+                stdout=log,
+                stderr=log,
+                pass_fds=self.pass_fds,
+                process_group=0,
             )
 
     def has_logged_ready_text(self):
@@ -69,15 +76,15 @@ class ServerProcess:
 
 
 @contextmanager
-def start_api_process(log_path):
-    """Yield a uvicorn process and a client for it."""
+def start_api_process(log_path, **settings):
+    """Yield a uvicorn process and a client for it. `settings` override its environment variables."""
     # The listening socket queues connections until the process has started.
     with socket.create_server(("127.0.0.1", 0)) as listener:
         listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         command = [sys.executable, "-m", "uvicorn", "jobfinch.main:app", f"--fd={listener.fileno()}"]
         base_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
         with (
-            ServerProcess(command, "Uvicorn running", log_path, [listener.fileno()]) as process,
+            ServerProcess(command, "Uvicorn running", log_path, [listener.fileno()], os.environ | settings) as process,
             httpx2.Client(base_url=base_url, timeout=TIMEOUT_SECONDS, trust_env=False) as client,
         ):
             yield process, client

@@ -1,15 +1,21 @@
 """Delivery between two real API processes, which share only MySQL and Redis."""
 
+import uuid
+
+import httpx2
 import pytest
 from websockets.exceptions import ConnectionClosedError
 
 from jobfinch.redis_client import redis_client
+from jobfinch.settings import get_settings
 from tests.applications.factories import post_status, send_application
-from tests.environment import REDIS_INDEX
 from tests.jobs.factories import post_job
 from tests.notifications.factories import notify_seeker
 from tests.notifications.sockets import open_stream, read_until
 from tests.processes import start_api_process
+
+# Distinguishes that process's Redis connections from those of other pytest-xdist workers.
+SECOND_API_CLIENT_NAME = uuid.uuid4().hex
 
 
 @pytest.fixture(scope="module")
@@ -21,7 +27,8 @@ def first_api(tmp_path_factory):
 
 @pytest.fixture(scope="module")
 def second_api(tmp_path_factory):
-    with start_api_process(tmp_path_factory.mktemp("api") / "output.log") as (process, api):
+    redis_url = httpx2.URL(get_settings().redis_url).copy_add_param("client_name", SECOND_API_CLIENT_NAME)
+    with start_api_process(tmp_path_factory.mktemp("api") / "output.log", REDIS_URL=str(redis_url)) as (process, api):
         process.wait_until_ready()
         yield api
 
@@ -49,9 +56,8 @@ def test_sign_out_on_one_process_closes_a_socket_on_the_other(first_api, second_
 
 
 def test_socket_resumes_after_its_process_loses_the_redis_connection(second_api_stream, seeker):
-    for subscriber in redis_client.client_list("pubsub"):
-        if subscriber["db"] == str(REDIS_INDEX):
-            redis_client.client_kill_filter(_id=subscriber["id"])
+    [subscriber] = [item for item in redis_client.client_list("pubsub") if item["name"] == SECOND_API_CLIENT_NAME]
+    redis_client.client_kill_filter(_id=subscriber["id"])
     read_until(second_api_stream, "ready")
 
     notification_id = notify_seeker(seeker)
