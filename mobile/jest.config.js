@@ -19,7 +19,12 @@ function createProject(platform) {
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',
-        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+        {
+          // With `lazyImports`, a test file loads only the packages that it uses.
+          presets: [['babel-preset-expo', { lazyImports: true }]],
+          // `engine` selects the transforms of the phone bundles, which keep classes and async functions.
+          caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+        },
       ],
     },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],

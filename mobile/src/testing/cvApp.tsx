@@ -1,6 +1,6 @@
 import type { Cv, CvInput } from '@jobfinch/core/api';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, screen } from '@testing-library/react-native';
+import { cleanupAsync, screen } from '@testing-library/react-native';
 
 import { buildCv, CV_SKILLS } from './cvFactories';
 import { api, renderApp } from './renderApp';
@@ -39,7 +39,7 @@ export async function renderCvEditor(options: Parameters<typeof renderApp>[0] = 
 /** Unmounts the app and discards its memory. Only what reached AsyncStorage is loaded again. */
 export async function killApp(): Promise<void> {
   const storedItems = await AsyncStorage.multiGet(['cvDrafts', 'cvForms']);
-  cleanup();
+  await cleanupAsync();
   queryClient.clear();
   useCvDraftStore.setState(useCvDraftStore.getInitialState());
   useCvFormStore.setState(useCvFormStore.getInitialState());

@@ -1,5 +1,5 @@
 import { axiosInstance, type Account } from '@jobfinch/core/api';
-import { act, cleanup, render, waitFor } from '@testing-library/react-native';
+import { act, renderAsync, waitFor } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
 
 import { createFakeServices, type FakeServices } from './fakeServices';
@@ -35,7 +35,6 @@ axiosInstance.interceptors.request.use((config) => {
 });
 
 afterEach(() => {
-  cleanup();
   api.reset();
   queryClient.clear();
   resetAllStores();
@@ -53,7 +52,7 @@ export async function renderApp({
 }: { route?: Route; account?: Account | null; services?: FakeServices } = {}): Promise<FakeServices> {
   if (account) await services.tokenStorage.writeToken(TEST_TOKEN);
   useSessionStore.setState({ account });
-  render(<App services={services} />);
+  await renderAsync(<App services={services} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true), { timeout: 30_000 });
   if (route) await act(async () => navigationRef.dispatch({ type: 'NAVIGATE', payload: { ...route, pop: true } }));
   return services;

@@ -1,10 +1,12 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 import { FakeWebSocket } from './fakeWebSocket';
 import { setNetworkConnected } from './networkMock';
+import { clearQueryTimeouts, recordQueryTimeouts } from './queryTimers';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
@@ -20,6 +22,11 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
   ...jest.requireActual('./bottomSheetMock'),
 }));
+
+// Metro resolves the source. In the compiled build, the Babel plugin does not recognize the gesture's worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
 
 // Jest performs no layout, and FlashList renders no row in a viewport of size 0.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
@@ -59,6 +66,7 @@ jest.mock('expo-network', () => jest.requireActual('./networkMock'));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
 Object.assign(globalThis, { WebSocket: FakeWebSocket });
+recordQueryTimeouts();
 
 // The default of 1 second is shorter than an autosave interval.
 configure({ asyncUtilTimeout: 10_000 });
@@ -68,3 +76,8 @@ beforeEach(async () => {
   setNetworkConnected(true);
   await AsyncStorage.clear();
 });
+
+// The automatic cleanup first yields to the event loop, where the app's timers would update state outside `act`.
+afterEach(cleanupAsync);
+
+afterAll(clearQueryTimeouts);
