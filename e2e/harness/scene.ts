@@ -1,8 +1,9 @@
 import path from 'node:path';
 
-import type { TestInfo } from '@playwright/test';
+import type { Page, TestInfo } from '@playwright/test';
 
 import { checkAccessibility } from './accessibility';
+import { goOnline } from './network';
 import { writeScreenshots } from './screenshots';
 import { test } from './test';
 import { ROOT_DIRECTORY } from '../../dev/stack/paths';
@@ -14,6 +15,15 @@ function getScreenshotDirectory({ file, title }: TestInfo): string {
   return path.join(ROOT_DIRECTORY, 'screenshots', path.parse(file).name, sceneName);
 }
 
+/** Undoes what Playwright's `reuseContext` keeps. After a failure, Playwright starts a new browser instead. */
+async function resetContext(page: Page): Promise<void> {
+  // The app is closed first, so that it sends no held or queued write.
+  await page.goto('about:blank');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await goOnline(page);
+  await page.context().clearPermissions();
+}
+
 /**
  * Declares a screen state. The body reaches it, and the project's `inspection` then runs on the page.
  * The tag `@tall` doubles the height of the screenshots, for content that scrolls.
@@ -21,7 +31,6 @@ function getScreenshotDirectory({ file, title }: TestInfo): string {
 export const scene = test.extend<SceneOptions>({
   inspection: ['accessibility', { option: true }],
   page: async ({ page, inspection }, reachScene, testInfo) => {
-    await page.emulateMedia({ reducedMotion: 'reduce' });
     await reachScene(page);
     if (testInfo.status !== 'passed') return;
     if (inspection === 'accessibility') {
@@ -29,5 +38,6 @@ export const scene = test.extend<SceneOptions>({
     } else {
       await writeScreenshots(page, getScreenshotDirectory(testInfo), testInfo.tags.includes('@tall') ? 2 : 1);
     }
+    await resetContext(page);
   },
 });

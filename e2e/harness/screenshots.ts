@@ -10,15 +10,16 @@ const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 430, height: 932 },
 ];
-const MAX_CAPTURE_COUNT = 5;
+const SETTLE_TIMEOUT_MS = 5000;
 const OVERVIEW_GAP = 12;
 
 type Capture = { png: Buffer; width: number; height: number };
 
-/** Captures until two consecutive images are equal. A spinner never settles, hence the limit. */
+/** Captures until two consecutive images are equal. The timeout ends the wait for an endless animation. */
 export async function captureSettledPage(page: Page): Promise<Buffer> {
   let previousPng: Buffer = Buffer.alloc(0);
-  for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount += 1) {
+  const deadline = Date.now() + SETTLE_TIMEOUT_MS;
+  while (Date.now() < deadline) {
     const png = await page.screenshot({ animations: 'disabled' });
     if (png.equals(previousPng)) break;
     previousPng = png;
