@@ -28,6 +28,14 @@ export async function openTab(page: Page, name: TabName): Promise<void> {
   await page.getByRole('tab', { name: new RegExp(`^${name}`) }).tap();
 }
 
+export async function tapButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).tap();
+}
+
+export async function expectSaveStatus(page: Page, name: string): Promise<void> {
+  await expect(page.getByRole('status', { name, exact: true })).toBeVisible();
+}
+
 /** Completes the Sign in screen, which must be open, with the code from the mail catcher. */
 export async function signInWithEmail(page: Page, email = createUniqueEmail()): Promise<void> {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
