@@ -50,7 +50,7 @@ def rotate_api_key(company_id: CompanyId) -> None:
     with begin_transaction() as session:
         company = service.get_company(session, company_id)
         if company.is_suspended:
-            raise ForbiddenError("company_suspended", f"Company {company_id} is suspended and cannot have an API key")
+            raise ForbiddenError("company_suspended", f"Company {company_id} is suspended; run unsuspend-company")
         api_key = issue_api_key(company)
     print_api_key(company, api_key)
 
@@ -64,3 +64,19 @@ def suspend_company(company_id: CompanyId) -> None:
         company.api_key_hash = None
         session.execute(update(Job).where(Job.company_id == company.id).values(status=JobStatus.CLOSED))
     typer.echo(f"Suspended company {company.id} ({company.name})")
+
+
+@commands.command()
+def unsuspend_company(company_id: CompanyId) -> None:
+    """List a suspended company and its trainings again. The last output line is its new API key.
+
+    Each job stays closed until the company publishes it again.
+    """
+    with begin_transaction() as session:
+        company = service.get_company(session, company_id)
+        if not company.is_suspended:
+            raise ForbiddenError("company_not_suspended", f"Company {company_id} is not suspended")
+        company.is_suspended = False
+        api_key = issue_api_key(company)
+    typer.echo("The suspension has ended. Each job stays closed until the company publishes it again.")
+    print_api_key(company, api_key)

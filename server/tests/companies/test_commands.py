@@ -47,6 +47,18 @@ def test_a_suspended_company_gets_no_new_key(employer):
     assert "is suspended" in result.stderr
 
 
+def test_unsuspend_company_prints_a_working_key_last(client, employer):
+    suspend_employer(employer)
+
+    assert get_profile(client, run_command("unsuspend-company", employer.id)).json()["id"] == employer.id
+
+
+def test_unsuspend_company_refuses_an_active_company(employer):
+    result = run_command("unsuspend-company", employer.id)
+
+    assert (result.exit_code, result.output) == (1, f"Error: Company {employer.id} is not suspended\n")
+
+
 @pytest.mark.parametrize(
     ("arguments", "expected_message"),
     [
@@ -55,6 +67,7 @@ def test_a_suspended_company_gets_no_new_key(employer):
         (["create-company", "x" * 151, "--industry", "mining"], "name: String should have at most 150 characters"),
         (["rotate-api-key", "999999"], "Company 999999 does not exist"),
         (["suspend-company", "999999"], "Company 999999 does not exist"),
+        (["unsuspend-company", "999999"], "Company 999999 does not exist"),
     ],
 )
 def test_bad_input_gets_one_line_and_a_failure_status(arguments, expected_message):
