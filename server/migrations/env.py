@@ -21,7 +21,8 @@ def render_item(_item_type: str, item: object, autogen_context: AutogenContext) 
 for models_path in Path(jobfinch.__file__).parent.glob("*/models.py"):
     import_module(f"jobfinch.{models_path.parent.name}.models")
 
-with engine.connect() as connection:
+# A caller of Alembic's Python API can pass the engine of another database.
+with context.config.attributes.get("engine", engine).connect() as connection:
     context.configure(connection=connection, target_metadata=Base.metadata, render_item=render_item)
     with context.begin_transaction():
         context.run_migrations()

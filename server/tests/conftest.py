@@ -55,7 +55,7 @@ def smtp_connection(smtp_mock, monkeypatch):
 def outbox(smtp_connection):
     """The `EmailMessage` objects that were sent, oldest first."""
     messages = []
-    smtp_connection.send_message.side_effect = messages.append
+    smtp_connection.send_message.side_effect = lambda message, **_options: messages.append(message)
     return messages
 
 

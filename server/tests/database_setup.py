@@ -3,18 +3,26 @@ from pathlib import Path
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import create_engine, exists, select, text
+from sqlalchemy import NullPool, create_engine, exists, select, text
 
 from jobfinch.database import engine
 from jobfinch.models import Base
 
+ALEMBIC_CONFIG_PATH = Path(__file__).parents[1] / "alembic.ini"
 
-def create_migrated_database(url):
-    """Replace the database of `url`, which must be the `DATABASE_URL` setting, with one that has empty tables."""
-    with create_engine(url.set(database="")).connect() as connection:
+
+def upgrade_database(database_engine, revision="head"):
+    command.upgrade(Config(ALEMBIC_CONFIG_PATH, attributes={"engine": database_engine}), revision)
+
+
+def create_migrated_database(url, revision="head"):
+    """Replace the database of `url` with one that has the empty tables of `revision`, and return its engine."""
+    with create_engine(url.set(database=""), poolclass=NullPool).connect() as connection:
         connection.execute(text(f"DROP DATABASE IF EXISTS `{url.database}`"))
         connection.execute(text(f"CREATE DATABASE `{url.database}`"))
-    command.upgrade(Config(Path(__file__).parents[1] / "alembic.ini"), "head")
+    database_engine = create_engine(url, poolclass=NullPool)
+    upgrade_database(database_engine, revision)
+    return database_engine
 
 
 def delete_all_rows():

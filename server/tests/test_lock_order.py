@@ -16,7 +16,7 @@ from jobfinch.database import begin_transaction
 from jobfinch.notifications.models import NotificationEvent
 from jobfinch.notifications.service import create_notification
 from jobfinch.privacy.tasks import purge_account
-from jobfinch.rate_limits.service import consume_rate_limit
+from jobfinch.rate_limits.service import consume_rate_limits
 from jobfinch.rate_limits.tasks import delete_expired_counters
 from tests.auth.factories import create_seeker, request_code
 from tests.database_dump import dump_tables
@@ -96,12 +96,12 @@ def test_purge_does_not_deadlock_with_a_sign_in(client, outbox, start_task):
 
 def test_cleanup_skips_the_expired_counter_that_a_request_has_locked(start_task, time_machine):
     with begin_transaction() as session:
-        consume_rate_limit(session, CODES_PER_EMAIL, "maya@example.com")
-        consume_rate_limit(session, CODES_PER_EMAIL, "sam@example.com")
+        consume_rate_limits(session, {CODES_PER_EMAIL: "maya@example.com"})
+        consume_rate_limits(session, {CODES_PER_EMAIL: "sam@example.com"})
     time_machine.move_to(get_now() + timedelta(hours=2))
 
     with begin_transaction() as session:
-        consume_rate_limit(session, CODES_PER_EMAIL, "sam@example.com")
+        consume_rate_limits(session, {CODES_PER_EMAIL: "sam@example.com"})
         assert start_task(session, delete_expired_counters).done()
 
     assert len(dump_tables()["rate_limit_counters"]) == 1

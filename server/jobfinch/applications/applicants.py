@@ -5,17 +5,16 @@ from sqlalchemy.orm import Session
 
 from jobfinch.accounts.models import User
 from jobfinch.accounts.service import lock_user
-from jobfinch.applications.changes import mark_updated
+from jobfinch.applications.changes import reserve_update_time
 from jobfinch.applications.models import Application, HrMessage
 
 
 def mark_applications_updated(session: Session, user: User) -> None:
     """Report to each employer that the `deletion_requested_at` or the `email` of `user` has changed."""
     lock_user(session, user)
-    # Feeds are locked in ascending order of company, so that two such transactions cannot deadlock.
-    statement = select(Application).filter_by(user_id=user.id).order_by(Application.company_id)
-    for application in session.scalars(statement).all():
-        mark_updated(session, application)
+    if company_ids := set(session.scalars(select(Application.company_id).filter_by(user_id=user.id))):
+        update_time = reserve_update_time(session, company_ids)
+        session.execute(update(Application).filter_by(user_id=user.id).values(updated_at=update_time))
 
 
 def anonymize_applications(session: Session, user: User) -> None:

@@ -15,13 +15,15 @@ from jobfinch.clock import get_now
 from jobfinch.companies.models import Company
 from jobfinch.cv.schemas import CvSnapshot
 from jobfinch.errors import ConflictError, NotFoundError
+from jobfinch.idempotency import compute_request_hash
+from jobfinch.jobs.models import Job
 from jobfinch.pagination import Page, PageRequest
 
 UPDATE_CURSOR = TypeAdapter(tuple[UtcInstant, int])
 LOAD_OPTIONS = (
     undefer_group("content"),
-    joinedload(Application.user),
-    joinedload(Application.job),
+    joinedload(Application.user).load_only(User.email, User.deletion_requested_at),
+    joinedload(Application.job).load_only(Job.external_id, Job.title, Job.company_id),
     selectinload(Application.history),
     selectinload(Application.messages),
 )
@@ -83,10 +85,10 @@ def get_received_application(session: Session, company: Company, application_id:
 
 def lock_received_application(session: Session, company: Company, application_id: int) -> Application:
     """Return the application as it is once no withdrawal, deletion or other change is in progress."""
-    user_id_statement = select(Application.user_id).filter_by(id=application_id, company_id=company.id)
-    if user_id := session.scalar(user_id_statement):
-        session.get(User, user_id, with_for_update=True)
-    session.execute(user_id_statement.with_for_update())
+    applicant_id = select(Application.user_id).filter_by(id=application_id, company_id=company.id)
+    # FOR UPDATE does not lock the rows of a subquery.
+    if not session.scalar(select(User.id).where(User.id == applicant_id.scalar_subquery()).with_for_update()):
+        session.execute(applicant_id.with_for_update())
     return get_received_application(session, company, application_id)
 
 
@@ -100,25 +102,35 @@ def change_status(session: Session, company: Company, application_id: int, statu
         message = f"Status 'viewed' can only follow 'submitted'; the current status is {application.status.value!r}"
         raise ConflictError("invalid_transition", message)
 
+    if applicant := application.visible_applicant:
+        notify_status_change(session, applicant, application, status)
     append_status(application, status)
     if status is not ApplicationStatus.VIEWED:
         application.answered_at = application.answered_at or application.last_activity_at
-    if applicant := application.visible_applicant:
-        notify_status_change(session, applicant, application)
     mark_updated(session, application)
     return application
 
 
-def add_message(session: Session, company: Company, application_id: int, body: ApplicationMessageInput) -> HrMessage:
+def add_message(
+    session: Session, company: Company, application_id: int, body: ApplicationMessageInput, idempotency_key: str | None
+) -> HrMessage:
     application = lock_received_application(session, company, application_id)
     applicant = application.visible_applicant
     if applicant is None:
         raise ConflictError("application_anonymized", f"Application {application_id} has no applicant to message")
 
-    message = HrMessage(body=body.body, reply_to_email=body.reply_to_email, created_at=get_now())
+    request_hash = compute_request_hash(idempotency_key, body)
+    for stored_message in application.messages:
+        if request_hash and stored_message.request_hash == request_hash:
+            return stored_message
+
+    message = HrMessage(
+        body=body.body, reply_to_email=body.reply_to_email, created_at=get_now(), request_hash=request_hash
+    )
+    notify_message(session, applicant, application, message)
     application.messages.append(message)
     application.last_activity_at = message.created_at
     application.answered_at = application.answered_at or message.created_at
-    notify_message(session, applicant, application, message)
     mark_updated(session, application)
+    session.flush()
     return message

@@ -12,7 +12,7 @@ from jobfinch.companies.models import Company
 from jobfinch.cover_letters.models import CoverLetter
 from jobfinch.images.models import Image
 from jobfinch.jobs.models import Job
-from jobfinch.models import EMAIL_ADDRESS, Base
+from jobfinch.models import EMAIL_ADDRESS, SHA256_HEX, Base
 
 
 class ApplicationStatus(StrEnum):
@@ -102,6 +102,8 @@ class HrMessage(Base):
     body: Mapped[str] = mapped_column(Text)
     reply_to_email: Mapped[str | None] = mapped_column(EMAIL_ADDRESS)
     created_at: Mapped[datetime]
+    # Null unless the request had an Idempotency-Key.
+    request_hash: Mapped[str | None] = mapped_column(SHA256_HEX)
 
 
 class ApplicationFeed(Base):

@@ -28,13 +28,15 @@ def describe_job(job: Job) -> str:
     return f"{job.title} at {job.company.name}"
 
 
-def notify_status_change(session: Session, applicant: User, application: Application) -> None:
+def notify_status_change(
+    session: Session, applicant: User, application: Application, status: ApplicationStatus
+) -> None:
     job = application.job
-    title, sentence = STATUS_TEXTS[application.status]
+    title, sentence = STATUS_TEXTS[status]
     create_notification(
         session,
         user_id=applicant.id,
-        event=NotificationEvent(application.status),
+        event=NotificationEvent(status),
         ref_id=application.id,
         title=title,
         body=describe_job(job),
@@ -46,7 +48,7 @@ def notify_message(session: Session, applicant: User, application: Application, 
     job = application.job
     paragraphs = [f"You have a message about your application for {describe_job(job)}:", message.body]
     if message.reply_to_email:
-        paragraphs.append(f"To answer, reply to this email. Your reply goes to {message.reply_to_email}.")
+        paragraphs.append(f"To answer, reply to {message.reply_to_email}.")
     create_notification(
         session,
         user_id=applicant.id,

@@ -13,7 +13,7 @@ from jobfinch.errors import InvalidInputError
 from jobfinch.hashing import compute_keyed_hash
 from jobfinch.mail.service import Email
 from jobfinch.mail.tasks import enqueue_email
-from jobfinch.rate_limits.service import RateLimit, check_rate_limit, consume_rate_limit
+from jobfinch.rate_limits.service import RateLimit, check_rate_limits, consume_rate_limits
 
 CODE_LENGTH = 6
 CODE_LIFETIME_MINUTES = 10
@@ -46,8 +46,7 @@ def build_code_email(email: str, purpose: CodePurpose, code: str) -> Email:
 
 def send_code(session: Session, email: str, purpose: CodePurpose, client_address: str) -> None:
     """Mail a new code to `email`, replacing its previous code for `purpose`."""
-    consume_rate_limit(session, CODES_PER_CLIENT, client_address)
-    consume_rate_limit(session, CODES_PER_EMAIL, email)
+    consume_rate_limits(session, {CODES_PER_CLIENT: client_address, CODES_PER_EMAIL: email})
     code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
     values = {
         "code_hash": compute_keyed_hash(email, purpose, code),
@@ -62,10 +61,8 @@ def send_code(session: Session, email: str, purpose: CodePurpose, client_address
 
 def consume_code(session: Session, email: str, purpose: CodePurpose, code: str, client_address: str) -> None:
     """Use up `code`, or raise. Call it before any other write: a wrong code commits `session`."""
-    failure_counters = [
-        check_rate_limit(session, FAILURES_PER_EMAIL, email),
-        check_rate_limit(session, FAILURES_PER_EMAIL_AND_CLIENT, f"{email} {client_address}"),
-    ]
+    failure_subjects = {FAILURES_PER_EMAIL: email, FAILURES_PER_EMAIL_AND_CLIENT: f"{email} {client_address}"}
+    check_rate_limits(session, failure_subjects)
     stored_code = session.get(EmailCode, (email, purpose), with_for_update=True)
     if stored_code is None or stored_code.expires_at <= get_now() or stored_code.failure_count >= MAX_FAILURES_PER_CODE:
         raise InvalidInputError(
@@ -73,8 +70,7 @@ def consume_code(session: Session, email: str, purpose: CodePurpose, code: str, 
         )
     if not hmac.compare_digest(stored_code.code_hash, compute_keyed_hash(email, purpose, code)):
         stored_code.failure_count += 1
-        for counter in failure_counters:
-            counter.event_count += 1
+        consume_rate_limits(session, failure_subjects)
         # The error rolls the request back, and the counts must survive that.
         session.commit()
         raise InvalidInputError(

@@ -2,11 +2,13 @@ import uuid
 from datetime import datetime
 from enum import StrEnum, auto
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, String
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from jobfinch.accounts.models import User
 from jobfinch.clock import get_now
+from jobfinch.mail.models import StoredEmail
+from jobfinch.mail.service import Email
 from jobfinch.models import EMAIL_ADDRESS, SHA256_HEX, STRING_ID, Base, create_exact_string_type
 
 
@@ -52,3 +54,21 @@ class AccessToken(Base):
     expires_at: Mapped[datetime] = mapped_column(index=True)
 
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+
+
+class PendingAccountEmail(StoredEmail):
+    """An email about a change to an account. No setting switches it off."""
+
+    __tablename__ = "pending_account_emails"
+
+    id: Mapped[int] = mapped_column(primary_key=True)
+    user_id: Mapped[str] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
+    recipient: Mapped[str] = mapped_column(EMAIL_ADDRESS)
+    subject: Mapped[str] = mapped_column(String(200))
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
+
+    def get_creation_time(self) -> datetime:
+        return self.created_at
+
+    def build_email(self) -> Email:
+        return Email(recipient=self.recipient, subject=self.subject, paragraphs=self.paragraphs, reply_to=self.reply_to)

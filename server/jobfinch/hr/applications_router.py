@@ -19,6 +19,7 @@ from jobfinch.applications.schemas import (
 )
 from jobfinch.companies.api_keys import CurrentCompany
 from jobfinch.database import DatabaseSession
+from jobfinch.idempotency import IdempotencyKey
 from jobfinch.pagination import Page, PageQuery
 
 router = APIRouter(prefix="/applications")
@@ -52,6 +53,10 @@ def set_application_status(
 
 @router.post("/{applicationId}/messages", status_code=201)
 def send_application_message(
-    application_id: ApplicationId, body: ApplicationMessageInput, company: CurrentCompany, session: DatabaseSession
+    application_id: ApplicationId,
+    body: ApplicationMessageInput,
+    company: CurrentCompany,
+    session: DatabaseSession,
+    idempotency_key: IdempotencyKey = None,
 ) -> ApplicationMessage:
-    return ApplicationMessage.model_validate(add_message(session, company, application_id, body))
+    return ApplicationMessage.model_validate(add_message(session, company, application_id, body, idempotency_key))

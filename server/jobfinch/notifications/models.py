@@ -1,14 +1,17 @@
 from datetime import datetime
 from enum import StrEnum, auto
 
-from sqlalchemy import JSON, BigInteger, ForeignKey, Index, String, UniqueConstraint
+from sqlalchemy import BigInteger, ForeignKey, Index, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from jobfinch.accounts.models import User
-from jobfinch.models import EMAIL_ADDRESS, Base, create_exact_string_type
+from jobfinch.mail.models import StoredEmail
+from jobfinch.mail.service import Email
+from jobfinch.models import Base, create_exact_string_type
 
 MAX_TITLE_LENGTH = 200
 MAX_BODY_LENGTH = 400
+OPT_OUT_PARAGRAPH = "Open Jobfinch to see your application. You can switch these emails off under Profile, Settings."
 
 
 class NotificationKind(StrEnum):
@@ -57,14 +60,25 @@ class Notification(Base):
     user: Mapped[User] = relationship()
 
 
-class PendingEmail(Base):
-    """The email of a notification, stored until the SMTP server has accepted it."""
+class PendingEmail(StoredEmail):
+    """The email of a notification. The user's address and settings are read when it is sent."""
 
     __tablename__ = "pending_notification_emails"
 
     notification_id: Mapped[int] = mapped_column(ForeignKey(Notification.id, ondelete="CASCADE"), primary_key=True)
-    paragraphs: Mapped[list[str]] = mapped_column(JSON)
-    reply_to: Mapped[str | None] = mapped_column(EMAIL_ADDRESS)
-    next_attempt_at: Mapped[datetime] = mapped_column(index=True)
 
     notification: Mapped[Notification] = relationship()
+
+    def get_creation_time(self) -> datetime:
+        return self.notification.created_at
+
+    def build_email(self) -> Email | None:
+        user = self.notification.user
+        if not user.email_updates_enabled or user.deletion_requested_at is not None:
+            return None
+        return Email(
+            recipient=user.email,
+            subject=self.notification.title,
+            paragraphs=[*self.paragraphs, OPT_OUT_PARAGRAPH],
+            reply_to=self.reply_to,
+        )

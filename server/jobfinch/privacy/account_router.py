@@ -33,7 +33,7 @@ def restore_account(session: DatabaseSession, token: CurrentToken) -> Account:
 
 @router.get("/export", response_class=ZipResponse)
 def export_account(session: DatabaseSession, user: CurrentUser) -> ZipResponse:
-    headers = {"Content-Disposition": 'attachment; filename="jobfinch-data.zip"', "Cache-Control": "no-store"}
+    headers = {"Content-Disposition": 'attachment; filename="jobfinch-data.zip"'}
     return ZipResponse(build_export_archive(session, user), headers=headers)
 
 

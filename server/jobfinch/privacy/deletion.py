@@ -7,12 +7,11 @@ from sqlalchemy.orm import Session
 
 from jobfinch.accounts.models import PURGE_DELAY, User
 from jobfinch.applications.applicants import anonymize_applications, mark_applications_updated
+from jobfinch.auth.account_emails import enqueue_account_email
 from jobfinch.auth.models import EmailCode, GoogleGrant
 from jobfinch.auth.tokens import revoke_all_tokens
 from jobfinch.clock import get_now
-from jobfinch.database import run_after_commit
 from jobfinch.mail.service import Email
-from jobfinch.mail.tasks import enqueue_email
 from jobfinch.support.models import SupportMessage
 
 
@@ -34,7 +33,7 @@ def request_deletion(session: Session, user: User) -> None:
             "Changed your mind? Sign in before then and choose “Keep my account”.",
         ],
     )
-    run_after_commit(session, lambda: enqueue_email(email))
+    enqueue_account_email(session, user, email)
 
 
 def cancel_deletion(session: Session, user: User) -> None:

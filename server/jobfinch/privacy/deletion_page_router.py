@@ -48,6 +48,8 @@ def submit_deletion_page(
     except ValidationError:
         return render_step("email", email, "invalid_email")
     except ApiError as error:
+        # As in any refused request, no rate limit counts this attempt.
+        session.rollback()
         return render_step("code" if error.code == "code_incorrect" else "email", email, error.code)
     user = find_user(session, email)
     if user is None:

@@ -4,10 +4,9 @@ from sqlalchemy.orm import Session
 
 from jobfinch.accounts.models import User
 from jobfinch.applications.applicants import mark_applications_updated
-from jobfinch.database import run_after_commit
+from jobfinch.auth.account_emails import enqueue_account_email
 from jobfinch.errors import ConflictError
 from jobfinch.mail.service import Email
-from jobfinch.mail.tasks import enqueue_email
 from jobfinch.settings import get_settings
 from jobfinch.support.models import SupportMessage
 
@@ -30,4 +29,4 @@ def change_user_email(session: Session, user: User, new_email: str) -> None:
     # The export and the purge find a guest's messages only by the account's current address.
     session.execute(update(SupportMessage).filter_by(user_id=None, email=previous_email).values(user_id=user.id))
     mark_applications_updated(session, user)
-    run_after_commit(session, lambda: enqueue_email(notice))
+    enqueue_account_email(session, user, notice)

@@ -4,6 +4,7 @@ import math
 from dataclasses import dataclass
 from datetime import timedelta
 
+from sqlalchemy import case, select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
@@ -22,25 +23,38 @@ class RateLimit:
     window: timedelta
 
 
-def check_rate_limit(session: Session, limit: RateLimit, subject: str) -> RateLimitCounter:
-    """Lock and return the counter of `subject`, or raise `RateLimitedError` if it has reached `limit`."""
+def consume_rate_limits(session: Session, subjects: dict[RateLimit, str], event_count: int = 1) -> None:
+    """Count `event_count` events for the subject of each limit, or raise `RateLimitedError` if one was reached.
+
+    The counters stay locked until the transaction ends. After the error, the caller must roll `session` back.
+    """
     now = get_now()
-    key_hash = compute_keyed_hash(limit.name, subject)
-    # The no-op update takes the row lock whether or not the row existed.
-    session.execute(
-        insert(RateLimitCounter)
-        .values(key_hash=key_hash, event_count=0, expires_at=now + limit.window)
-        .on_duplicate_key_update(event_count=RateLimitCounter.event_count)
+    limits = {compute_keyed_hash(limit.name, subject): limit for limit, subject in subjects.items()}
+    rows = [
+        {"key_hash": key_hash, "event_count": event_count, "expires_at": now + limit.window}
+        for key_hash, limit in limits.items()
+    ]
+    upsert = insert(RateLimitCounter).values(rows)
+    is_expired = RateLimitCounter.expires_at <= now
+    # MySQL assigns in this order, so both conditions read the previous `expires_at`.
+    assignments = [
+        ("event_count", case((is_expired, 0), else_=RateLimitCounter.event_count) + event_count),
+        ("expires_at", case((is_expired, upsert.inserted.expires_at), else_=RateLimitCounter.expires_at)),
+    ]
+    session.execute(upsert.on_duplicate_key_update(assignments))
+
+    # Of several limits that were reached, Retry-After must be that of the last to end.
+    counters = session.execute(
+        select(RateLimitCounter.key_hash, RateLimitCounter.event_count, RateLimitCounter.expires_at)
+        .where(RateLimitCounter.key_hash.in_(limits))
+        .order_by(RateLimitCounter.expires_at.desc())
     )
-    counter = session.get_one(RateLimitCounter, key_hash)
-    if counter.expires_at <= now:
-        counter.event_count = 0
-        counter.expires_at = now + limit.window
-    if counter.event_count >= limit.max_events:
-        raise RateLimitedError(limit.name, math.ceil((counter.expires_at - now).total_seconds()))
-    return counter
+    for key_hash, total_event_count, expires_at in counters:
+        limit = limits[key_hash]
+        if total_event_count - event_count >= limit.max_events:
+            raise RateLimitedError(limit.name, math.ceil((expires_at - now).total_seconds()))
 
 
-def consume_rate_limit(session: Session, limit: RateLimit, subject: str) -> None:
-    """Count one event of `subject`, or raise `RateLimitedError`."""
-    check_rate_limit(session, limit, subject).event_count += 1
+def check_rate_limits(session: Session, subjects: dict[RateLimit, str]) -> None:
+    """Lock the counters without counting an event, or raise `RateLimitedError` if a limit was reached."""
+    consume_rate_limits(session, subjects, event_count=0)

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from jobfinch.accounts.models import User
 from jobfinch.clock import get_now
-from jobfinch.models import EMAIL_ADDRESS, Base
+from jobfinch.models import EMAIL_ADDRESS, SHA256_HEX, Base
 
 
 class SupportTopic(StrEnum):
@@ -28,3 +28,5 @@ class SupportMessage(Base):
     body: Mapped[str] = mapped_column(Text)
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     mailed_at: Mapped[datetime | None] = mapped_column(index=True)
+    # Null unless the request had an Idempotency-Key.
+    request_hash: Mapped[str | None] = mapped_column(SHA256_HEX, unique=True)

@@ -1,8 +1,7 @@
 from jobfinch.database import begin_transaction
-from jobfinch.support.service import forward_to_support, list_unmailed_message_ids
+from jobfinch.mail.stored_emails import enqueue_unsent_emails, schedule_recovery
+from jobfinch.support.service import UNMAILED_MESSAGE_IDS, forward_to_support
 from jobfinch.task_queue import celery_app
-
-RECOVERY_INTERVAL_SECONDS = 60
 
 
 @celery_app.task
@@ -13,14 +12,7 @@ def mail_support_message(message_id: int) -> None:
 
 @celery_app.task
 def enqueue_unmailed_messages() -> None:
-    """Recover the messages that a Redis, worker or SMTP outage left unsent."""
-    with begin_transaction() as session:
-        message_ids = list_unmailed_message_ids(session)
-    for message_id in message_ids:
-        # The next run enqueues the message again, so the expiry keeps duplicates from delaying sign-in codes.
-        mail_support_message.apply_async((message_id,), expires=RECOVERY_INTERVAL_SECONDS)
+    enqueue_unsent_emails(mail_support_message, UNMAILED_MESSAGE_IDS)
 
 
-celery_app.add_periodic_task(
-    RECOVERY_INTERVAL_SECONDS, enqueue_unmailed_messages.s(), expires=RECOVERY_INTERVAL_SECONDS
-)
+schedule_recovery(enqueue_unmailed_messages)

@@ -1,3 +1,5 @@
+from jobfinch.accounts.models import User
+from jobfinch.applications.applicants import mark_applications_updated
 from jobfinch.applications.models import Application
 from jobfinch.database import begin_transaction
 from tests.cv.factories import read_cv, save_cv
@@ -47,9 +49,18 @@ def post_status(client, employer, application, status):
     return client.post(path, json={"status": status}, headers=employer.headers)
 
 
-def post_message(client, employer, application, body="Are you free on Thursday?", **fields):
+def post_message(client, employer, application, body="Are you free on Thursday?", idempotency_key=None, **fields):
     path = f"/hr/applications/{application['id']}/messages"
-    return client.post(path, json={"body": body, **fields}, headers=employer.headers)
+    headers = employer.headers | ({"Idempotency-Key": idempotency_key} if idempotency_key else {})
+    return client.post(path, json={"body": body, **fields}, headers=headers)
+
+
+def set_deletion_time(seeker, deletion_time):
+    """Request a deletion, or cancel it with None, without revoking the token of `seeker`."""
+    with begin_transaction() as session:
+        user = session.get_one(User, seeker.id)
+        user.deletion_requested_at = deletion_time
+        mark_applications_updated(session, user)
 
 
 def get_ids(page):

@@ -1,10 +1,11 @@
 from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
 
 import pytest
 from sqlalchemy import delete
 
 from jobfinch.accounts.models import User
-from jobfinch.applications.applicants import anonymize_applications, mark_applications_updated
+from jobfinch.applications.applicants import anonymize_applications
 from jobfinch.clock import get_now
 from jobfinch.database import begin_transaction
 from tests.applications.factories import (
@@ -15,6 +16,7 @@ from tests.applications.factories import (
     put_note,
     read_as_employer,
     send_application,
+    set_deletion_time,
 )
 from tests.auth.factories import create_seeker
 from tests.companies.factories import create_employer
@@ -28,13 +30,6 @@ def application(client, seeker, employer, job):
     post_message(client, employer, sent_application, "Dear Maya")
     put_note(client, seeker, sent_application, "First choice")
     return sent_application
-
-
-def set_deletion_time(seeker, deletion_time):
-    with begin_transaction() as session:
-        user = session.get_one(User, seeker.id)
-        user.deletion_requested_at = deletion_time
-        mark_applications_updated(session, user)
 
 
 def test_deletion_request_hides_the_person(client, seeker, employer, application):
@@ -51,6 +46,43 @@ def test_deletion_request_counts_as_an_update(client, seeker, employer, applicat
     set_deletion_time(seeker, get_now())
 
     assert get_ids(list_as_employer(client, employer, updatedSince=poll_time)) == [application["id"]]
+
+
+def test_deletion_request_follows_the_last_update_of_each_company(client, seeker, employer, application, time_machine):
+    start_time = get_now()
+    other_employer = create_employer("Oakfield Bank")
+    other_job = post_job(client, other_employer)
+    other_application = send_application(client, seeker, other_job)
+    time_machine.move_to(start_time + timedelta(hours=1))
+    later_application = send_application(client, create_seeker(), other_job)
+    time_machine.move_to(start_time)
+
+    set_deletion_time(seeker, get_now())
+
+    assert get_ids(list_as_employer(client, other_employer)) == [later_application["id"], other_application["id"]]
+
+
+def test_update_follows_a_deletion_request_when_the_clock_goes_back(
+    client, seeker, employer, job, application, time_machine
+):
+    start_time = get_now()
+    time_machine.move_to(start_time + timedelta(hours=1))
+    set_deletion_time(seeker, get_now())
+    time_machine.move_to(start_time)
+
+    later_application = send_application(client, create_seeker(), job)
+
+    assert get_ids(list_as_employer(client, employer)) == [application["id"], later_application["id"]]
+
+
+def test_pages_hold_each_application_of_one_deletion_request(client, seeker, employer, application):
+    second_application = send_application(client, seeker, post_job(client, employer))
+    set_deletion_time(seeker, get_now())
+
+    first_page = list_as_employer(client, employer, pageSize=1)
+    second_page = list_as_employer(client, employer, page=first_page["nextPage"])
+
+    assert get_ids(first_page) + get_ids(second_page) == [application["id"], second_application["id"]]
 
 
 def test_restore_shows_the_person_in_the_next_poll(client, seeker, employer, application):

@@ -21,6 +21,7 @@ from tests.auth.factories import create_seeker
 from tests.companies.factories import create_employer
 from tests.cover_letters.factories import create_letter
 from tests.jobs.factories import post_job
+from tests.waiting import wait_until
 
 BLOCKED_QUERY_COUNT = text(
     "SELECT COUNT(*) FROM information_schema.processlist"
@@ -34,8 +35,7 @@ def run_during_uncommitted_update(application, send_request):
         with begin_transaction() as session:
             mark_updated(session, session.get_one(Application, application["id"]))
             request = executor.submit(send_request)
-            while not request.done() and not session.scalar(BLOCKED_QUERY_COUNT):
-                pass
+            wait_until(lambda: request.done() or session.scalar(BLOCKED_QUERY_COUNT))
         return request.result()
 
 

@@ -4,6 +4,8 @@ import pytest
 
 from tests.applications.factories import (
     get_history_statuses,
+    insert_applications,
+    list_as_employer,
     post_message,
     post_status,
     post_withdrawal,
@@ -55,6 +57,16 @@ def test_concurrent_repeats_append_one_entry(client, seeker, employer, applicati
         list(executor.map(lambda _: post_status(client, employer, application, "hired").raise_for_status(), range(6)))
 
     assert get_history_statuses(read_application(client, seeker, application)) == ["submitted", "hired"]
+
+
+def test_concurrent_repeats_append_one_entry_after_the_purge(client, employer, job):
+    insert_applications(job)
+    [application] = list_as_employer(client, employer)["items"]
+
+    with ThreadPoolExecutor(6) as executor:
+        list(executor.map(lambda _: post_status(client, employer, application, "hired").raise_for_status(), range(6)))
+
+    assert get_history_statuses(read_as_employer(client, employer, application)) == ["hired"]
 
 
 def test_reading_does_not_change_the_status(client, seeker, employer, application):

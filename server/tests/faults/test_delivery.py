@@ -54,8 +54,7 @@ def test_every_status_change_is_emailed(workload, email_text_by_recipient):
 
 def test_every_message_is_emailed(workload, email_text_by_recipient):
     for cycle in workload.cycles:
-        if cycle.message:
-            assert cycle.message["body"] in email_text_by_recipient[cycle.seeker.email]
+        assert cycle.message["body"] in email_text_by_recipient[cycle.seeker.email]
 
 
 def test_every_support_message_is_emailed(deployment, probes_by_fault):

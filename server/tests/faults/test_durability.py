@@ -29,5 +29,4 @@ def test_every_status_change_exists_once(client, workload):
 
 def test_every_message_exists_once(client, workload):
     for cycle in workload.cycles:
-        if cycle.message:
-            assert read_application(client, cycle.seeker, cycle.application)["messages"] == [cycle.message]
+        assert read_application(client, cycle.seeker, cycle.application)["messages"] == [cycle.message]

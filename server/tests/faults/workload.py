@@ -33,13 +33,13 @@ class Outcome(NamedTuple):
 
 @dataclass
 class Cycle:
-    """The acknowledged writes about one job. `message` is None if it was not acknowledged."""
+    """The acknowledged writes about one job."""
 
     seeker: Seeker
     employer: Employer
     job: dict
     application: dict
-    message: dict | None
+    message: dict
 
 
 def is_acknowledged(response):
@@ -102,10 +102,10 @@ class Workload:
         application = self.submit_application(seeker, job)
         response = self.send_until_acknowledged(lambda client: post_status(client, employer, application, "in_review"))
         application = response.raise_for_status().json()
-        # A message has no idempotency key, so a retry could store it twice.
-        response = self.send_once(lambda client: post_message(client, employer, application, f"Message {key}"))
-        message = response.raise_for_status().json() if is_acknowledged(response) else None
-        self.cycles.append(Cycle(seeker, employer, job, application, message))
+        response = self.send_until_acknowledged(
+            lambda client: post_message(client, employer, application, f"Message {key}", idempotency_key=key)
+        )
+        self.cycles.append(Cycle(seeker, employer, job, application, response.raise_for_status().json()))
 
     def run_client(self, seeker, employer):
         while not self.stop_event.wait(CYCLE_INTERVAL_SECONDS):

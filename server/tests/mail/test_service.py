@@ -5,15 +5,15 @@ EMAIL = {"recipient": "maya@example.com", "subject": "Hello", "paragraphs": ['R&
 
 
 def test_plain_part_keeps_the_text_unchanged():
-    assert 'R&D <b> "李娜" 🎉' in build_message(EMAIL).get_body("plain").get_content()
+    assert 'R&D <b> "李娜" 🎉' in build_message(EMAIL, "key").get_body("plain").get_content()
 
 
 def test_html_part_escapes_markup():
-    assert "R&amp;D &lt;b&gt;" in build_message(EMAIL).get_body("html").get_content()
+    assert "R&amp;D &lt;b&gt;" in build_message(EMAIL, "key").get_body("html").get_content()
 
 
 def test_line_break_in_the_subject_becomes_a_space():
-    message = build_message({**EMAIL, "subject": "Nurse\r\nBcc: other@example.com"})
+    message = build_message({**EMAIL, "subject": "Nurse\r\nBcc: other@example.com"}, "key")
 
     assert message["Subject"] == "Nurse Bcc: other@example.com"
 
@@ -22,6 +22,6 @@ def test_starttls_precedes_the_login(monkeypatch, smtp_connection):
     monkeypatch.setattr(get_settings(), "smtp_security", "starttls")
     monkeypatch.setattr(get_settings(), "smtp_username", "jobfinch")
 
-    send_email(EMAIL)
+    send_email(EMAIL, "key")
 
     assert [name for name, _args, _kwargs in smtp_connection.method_calls] == ["starttls", "login", "send_message"]

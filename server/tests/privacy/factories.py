@@ -6,7 +6,7 @@ import time_machine
 from jobfinch.alerts.tasks import deliver_digests
 from jobfinch.clock import get_now
 from tests.applications.factories import post_message, post_status, put_note, send_application
-from tests.auth.factories import Seeker, create_seeker
+from tests.auth.factories import Seeker, create_seeker, read_code
 from tests.companies.factories import Employer, create_employer
 from tests.cover_letters.factories import create_letter
 from tests.cv.factories import build_education, build_experience, save_cv
@@ -17,6 +17,7 @@ from tests.subscriptions.factories import create_subscription
 
 # Every text that the user or an employer writes about the user contains this word.
 PERSONAL_TEXT = "Quillfeather"
+NEW_EMAIL = "new@example.com"
 
 
 @dataclass
@@ -69,3 +70,16 @@ def create_populated_account(client):
     notification = list_notifications(client, seeker)[-1]
     photo_id = cv["photoUrl"].removeprefix("/images/")
     return PopulatedAccount(seeker, employer, job, letter, application, subscription, notification, photo_id)
+
+
+def request_email_change_code(client, outbox, seeker, email=NEW_EMAIL):
+    client.post("/me/email/code", json={"email": email}, headers=seeker.headers).raise_for_status()
+    return read_code(outbox[-1])
+
+
+def put_email(client, seeker, code, email=NEW_EMAIL):
+    return client.put("/me/email", json={"email": email, "code": code}, headers=seeker.headers)
+
+
+def change_email(client, outbox, seeker, email=NEW_EMAIL):
+    return put_email(client, seeker, request_email_change_code(client, outbox, seeker, email), email)

@@ -1,11 +1,7 @@
-from tests.auth.factories import create_seeker, read_code, request_code, sign_in
-
-NEW_EMAIL = "new@example.com"
-
-
-def change_email(client, outbox, seeker):
-    client.post("/me/email/code", json={"email": NEW_EMAIL}, headers=seeker.headers)
-    return client.put("/me/email", json={"email": NEW_EMAIL, "code": read_code(outbox[-1])}, headers=seeker.headers)
+from jobfinch.auth.tasks import recover_account_emails
+from tests.auth.factories import create_seeker, request_code, sign_in
+from tests.notifications.factories import simulate_redis_outage
+from tests.privacy.factories import NEW_EMAIL, change_email, put_email, request_email_change_code
 
 
 def test_new_address_signs_in_to_the_same_account(client, outbox, seeker):
@@ -27,6 +23,14 @@ def test_address_of_another_account_is_refused(client, outbox, seeker):
 
 
 def test_sign_in_code_does_not_change_the_address(client, outbox, seeker):
-    body = {"email": NEW_EMAIL, "code": request_code(client, outbox, NEW_EMAIL)}
+    assert put_email(client, seeker, request_code(client, outbox, NEW_EMAIL)).status_code == 422
 
-    assert client.put("/me/email", json=body, headers=seeker.headers).status_code == 422
+
+def test_notice_reaches_the_previous_address_after_a_redis_outage(client, outbox, seeker):
+    code = request_email_change_code(client, outbox, seeker)
+    with simulate_redis_outage():
+        put_email(client, seeker, code).raise_for_status()
+
+    recover_account_emails()
+
+    assert (outbox[-1]["To"], outbox[-1]["Reply-To"]) == (seeker.email, "support@example.com")

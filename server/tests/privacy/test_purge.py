@@ -3,17 +3,19 @@ from datetime import timedelta
 import pytest
 import time_machine
 
+from jobfinch.auth.account_emails import enqueue_account_email
 from jobfinch.auth.google_client import GoogleIdentity
 from jobfinch.auth.google_grants import create_grant
 from jobfinch.clock import get_now
+from jobfinch.database import begin_transaction
 from jobfinch.privacy.tasks import enqueue_due_purges, purge_account
 from tests.applications.factories import get_history_statuses, post_message, read_as_employer
-from tests.auth.factories import read_code, sign_in
+from tests.auth.factories import sign_in
 from tests.cv.factories import read_cv, save_cv
 from tests.database_dump import dump_tables
 from tests.images.factories import build_image_bytes
 from tests.notifications.factories import simulate_redis_outage
-from tests.privacy.factories import PERSONAL_TEXT, create_populated_account
+from tests.privacy.factories import PERSONAL_TEXT, change_email, create_populated_account
 
 # Every other table must be filled by the `account` fixture and emptied by the purge.
 NON_PERSONAL_TABLES = {
@@ -43,6 +45,9 @@ def account(client):
     create_grant(GoogleIdentity(sub=PERSONAL_TEXT, email=account.seeker.email), "challenge")
     with simulate_redis_outage():
         post_message(client, account.employer, account.application, f"Unsent email to {PERSONAL_TEXT}")
+        with begin_transaction() as session:
+            email = {"recipient": account.seeker.email, "subject": "Unsent", "paragraphs": [PERSONAL_TEXT]}
+            enqueue_account_email(session, account.seeker, email)
     return account
 
 
@@ -71,10 +76,7 @@ def test_no_table_mentions_the_person_after_the_purge(client, account):
 
 
 def test_purge_removes_a_guest_message_from_a_previous_address(client, outbox, account):
-    body = {"email": "new@example.com"}
-    headers = account.seeker.headers
-    client.post("/me/email/code", json=body, headers=headers).raise_for_status()
-    client.put("/me/email", json={**body, "code": read_code(outbox[-1])}, headers=headers).raise_for_status()
+    change_email(client, outbox, account.seeker).raise_for_status()
 
     delete_and_run_purge(client, account)
 

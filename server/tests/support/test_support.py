@@ -1,12 +1,18 @@
 from concurrent.futures import ThreadPoolExecutor
 from unittest.mock import Mock
 
-import kombu.exceptions
 import pytest
 
-from jobfinch.support.tasks import RECOVERY_INTERVAL_SECONDS, enqueue_unmailed_messages, mail_support_message
+from jobfinch.mail.stored_emails import RECOVERY_INTERVAL_SECONDS
+from jobfinch.support.tasks import enqueue_unmailed_messages, mail_support_message
+from tests.notifications.factories import simulate_redis_outage
 
 MESSAGE = {"topic": "feedback", "body": 'Merci! <b> & "谢谢" 🎉', "email": "guest@example.com"}
+
+
+def post_with_key(client, idempotency_key, **fields):
+    response = client.post("/support", json=MESSAGE | fields, headers={"Idempotency-Key": idempotency_key})
+    return response.raise_for_status().json()
 
 
 def test_guest_message_is_mailed_to_support_with_reply_to(client, outbox):
@@ -39,9 +45,8 @@ def test_rate_limit_holds_under_concurrent_requests(client):
     assert sorted(statuses) == [201] * 10 + [429] * 4
 
 
-def test_message_sent_during_a_broker_outage_is_mailed_once_afterwards(client, outbox, monkeypatch):
-    with monkeypatch.context() as outage:
-        outage.setattr(mail_support_message, "delay", Mock(side_effect=kombu.exceptions.OperationalError))
+def test_message_sent_during_a_broker_outage_is_mailed_once_afterwards(client, outbox):
+    with simulate_redis_outage():
         client.post("/support", json=MESSAGE).raise_for_status()
 
     enqueue_unmailed_messages()
@@ -58,3 +63,31 @@ def test_recovered_task_expires_at_the_next_recovery(client, monkeypatch):
     enqueue_unmailed_messages()
 
     apply_async.assert_called_with((message_id,), expires=RECOVERY_INTERVAL_SECONDS)
+
+
+def test_retry_is_not_mailed_again(client, outbox):
+    post_with_key(client, "key-1")
+    post_with_key(client, "key-1")
+
+    assert len(outbox) == 1
+
+
+def test_concurrent_retries_get_the_same_receipt(client):
+    with ThreadPoolExecutor(4) as executor:
+        receipts = list(executor.map(lambda _: post_with_key(client, "key-1"), range(4)))
+
+    assert receipts == [receipts[0]] * 4
+
+
+def test_retry_succeeds_at_the_rate_limit(client):
+    receipts = [post_with_key(client, f"key-{index}") for index in range(10)]
+
+    assert post_with_key(client, "key-9") == receipts[9]
+
+
+@pytest.mark.parametrize("fields", [{"body": "An edited message."}, {"email": "other@example.com"}])
+def test_other_content_with_the_same_key_is_a_new_message(client, outbox, fields):
+    post_with_key(client, "key-1")
+    post_with_key(client, "key-1", **fields)
+
+    assert len(outbox) == 2
