@@ -1,9 +1,11 @@
+import { renderCvHtml } from '@jobfinch/core/cvDocument';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
 import { shareFile, shareLink, sharePdf } from './sharing';
+import { buildCv } from '../testing/cvFactories';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -38,6 +40,13 @@ test('sharePdf prints A4 pages', async () => {
   await sharePdf({ fileName: 'CV.pdf', html: 'first' });
 
   expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ html: 'first', width: 595, height: 842 }));
+});
+
+test('sharePdf overrides the @page margin on iOS only', async () => {
+  await sharePdf({ fileName: 'CV.pdf', html: renderCvHtml(buildCv(), 'modern') });
+
+  const pageRules = jest.mocked(printToFileAsync).mock.lastCall?.[0]?.html?.match(/@page \{.*?\}/g);
+  expect(pageRules?.at(-1)).toMatch(Platform.OS === 'ios' ? 'margin: auto' : /margin: \d+pt/);
 });
 
 test('sharePdf shares the printed file under a name with spaces and non-Latin letters', async () => {

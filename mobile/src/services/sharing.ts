@@ -6,6 +6,9 @@ import { Platform, Share } from 'react-native';
 
 import { prepareSharedFile } from './cachedFiles';
 
+// WebKit subtracts an @page margin from the area that the `margins` option has already reduced. `auto` subtracts nothing.
+const IOS_PAGE_STYLE = '<style>@page { margin: auto; }</style>';
+
 export async function shareLink({ title, url }: { title: string; url: string }): Promise<void> {
   // Android ignores `url`, so the link is part of the message there.
   const content = Platform.OS === 'ios' ? { message: title, url } : { title, message: `${title}\n${url}` };
@@ -30,7 +33,7 @@ export async function shareFile({
 export async function sharePdf({ fileName, html }: { fileName: string; html: string }): Promise<void> {
   const { width, height, margin } = PDF_PAGE;
   const printed = await printToFileAsync({
-    html,
+    html: Platform.OS === 'ios' ? html.replace('</head>', `${IOS_PAGE_STYLE}</head>`) : html,
     width,
     height,
     // iOS takes its margins from this option, Android from the document's @page rule.
