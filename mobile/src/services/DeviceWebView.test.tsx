@@ -40,12 +40,28 @@ test('reports a navigation', () => {
   expect(onNavigate).toHaveBeenCalledWith(state);
 });
 
-test.each(['httpError', 'renderProcessGone', 'contentProcessDidTerminate'])('reports %s as an error', (eventName) => {
+test.each(['error', 'renderProcessGone', 'contentProcessDidTerminate'])('reports %s as an error', (eventName) => {
   const onError = jest.fn();
 
   fireEvent(renderWebView({ onError }), eventName);
 
   expect(onError).toHaveBeenCalled();
+});
+
+test.each([
+  [403, 0],
+  [422, 0],
+  [503, 1],
+])('status %i calls onError %i times', (statusCode, expectedCallCount) => {
+  const onError = jest.fn();
+
+  fireEvent(renderWebView({ onError }), 'httpError', { nativeEvent: { statusCode } });
+
+  expect(onError).toHaveBeenCalledTimes(expectedCallCount);
+});
+
+test('allows a srcdoc frame', () => {
+  expect(renderWebView({})).toHaveProp('originWhitelist', expect.arrayContaining(['about:srcdoc']));
 });
 
 test('goes back in the page history', () => {

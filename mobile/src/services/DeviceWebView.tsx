@@ -4,6 +4,9 @@ import { WebView } from 'react-native-webview';
 
 import type { WebViewProps } from './types';
 
+// On iOS the list also applies to frames, and CAPTCHA widgets load `about:srcdoc`.
+const ALLOWED_ORIGINS = ['http://*', 'https://*', 'about:srcdoc'];
+
 export function DeviceWebView({
   ref,
   source,
@@ -21,13 +24,17 @@ export function DeviceWebView({
       ref={webViewRef}
       source={source}
       accessibilityLabel={accessibilityLabel}
+      originWhitelist={ALLOWED_ORIGINS}
       javaScriptEnabled={isRemote}
       allowsBackForwardNavigationGestures={isRemote}
       dataDetectorTypes={['none']}
       onLoadProgress={({ nativeEvent }) => onProgress?.(nativeEvent.progress)}
       onNavigationStateChange={({ url, canGoBack }) => onNavigate?.({ url, canGoBack })}
       onError={onError}
-      onHttpError={onError}
+      onHttpError={({ nativeEvent }) => {
+        // The user must see a 4xx page: it can be a CAPTCHA, a sign-in page or a form with its field errors.
+        if (nativeEvent.statusCode >= 500) onError?.();
+      }}
       onRenderProcessGone={onError}
       onContentProcessDidTerminate={onError}
     />

@@ -49,7 +49,7 @@ export interface WebViewProps {
   /** `progress` is in the range 0 to 1. */
   onProgress?: (progress: number) => void;
   onNavigate?: (state: { url: string; canGoBack: boolean }) => void;
-  /** Called when the main document fails to load. */
+  /** Called when the main document fails to load or has a 5xx status. */
   onError?: () => void;
 }
 
