@@ -26,6 +26,6 @@ export async function pollNotifications(): Promise<NotificationItem[]> {
 }
 
 export async function runBackgroundPoll(services: AppServices): Promise<void> {
-  if (!getUserId()) await restoreSession(services);
+  if (!useSessionStore.getState().token) await restoreSession(services);
   await presentBanners(services.push, await pollNotifications());
 }

@@ -1,10 +1,13 @@
 import { configureApi, type SignInResult } from '@jobfinch/core/api';
+import { createTaskQueue } from '@jobfinch/core/utilities';
 
 import { queryClient } from './queryClient';
 import { navigationRef } from '../navigation/navigationRef';
 import type { AppServices } from '../services';
 import { setPendingAction, type PendingAction } from '../stores/pendingAction';
 import { useSessionStore } from '../stores/session';
+
+const enqueueTask = createTaskQueue();
 
 export async function startSession(services: AppServices, { token, user }: SignInResult): Promise<void> {
   await services.tokenStorage.writeToken(token);
@@ -24,6 +27,13 @@ export function openSignIn(pendingAction: PendingAction): void {
   if (navigationRef.isReady()) navigationRef.navigate('SignIn');
 }
 
+async function loadStoredSession(services: AppServices): Promise<void> {
+  const [token] = await Promise.all([services.tokenStorage.readToken(), useSessionStore.persist.rehydrate()]);
+  // The iOS keychain outlives an uninstall, so a token without a stored account is not a session.
+  const hasSession = token !== null && useSessionStore.getState().account !== null;
+  useSessionStore.setState(hasSession ? { token } : { token: null, account: null });
+}
+
 /** Loads the stored session and connects the API client to it. A background task calls this too. */
 export async function restoreSession(services: AppServices): Promise<void> {
   configureApi({
@@ -34,8 +44,6 @@ export async function restoreSession(services: AppServices): Promise<void> {
       openSignIn({ action: 'continue' });
     },
   });
-  const [token] = await Promise.all([services.tokenStorage.readToken(), useSessionStore.persist.rehydrate()]);
-  // The iOS keychain outlives an uninstall, so a token without a stored account is not a session.
-  const hasSession = token !== null && useSessionStore.getState().account !== null;
-  useSessionStore.setState(hasSession ? { token } : { token: null, account: null });
+  // iOS starts the app and the background task together, and zustand abandons a hydration when another one starts.
+  await enqueueTask(() => loadStoredSession(services));
 }
