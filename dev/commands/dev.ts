@@ -10,7 +10,7 @@ import { startOpenIdProvider } from '../openid/provider';
 import { ACTIVE_SEEKER_EMAIL, loadSampleData, NEW_SEEKER_EMAIL } from '../sample/loadSampleData';
 import { getLanHost, getMetroPort, startMetro, startPreview } from '../stack/appServers';
 import { startBackend } from '../stack/backend';
-import { getDevConfig, getLoopbackUrl } from '../stack/config';
+import { getDevConfig, getLoopbackUrl, getOpenIdUrl, LOOPBACK_HOST, type StackConfig } from '../stack/config';
 import { endOperatorSession } from '../stack/operatorSession';
 import { STATE_DIRECTORY } from '../stack/paths';
 import { checkPortsAreFree, checkPrerequisites } from '../stack/prerequisites';
@@ -22,7 +22,6 @@ const UVICORN_ARGUMENTS = ['--host=0.0.0.0', '--reload', '--reload-dir=jobfinch'
 const BEAT_ARGUMENTS = ['-q', '-A', 'jobfinch.worker', 'beat', `--schedule=${path.join(STATE_DIRECTORY, 'beat')}`];
 const RECEIVED_MAIL_PATTERN = /^Saving email: (?<subject>.*), id: /;
 
-const config = getDevConfig();
 const processGroup = new ProcessGroup(printOutputLine);
 let isReady = false;
 
@@ -32,7 +31,7 @@ function printOutputLine(processName: string, line: string): void {
   if (text) console.log(`[${processName}] ${text}`);
 }
 
-async function loadSampleDataOnce(): Promise<void> {
+async function loadSampleDataOnce(config: StackConfig): Promise<void> {
   const { data } = await createApiClient(config).get('/companies');
   if (data.items.length === 0) {
     console.log('Loading the sample data…');
@@ -47,8 +46,8 @@ async function loadSampleDataOnce(): Promise<void> {
   }
 }
 
-function printAddresses(): void {
-  const { api, inbox, openid, preview } = config.ports;
+function printAddresses(config: StackConfig): void {
+  const { api, inbox, preview } = config.ports;
   console.log(`
 Jobfinch is running. Ctrl-C stops everything.
 
@@ -56,7 +55,7 @@ Jobfinch is running. Ctrl-C stops everything.
   Phone             Metro at http://${getLanHost()}:${getMetroPort()}, API at http://${getLanHost()}:${api}
   API               ${getLoopbackUrl(api)}
   Mail inbox        ${getLoopbackUrl(inbox)}
-  Google stand-in   ${getLoopbackUrl(openid)}
+  Google stand-in   ${getOpenIdUrl(config)}
 
 Test logins. The code appears in this terminal and in the mail inbox.
 
@@ -67,7 +66,8 @@ Act as an employer with \`npm run hr -- --help\`.
 `);
 }
 
-async function runStack({ reset }: { reset?: boolean }): Promise<void> {
+async function runStack({ reset, lan }: { reset?: boolean; lan?: boolean }): Promise<void> {
+  const config = getDevConfig(lan ? getLanHost() : LOOPBACK_HOST);
   await checkPrerequisites(config);
   await checkPortsAreFree([...Object.values(config.ports), getMetroPort()]);
   if (reset) await deleteStoredData(config);
@@ -76,10 +76,10 @@ async function runStack({ reset }: { reset?: boolean }): Promise<void> {
   try {
     console.log('Starting the server…');
     await startBackend(config, processGroup, UVICORN_ARGUMENTS);
-    await loadSampleDataOnce();
+    await loadSampleDataOnce(config);
     processGroup.startProcess('beat', buildServerCommand(config, 'celery', BEAT_ARGUMENTS));
     await startPreview(config, processGroup);
-    printAddresses();
+    printAddresses(config);
     isReady = true;
     startMetro(config, processGroup);
     // On a terminal, Metro reads Ctrl-C as a key press and exits with status 0.
@@ -99,6 +99,7 @@ program
   .name('npm run dev --')
   .description('Start the server, its local services, Metro and the browser preview.')
   .option('--reset', 'drop the database, empty the Redis index and load the sample data again')
+  .option('--lan', 'serve Google sign-in and shared links to a phone; anyone on the network can then sign in')
   .action(runStack);
 
 await runProgram(program);

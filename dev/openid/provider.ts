@@ -6,7 +6,7 @@ import { text as readText } from 'node:stream/consumers';
 import OidcProvider, { type AccountClaims, interactionPolicy, type InteractionResults } from 'oidc-provider';
 
 import { createMemoryAdapter } from './memoryAdapter';
-import { getGoogleClient, getLoopbackUrl, type StackConfig } from '../stack/config';
+import { getGoogleClient, getOpenIdUrl, type StackConfig } from '../stack/config';
 import { startHttpServer } from '../stack/httpServer';
 
 const CHOOSER_PAGE = readFileSync(path.join(import.meta.dirname, 'chooser.html'), 'utf8');
@@ -35,7 +35,7 @@ export async function startOpenIdProvider(config: StackConfig): Promise<() => vo
   const claimsBySubject = new Map<string, AccountClaims>();
   const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
 
-  const provider = new OidcProvider(getLoopbackUrl(config.ports.openid), {
+  const provider = new OidcProvider(getOpenIdUrl(config), {
     adapter: createMemoryAdapter,
     clients: [
       { client_id: clientId, client_secret: clientSecret, redirect_uris: [`${config.publicUrl}/auth/google/callback`] },
@@ -72,5 +72,5 @@ export async function startOpenIdProvider(config: StackConfig): Promise<() => vo
     }
   });
 
-  return startHttpServer(config.ports.openid, provider.callback());
+  return startHttpServer(config.ports.openid, provider.callback(), new URL(provider.issuer).hostname);
 }
