@@ -14,6 +14,15 @@ test('deletes a shared file', async () => {
   expect(file.exists).toBe(false);
 });
 
+test.each(['DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'])('deletes the output of %s', async (name) => {
+  const file = new File(Paths.cache, name, 'output');
+  file.create({ intermediates: true });
+
+  await clearCachedFiles();
+
+  expect(file.exists).toBe(false);
+});
+
 test('keeps cache files that hold no personal data', async () => {
   const font = new File(Paths.cache, 'Inter.ttf');
   font.create();

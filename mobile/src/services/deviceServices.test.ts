@@ -1,3 +1,5 @@
+import { Linking } from 'react-native';
+
 import { createDeviceServices } from './deviceServices';
 
 jest.mock('./push', () => ({ createPushService: jest.fn() }));
@@ -9,4 +11,10 @@ test('removes a trailing slash from the API URL', () => {
 
 test('throws without an API URL', () => {
   expect(() => createDeviceServices(undefined)).toThrow('EXPO_PUBLIC_API_URL is not set');
+});
+
+test('openSettings opens the system settings', async () => {
+  await createDeviceServices('https://api.jobfinch.test').openSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalled();
 });

@@ -35,8 +35,12 @@ test('shows banners while the app is in the foreground', async () => {
   expect(await handler?.handleNotification(response.notification)).toMatchObject({ shouldShowBanner: true });
 });
 
-test('register creates the channels on Android and requests the permission', async () => {
+test('register resolves with the requested permission', async () => {
   expect(await createPushService().register()).toBe('granted');
+});
+
+test('register creates the channels on Android only', async () => {
+  await createPushService().register();
 
   const channelIds = library.setNotificationChannelAsync.mock.calls.map(([id]) => id);
   expect(channelIds).toEqual(Platform.OS === 'android' ? ['applications', 'jobs'] : []);
@@ -90,13 +94,20 @@ test('onOpen reports a tap', () => {
   expect(listener.mock.calls).toEqual([[message]]);
 });
 
-test('onOpen reports and then clears the tap that launched the app', () => {
+test('onOpen reports the tap that launched the app', () => {
   const listener = jest.fn();
   library.getLastNotificationResponse.mockReturnValueOnce(response);
 
   createPushService().onOpen(listener);
 
   expect(listener.mock.calls).toEqual([[message]]);
+});
+
+test('onOpen clears the tap that launched the app', () => {
+  library.getLastNotificationResponse.mockReturnValueOnce(response);
+
+  createPushService().onOpen(jest.fn());
+
   expect(library.clearLastNotificationResponse).toHaveBeenCalled();
 });
 
