@@ -13,7 +13,7 @@ const SAMPLE_REGIONS_PATH = path.join(ROOT_DIRECTORY, 'dev/sample/data/regions.c
 
 export type CatalogKind = 'skills' | 'industries' | 'regions' | 'categories';
 
-// A process talks to one installation, so the kind is a sufficient key.
+// A process uses one `StackConfig`, so `kind` is a sufficient key.
 const cachedCatalogs = new Map<CatalogKind, Promise<CatalogItem[]>>();
 
 export function fetchCatalog(config: StackConfig, kind: CatalogKind): Promise<CatalogItem[]> {

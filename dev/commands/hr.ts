@@ -48,13 +48,10 @@ function printTable(rows: { id: number }[]): void {
   const header = Object.keys(rows[0]).map((key) => key.toUpperCase());
   const lines = [header, ...sortedRows.map((row) => Object.values(row).map(String))];
   const widths = header.map((_, index) => Math.max(...lines.map((cells) => cells[index]!.length)));
-  for (const cells of lines)
-    console.log(
-      cells
-        .map((cell, index) => cell.padEnd(widths[index]!))
-        .join('  ')
-        .trimEnd(),
-    );
+  for (const cells of lines) {
+    const paddedCells = cells.map((cell, index) => cell.padEnd(widths[index]!));
+    console.log(paddedCells.join('  ').trimEnd());
+  }
 }
 
 program
@@ -62,8 +59,9 @@ program
   .description("Act as a company's recruitment system, through the employer API of `npm run dev`.")
   .hook('preAction', async () => {
     await checkApiIsRunning(config);
-    if (employers.length === 0)
+    if (employers.length === 0) {
       throw new Error('This checkout has no API keys for DATABASE_URL. Run `npm run dev -- --reset`.');
+    }
   });
 
 program

@@ -21,10 +21,10 @@ const TOAST_ICONS = {
   error: { name: 'alert-circle', color: 'red' },
 } satisfies Record<string, { name: IconName; color: Tone }>;
 
-type ToastOptions = { tone: keyof typeof TOAST_ICONS; title: string; message?: string; action?: Action };
+type ToastContent = { tone: keyof typeof TOAST_ICONS; title: string; message?: string; action?: Action };
 
 /** Shows one toast at a time: a new one replaces the current one. */
-export function showToast(options: ToastOptions): void {
+export function showToast(options: ToastContent): void {
   Toast.show({
     type: 'card',
     props: { options },
@@ -37,7 +37,7 @@ export function hideToast(): void {
   Toast.hide();
 }
 
-function ToastCard({ tone, title, message, action }: ToastOptions): ReactElement {
+function ToastCard({ tone, title, message, action }: ToastContent): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.card}>
@@ -69,7 +69,7 @@ function ToastCard({ tone, title, message, action }: ToastOptions): ReactElement
 
 const toastConfig: ToastConfig = {
   // The library keeps a hidden toast mounted off screen, where a screen reader could still activate its action.
-  card: ({ isVisible, props }: ToastConfigParams<{ options: ToastOptions }>) =>
+  card: ({ isVisible, props }: ToastConfigParams<{ options: ToastContent }>) =>
     isVisible && <ToastCard {...props.options} />,
 };
 

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import { PUSH_PERMISSION_QUERY_KEY } from './usePushPermission';
-import { queryClient } from '../data/queryClient';
+import { refreshQueries } from '../data/queryClient';
 import { useServices } from '../services';
 import { useSessionStore } from '../stores/session';
 
@@ -12,6 +12,6 @@ export function useRequestPushPermission(): () => void {
     if (!useSessionStore.getState().account?.notificationsEnabled) return;
     if ((await push.getPermission()) !== 'undetermined') return;
     await push.register();
-    await queryClient.invalidateQueries({ queryKey: PUSH_PERMISSION_QUERY_KEY });
+    await refreshQueries(PUSH_PERMISSION_QUERY_KEY);
   }, [push]);
 }

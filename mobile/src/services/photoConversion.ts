@@ -1,7 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 const MAX_SIDE_PIXELS = 1024;
-const JPEG_QUALITY = 0.85;
+const COMPRESSION_QUALITY = 0.85;
 
 /** Crops the image to a centred square and reduces it. Every format except PNG, including HEIC, becomes JPEG. */
 export async function convertPhoto(
@@ -24,6 +24,6 @@ export async function convertPhoto(
 
   // Android encodes transparent pixels as black in a JPEG. The server composites a PNG onto white.
   const format = mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
-  const saved = await converted.saveAsync({ format, compress: JPEG_QUALITY });
+  const saved = await converted.saveAsync({ format, compress: COMPRESSION_QUALITY });
   return { uri: saved.uri, name: `photo.${format}`, type: `image/${format}` };
 }
