@@ -15,7 +15,7 @@ import { sizes, spacing } from '../../theme';
 export function CompletenessHeader({ cv, onOpen }: { cv: Cv; onOpen: (location: CvLocation) => void }): ReactElement {
   const [next] = cv.missingItems;
   return (
-    <View>
+    <View style={styles.header}>
       <View style={styles.progress}>
         <View style={styles.bar}>
           <CompletenessBar cv={cv} />
@@ -24,7 +24,7 @@ export function CompletenessHeader({ cv, onOpen }: { cv: Cv; onOpen: (location: 
       </View>
       {next ? (
         <Touchable onPress={() => onOpen(locateCompletenessItem(next.item))} style={styles.nextStep}>
-          <Text variant="label" color="accent" style={styles.nextStepLabel}>
+          <Text variant="caption" weight="semibold" color="accent" style={styles.nextStepLabel}>
             {formatNextStep(cv)}
           </Text>
           <Icon name="chevron-forward" size={15} color="accent" />
@@ -37,6 +37,7 @@ export function CompletenessHeader({ cv, onOpen }: { cv: Cv; onOpen: (location: 
 }
 
 const styles = StyleSheet.create({
+  header: { gap: spacing.xs },
   progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   bar: { flex: 1 },
   // Negative margins keep the 44-point target from adding space around its one line of text.

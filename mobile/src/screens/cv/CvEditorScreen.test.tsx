@@ -33,6 +33,24 @@ test('the next step opens its form', async () => {
   expect(await screen.findByLabelText('About you')).toBeOnTheScreen();
 });
 
+test('the personal info card opens its form', async () => {
+  serveCv();
+  await renderCvEditor();
+
+  await pressControl(/Edit personal info/);
+
+  expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('Maya Lindqvist');
+});
+
+test('the skills card says how many skills are missing', async () => {
+  serveCv();
+  await renderCvEditor();
+
+  await pressControl('Remove Python');
+
+  expect(screen.getByText('Add 1 more skill.')).toBeOnTheScreen();
+});
+
 test('a failed load can be retried', async () => {
   api.onGet('/cv').reply(503);
   await renderApp({ route: { name: 'CvEditor' } });

@@ -1,11 +1,11 @@
 import type { Cv } from '@jobfinch/core/api';
-import { joinFacts } from '@jobfinch/core/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { Icon, type IconName } from '../../components/Icon';
+import { IconLine } from '../../components/IconLine';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { useImageSource } from '../../hooks/useImageSource';
@@ -13,32 +13,49 @@ import { spacing } from '../../theme';
 
 const AVATAR_SIZE = 56;
 
-export function PersonalCard({ cv, onPress }: { cv: Cv; onPress: () => void }): ReactElement {
-  const photoSource = useImageSource(cv.photoUrl);
-  const details = [cv.headline, joinFacts(cv.phone, cv.city)].filter(Boolean).join('\n');
+function ContactDetail({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
-    <Card
-      accessibilityLabel={joinFacts('Edit personal info', cv.fullName, details)}
-      onPress={onPress}
-      style={styles.card}
-    >
-      {cv.fullName || photoSource ? (
-        <Avatar name={cv.fullName} source={photoSource} size={AVATAR_SIZE} shape="circle" />
-      ) : (
-        <IconTile icon="person" tone="gray" size={AVATAR_SIZE} />
-      )}
-      <View style={styles.text}>
-        <Text variant="cardTitle">{cv.fullName || 'Personal info'}</Text>
-        <Text variant="caption" color="muted">
-          {details || (cv.fullName ? 'Add a headline and your phone.' : 'Name, headline, phone and photo.')}
-        </Text>
+    <View style={styles.contact}>
+      <IconLine icon={icon} text={text} />
+    </View>
+  );
+}
+
+export function PersonalCard({ cv, onPress }: { cv: Cv; onPress: () => void }): ReactElement {
+  const { fullName, headline, phone, city } = cv;
+  const photoSource = useImageSource(cv.photoUrl);
+  return (
+    <Card onPress={onPress}>
+      <View style={styles.identity}>
+        {fullName || photoSource ? (
+          <Avatar name={fullName} source={photoSource} size={AVATAR_SIZE} shape="circle" />
+        ) : (
+          <IconTile icon="person" tone="gray" size={AVATAR_SIZE} />
+        )}
+        <View style={styles.text}>
+          <Text variant="cardTitle">{fullName || 'Personal info'}</Text>
+          <Text variant="caption" color="muted" numberOfLines={3}>
+            {headline || (fullName ? 'Add a headline.' : 'Name, headline, phone and photo.')}
+          </Text>
+        </View>
+        <View role="img" aria-label="Edit personal info" style={styles.editIcon}>
+          <Icon name="create-outline" size={23} color="accent" />
+        </View>
       </View>
-      <Icon name="create-outline" size={23} color="accent" />
+      {!!(phone || city) && (
+        <View style={styles.contacts}>
+          {!!phone && <ContactDetail icon="call-outline" text={phone} />}
+          {!!city && <ContactDetail icon="location-outline" text={city} />}
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-  text: { flex: 1 },
+  identity: { flexDirection: 'row', alignItems: 'flex-start' },
+  text: { flex: 1, alignSelf: 'center', marginLeft: spacing.gap },
+  editIcon: { marginLeft: spacing.xs },
+  contacts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.page, rowGap: spacing.xs },
+  contact: { maxWidth: '100%' },
 });

@@ -16,6 +16,7 @@ import { locateNewEntry, isEntrySection } from './locations';
 import { SkillChips } from './SkillChips';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { formatMissingItem } from '../../components/completenessItems';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
@@ -55,7 +56,7 @@ export function SectionCard({
 }): ReactElement {
   const { actionLabel, prompt } = SECTION_TEXTS[section];
   const entries = listEntries(cv, section);
-  const text = section === 'about' ? cv.about : '';
+  const aboutText = section === 'about' ? cv.about : '';
   const missingItem = cv.missingItems.find(({ item }) => item === (section === 'education' ? 'experience' : section));
 
   function openForm(): void {
@@ -70,12 +71,26 @@ export function SectionCard({
     }
   }
 
+  function renderPrompt(text: string): ReactElement {
+    return (
+      <Touchable onPress={openForm} style={styles.textRow}>
+        <Text color="muted" style={styles.fill}>
+          {text}
+        </Text>
+        {missingItem && <Badge tone="blue" label={`+${missingItem.points}`} />}
+      </Touchable>
+    );
+  }
+
   function renderContent(): ReactNode {
     if (section === 'skills' && cv.skills.length > 0) {
       return (
-        <View style={styles.skills}>
-          <SkillChips skills={cv.skills} />
-        </View>
+        <>
+          <View style={styles.skills}>
+            <SkillChips skills={cv.skills} />
+          </View>
+          {cv.skills.length < cv.requiredSkillCount && renderPrompt(`${formatMissingItem(cv, 'skills')}.`)}
+        </>
       );
     }
     if (entries.length > 0) {
@@ -83,14 +98,16 @@ export function SectionCard({
         <ListRow key={id} {...summary} onPress={() => onOpen({ section, entryId: id })} />
       ));
     }
-    return (
-      <Touchable onPress={openForm} style={styles.textRow}>
-        <Text color={text ? 'text' : 'muted'} numberOfLines={6} style={styles.fill}>
-          {text || prompt}
-        </Text>
-        {!text && missingItem && <Badge tone="blue" label={`+${missingItem.points}`} />}
-      </Touchable>
-    );
+    if (aboutText) {
+      return (
+        <Touchable onPress={openForm} style={styles.textRow}>
+          <Text numberOfLines={6} style={styles.fill}>
+            {aboutText}
+          </Text>
+        </Touchable>
+      );
+    }
+    return renderPrompt(prompt);
   }
 
   return (
@@ -100,7 +117,7 @@ export function SectionCard({
           {CV_SECTION_LABELS[section]}
         </Text>
         <IconButton
-          icon={text ? 'create-outline' : 'add-circle-outline'}
+          icon={aboutText ? 'create-outline' : 'add-circle-outline'}
           label={actionLabel}
           color="accent"
           onPress={openForm}

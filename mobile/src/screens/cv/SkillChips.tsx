@@ -4,7 +4,14 @@ import type { ReactElement } from 'react';
 import { removeSkillWithUndo } from './undo';
 import { Chip, ChipGroup } from '../../components/Chip';
 
-export function SkillChips({ skills }: { skills: CatalogItem[] }): ReactElement {
+/** `isHighlighted` sets the CV's skills apart from suggested ones on the same screen. */
+export function SkillChips({
+  skills,
+  isHighlighted,
+}: {
+  skills: CatalogItem[];
+  isHighlighted?: boolean;
+}): ReactElement {
   return (
     <ChipGroup label="Your skills">
       {skills.map((skill, index) => (
@@ -13,6 +20,7 @@ export function SkillChips({ skills }: { skills: CatalogItem[] }): ReactElement 
           label={skill.name}
           accessibilityLabel={`Remove ${skill.name}`}
           trailingIcon="close"
+          isSelected={isHighlighted}
           onPress={() => removeSkillWithUndo(skill, index)}
         />
       ))}

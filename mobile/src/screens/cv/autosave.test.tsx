@@ -111,10 +111,17 @@ describe('text in an invalid entry, after the app is killed', () => {
     expect(await screen.findByLabelText('Description')).toHaveDisplayValue('Ran the night shift');
   });
 
-  test('can be discarded and restored with Undo', async () => {
+  test('can be discarded', async () => {
+    await renderCvEditor();
+
+    await pressControl('Discard unfinished experience');
+
+    expect(screen.queryByText('Ran the night shift')).toBeNull();
+  });
+
+  test('is restored by Undo after it was discarded', async () => {
     await renderCvEditor();
     await pressControl('Discard unfinished experience');
-    expect(screen.queryByText('Ran the night shift')).toBeNull();
 
     await pressControl('Undo');
 

@@ -1,5 +1,5 @@
 import { zEducationInput } from '@jobfinch/core/api';
-import { getMonthName, MONTH_NAMES, parseCalendarDate } from '@jobfinch/core/format';
+import { getMonthName, parseCalendarDate } from '@jobfinch/core/format';
 import { useState, type ReactElement } from 'react';
 
 import { PickerGrid } from './PickerGrid';
@@ -7,6 +7,7 @@ import { Chip } from '../../../components/Chip';
 import { Text } from '../../../components/Text';
 
 const YEARS_PER_PAGE = 12;
+const MONTH_LABELS = Array.from({ length: 12 }, (_, index) => getMonthName(index + 1, 'short'));
 
 type PickerProps<Value> = { value: Value | null; onSelect: (value: Value) => void };
 
@@ -72,10 +73,10 @@ export function MonthPicker({ value, onSelect }: PickerProps<string>): ReactElem
       }
       previous={{ label: 'Previous year', isDisabled: !isValidYear(year - 1), onPress: () => setYear(year - 1) }}
       next={{ label: 'Next year', isDisabled: !isValidYear(year + 1), onPress: () => setYear(year + 1) }}
-      options={MONTH_NAMES.map((name, index) => ({
+      options={MONTH_LABELS.map((label, index) => ({
         value: index + 1,
-        label: getMonthName(index + 1, 'short'),
-        accessibilityLabel: `${name} ${year}`,
+        label,
+        accessibilityLabel: `${label} ${year}`,
       }))}
       selectedValue={selected?.year === year ? selected.month : null}
       onSelect={(month) => onSelect(`${year}-${String(month).padStart(2, '0')}`)}

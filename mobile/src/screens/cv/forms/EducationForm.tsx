@@ -1,16 +1,16 @@
-import { CV_TEXT_LIMITS, educationForm } from '@jobfinch/core/cv';
+import { educationForm } from '@jobfinch/core/cv';
 import type { ReactElement } from 'react';
 
 import { SectionForm } from './SectionForm';
 import { useCvForm, type SectionFormProps } from './useCvForm';
 import { WritingHints } from './WritingHints';
-import { FormTextField } from '../../../components/TextField';
 import { DateField, DateFieldRow } from '../fields/DateField';
+import { TextFieldSequence } from '../fields/TextFieldSequence';
 
 const FIELDS = [
-  { name: 'institution', label: 'School, college or university' },
-  { name: 'degree', label: 'Qualification', placeholder: 'Such as BSc, diploma or A levels' },
-  { name: 'field', label: 'Subject', placeholder: 'Such as economics or plumbing' },
+  { name: 'institution', label: 'School, college or university', autoCapitalize: 'words' },
+  { name: 'degree', label: 'Qualification', placeholder: 'Such as BSc, diploma or A levels', autoCapitalize: 'words' },
+  { name: 'field', label: 'Subject', placeholder: 'Such as economics or plumbing', autoCapitalize: 'words' },
 ] as const;
 
 const HINTS = [
@@ -19,24 +19,15 @@ const HINTS = [
 ];
 
 export function EducationForm(props: SectionFormProps): ReactElement {
-  const { control, setFocus, actions } = useCvForm(educationForm, props);
+  const { control, setFocus, actions, isBlank } = useCvForm(educationForm, props);
   return (
     <SectionForm {...actions}>
-      {FIELDS.map((field, index) => {
-        const nextField = FIELDS[index + 1];
-        return (
-          <FormTextField
-            key={field.name}
-            control={control}
-            limit={CV_TEXT_LIMITS[field.name]}
-            autoCapitalize="words"
-            enterKeyHint={nextField ? 'next' : 'done'}
-            submitBehavior={nextField ? 'submit' : 'blurAndSubmit'}
-            onSubmitEditing={() => nextField && setFocus(nextField.name)}
-            {...field}
-          />
-        );
-      })}
+      <TextFieldSequence
+        control={control}
+        setFocus={setFocus}
+        fields={FIELDS}
+        autoFocusName={isBlank ? 'institution' : undefined}
+      />
       <DateFieldRow>
         <DateField control={control} name="start" dependentName="end" label="Start year" unit="year" />
         <DateField

@@ -11,17 +11,30 @@ import { FormTextField } from '../../../components/TextField';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { DateField, DateFieldRow } from '../fields/DateField';
 import { IndustryField } from '../fields/IndustryField';
+import { TextFieldSequence } from '../fields/TextFieldSequence';
 import { locateNewEntry } from '../locations';
+
+const FIELDS = [
+  { name: 'title', label: 'Job title', textContentType: 'jobTitle', autoCapitalize: 'words' },
+  {
+    name: 'company',
+    label: 'Company',
+    textContentType: 'organizationName',
+    autoCapitalize: 'words',
+    autoCorrect: false,
+  },
+] as const;
 
 const HINTS = [
   'Start each line with what you did: led, built, served, repaired.',
   'Add a number where you can: “Cut waiting times by 20%”.',
+  'Put a dash and a space before a line to make it a bullet point.',
 ];
 
 export function ExperienceForm(props: SectionFormProps): ReactElement {
   const { cv, location, returnToJobId } = props;
   const navigation = useAppNavigation();
-  const { control, setFocus, actions } = useCvForm(experienceForm, props);
+  const { control, setFocus, actions, isBlank } = useCvForm(experienceForm, props);
   const { field: currentField } = useController({ control, name: 'current' });
   const end = useWatch({ control, name: 'end' });
   const hasOtherEntries = [...cv.experiences, ...cv.educations].some(({ id }) => id !== location.entryId);
@@ -39,26 +52,11 @@ export function ExperienceForm(props: SectionFormProps): ReactElement {
           action={{ label: 'Add education', onPress: openEducation }}
         />
       )}
-      <FormTextField
+      <TextFieldSequence
         control={control}
-        name="title"
-        label="Job title"
-        limit={CV_TEXT_LIMITS.title}
-        textContentType="jobTitle"
-        autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('company')}
-      />
-      <FormTextField
-        control={control}
-        name="company"
-        label="Company"
-        limit={CV_TEXT_LIMITS.company}
-        textContentType="organizationName"
-        autoCapitalize="words"
-        autoCorrect={false}
-        enterKeyHint="done"
+        setFocus={setFocus}
+        fields={FIELDS}
+        autoFocusName={isBlank ? 'title' : undefined}
       />
       <RowGroup>
         <SwitchRow title="I currently work here" isOn={currentField.value} onChange={currentField.onChange} />

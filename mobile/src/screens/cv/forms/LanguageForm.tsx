@@ -35,6 +35,7 @@ export function LanguageForm(props: SectionFormProps): ReactElement {
         control={control}
         name="name"
         label="Language"
+        placeholder="Such as Spanish or Urdu"
         limit={CV_TEXT_LIMITS.language}
         autoCapitalize="words"
         autoFocus={isBlank}

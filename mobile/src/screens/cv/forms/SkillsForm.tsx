@@ -41,7 +41,7 @@ export function SkillsForm({ cv, returnToJobId }: SectionFormProps): ReactElemen
         {problems?.map(({ subject = '', message }) => (
           <FieldError key={subject} message={joinFacts(subject, message)} />
         ))}
-        <SkillChips skills={cv.skills} />
+        <SkillChips skills={cv.skills} isHighlighted />
         <Text variant="caption" color="muted">
           {remainingCount > 0 &&
             `Add at least ${formatCount(remainingCount, cv.skills.length ? 'more skill' : 'skill')}. `}

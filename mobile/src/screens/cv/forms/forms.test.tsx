@@ -25,6 +25,20 @@ describe('personal info', () => {
     expect(await screen.findByText('Enter your full name.')).toBeOnTheScreen();
   });
 
+  test('the return key of the last field submits the form', async () => {
+    await renderForm({ section: 'personal' }, EMPTY_CV);
+
+    fireEvent(await screen.findByLabelText('City'), 'submitEditing');
+
+    expect(await screen.findByText('Enter your full name.')).toBeOnTheScreen();
+  });
+
+  test('focuses the field that its location names', async () => {
+    await renderForm({ section: 'personal', field: 'phone' });
+
+    expect(await screen.findByLabelText('Phone')).toHaveProp('autoFocus', true);
+  });
+
   test('saves non-Latin text, emoji and markup unchanged, without Done', async () => {
     const server = await renderForm({ section: 'personal' });
 
@@ -42,7 +56,7 @@ describe('experience', () => {
     await enterText('Company', 'Kiln Coffee');
     await pressControl('Industry: Optional');
     await pressControl('Retail', 'radio');
-    for (const [label, month] of Object.entries({ Start: 'March', End: 'December' })) {
+    for (const [label, month] of Object.entries({ Start: 'Mar', End: 'Dec' })) {
       await pressControl(`${label}: Choose`);
       await pressControl(String(LAST_YEAR), 'radio');
       await pressControl(`${month} ${LAST_YEAR}`, 'radio');
@@ -69,7 +83,7 @@ describe('experience', () => {
     await pressControl('Start: Sep 2022');
     await pressControl('Next year');
     await pressControl('Next year');
-    await pressControl('March 2024', 'radio');
+    await pressControl('Mar 2024', 'radio');
 
     expect(await screen.findByText('The end can’t be before the start.')).toBeOnTheScreen();
   });
@@ -81,6 +95,21 @@ describe('experience', () => {
 
     expect(await screen.findAllByRole('alert')).toHaveLength(4);
   });
+});
+
+test.each([
+  ['experience', 'Job title'],
+  ['education', 'School, college or university'],
+] as const)('a new %s entry focuses its first field', async (section, label) => {
+  await renderForm({ section, entryId: 'new' });
+
+  expect(await screen.findByLabelText(label)).toHaveProp('autoFocus', true);
+});
+
+test('a saved entry opens without the keyboard', async () => {
+  await renderForm(SAVED_JOB);
+
+  expect(await screen.findByLabelText('Job title')).toHaveProp('autoFocus', false);
 });
 
 test('a user without jobs adds education instead', async () => {
