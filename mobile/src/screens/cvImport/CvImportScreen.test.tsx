@@ -49,12 +49,20 @@ test('imported entries join the existing ones', async () => {
   await waitFor(() => expect(server.cv.experiences).toMatchObject([{ title: 'Staff Nurse' }, CV_EXPERIENCE]));
 });
 
-test('existing text is kept by default, and an empty field is filled', async () => {
+test('existing text is kept by default', async () => {
   await chooseFile();
 
   await pressControl('Add to my CV');
 
-  await waitFor(() => expect(server.cv).toMatchObject({ headline: 'Reporting analyst', about: 'Calm under pressure' }));
+  await waitFor(() => expect(server.cv).toMatchObject({ version: 2, headline: 'Reporting analyst' }));
+});
+
+test('an empty field is filled by default', async () => {
+  await chooseFile();
+
+  await pressControl('Add to my CV');
+
+  await waitFor(() => expect(server.cv.about).toBe('Calm under pressure'));
 });
 
 test('existing text is replaced if its item is checked', async () => {
@@ -79,6 +87,16 @@ test('the review lists what was not recognized', async () => {
   await chooseFile();
 
   expect(await screen.findByText('Falconry')).toBeOnTheScreen();
+});
+
+test('"Choose another file" reviews that file without a further tap', async () => {
+  await chooseFile();
+  await screen.findByRole('checkbox', { name: 'Staff Nurse' });
+  api.onPost('/cv/import').reply(200, { ...PROPOSAL, skills: [{ id: 'phlebotomy', name: 'Phlebotomy' }] });
+
+  await pressControl('Choose another file');
+
+  expect(await screen.findByRole('checkbox', { name: 'Phlebotomy' })).toBeOnTheScreen();
 });
 
 test('a file with nothing new says so', async () => {

@@ -41,7 +41,9 @@ function ImportFlow({ cv, returnToJobId }: { cv: Cv; returnToJobId?: number }): 
     }
   }
 
-  if (proposal) return <ImportReview cv={cv} proposal={proposal} returnToJobId={returnToJobId} onRestart={reset} />;
+  if (proposal) {
+    return <ImportReview cv={cv} proposal={proposal} returnToJobId={returnToJobId} onChooseFile={chooseFile} />;
+  }
   return (
     <ImportSources
       error={pickerError ?? describeRefusal(error)}

@@ -20,12 +20,12 @@ export function ImportReview({
   cv,
   proposal,
   returnToJobId,
-  onRestart,
+  onChooseFile,
 }: {
   cv: Cv;
   proposal: CvImportProposal;
   returnToJobId?: number;
-  onRestart: () => void;
+  onChooseFile: () => void;
 }): ReactElement {
   const finishEditing = useFinishEditing(returnToJobId);
   // Computed once, because saving changes `cv` while the list is still on screen.
@@ -56,7 +56,7 @@ export function ImportReview({
           icon="checkmark-done"
           title="Nothing new to add"
           message="We found nothing in this file that your CV is missing."
-          action={{ label: 'Choose another file', onPress: onRestart }}
+          action={{ label: 'Choose another file', onPress: onChooseFile }}
         />
         <ImportNotes notes={proposal.notes} />
       </ScrollScreen>
@@ -87,7 +87,7 @@ export function ImportReview({
         />
       ))}
       <ImportNotes notes={proposal.notes} />
-      <Button variant="link" size="small" label="Choose another file" onPress={onRestart} />
+      <Button variant="link" size="small" label="Choose another file" onPress={onChooseFile} />
     </ScrollScreen>
   );
 }
