@@ -62,7 +62,11 @@ h2::after { content: ''; flex: 1; border-top: 1px solid #dde2ee; }
 .bullet::marker { color: #2553d6; }
 .skill { margin-bottom: 0.4rem; margin-inline-end: 0.15rem; padding: 0.2rem 0.75rem; border-radius: 1rem; }
 .skill { background: #e7edff; color: #1f47b8; font-size: 0.95rem; font-weight: 500; }
-${NARROW_SCREEN} { header { align-items: flex-start; padding-bottom: 1.2rem; } }`;
+${NARROW_SCREEN} {
+  header { display: flow-root; padding-bottom: 1.2rem; }
+  .photo { float: right; margin-inline-start: 0.7rem; }
+  .photo:dir(rtl) { float: left; }
+}`;
 
 const CLASSIC_CSS = `
 body { color: #1c1a17; font-family: Charter, 'Noto Serif', Georgia, serif; }

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCv, EMPTY_CV } from '../../testing/cvFactories';
 import type { FakeServices } from '../../testing/fakeServices';
+import { setNetworkConnected } from '../../testing/networkMock';
 import { api, renderApp } from '../../testing/renderApp';
 
 async function openPreview(cv: Cv = buildCv({ fullName: 'Maya Lindqvist' })): Promise<FakeServices> {
@@ -63,6 +64,15 @@ test('a failure to print is reported', async () => {
   await pressShare();
 
   expect(await screen.findByText('Couldn’t create the PDF')).toBeOnTheScreen();
+});
+
+test('the offline preview, which includes local edits, is not marked as outdated', async () => {
+  await openPreview();
+  await screen.findByLabelText('CV document');
+
+  await act(async () => setNetworkConnected(false));
+
+  expect(screen.queryByText(/Showing your CV from/)).toBeNull();
 });
 
 test('an empty CV shows the prompt to create one', async () => {

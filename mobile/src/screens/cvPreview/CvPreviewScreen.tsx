@@ -7,35 +7,27 @@ import { StyleSheet, View } from 'react-native';
 import { CvDocumentView } from './CvDocumentView';
 import { SharePdfButton } from './SharePdfButton';
 import { CreateCvPrompt } from '../../components/CreateCvPrompt';
-import { QueryView } from '../../components/QueryView';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useCv } from '../../data/cv';
 import { setCvTemplate, useCvTemplateStore } from '../../stores/cvTemplate';
 import { spacing } from '../../theme';
-import { SignInGate } from '../account/SignInGate';
+import { CvLoader } from '../cv/CvLoader';
 
 export function CvPreviewScreen(): ReactElement {
-  return (
-    <SignInGate action="see your CV">
-      <QueryView query={useCv()} subject="your CV">
-        {(cv) =>
-          isCvEmpty(cv) ? (
-            <ScrollScreen>
-              <CreateCvPrompt />
-            </ScrollScreen>
-          ) : (
-            <CvPreview cv={cv} />
-          )
-        }
-      </QueryView>
-    </SignInGate>
-  );
+  return <CvLoader>{(cv) => <CvPreview cv={cv} />}</CvLoader>;
 }
 
 function CvPreview({ cv }: { cv: Cv }): ReactElement {
   const template = useCvTemplateStore((state) => state.template);
+  if (isCvEmpty(cv)) {
+    return (
+      <ScrollScreen>
+        <CreateCvPrompt />
+      </ScrollScreen>
+    );
+  }
   return (
     <>
       <View style={styles.templates}>

@@ -39,6 +39,7 @@ export function PhotoField({ cv }: { cv: Pick<CvSnapshot, 'fullName' | 'photoUrl
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
   const imageSource = upload.isPending ? { uri: upload.variables?.uri } : storedSource;
   const isBusy = isPicking || upload.isPending || removal.isPending;
+  const idleTitle = cv.photoUrl ? 'Your photo' : 'Add a photo';
 
   async function changePhoto(source: PhotoSource): Promise<void> {
     if (!requireConnection('change your photo')) return;
@@ -74,9 +75,7 @@ export function PhotoField({ cv }: { cv: Pick<CvSnapshot, 'fullName' | 'photoUrl
           <IconTile icon="person" size={PHOTO_SIZE} />
         )}
         <View style={styles.text}>
-          <Text variant="cardTitle">
-            {upload.isPending ? 'Uploading…' : cv.photoUrl ? 'Your photo' : 'Add a photo'}
-          </Text>
+          <Text variant="cardTitle">{upload.isPending ? 'Uploading…' : idleTitle}</Text>
           {upload.isPending ? (
             <ProgressBar percent={upload.percent} label="Photo upload" />
           ) : (
