@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { LettersParamList } from './routes';
 import { navigationRef } from '../../navigation/navigationRef';
+import { enterText, pressControl } from '../../testing/interactions';
 import { buildLetter, createLetterReply } from '../../testing/letterFactories';
 import { setNetworkConnected } from '../../testing/networkMock';
 import { api, renderApp } from '../../testing/renderApp';
@@ -22,8 +23,7 @@ async function openEditor(params: LettersParamList['CoverLetterEditor']): Promis
 }
 
 async function typeBody(text: string): Promise<void> {
-  const input = await screen.findByLabelText('Letter');
-  await act(async () => fireEvent.changeText(input, `<p>${text}</p>`));
+  await enterText('Letter', `<p>${text}</p>`);
 }
 
 beforeEach(() => {
@@ -72,12 +72,19 @@ test('a conflicting edit continues as a copy', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Analyst roles (copy)');
 });
 
-test('a letter over the limit states the excess and cannot be attached', async () => {
+test('a letter over the limit states the excess', async () => {
   await openEditor({ returnToJobId: 5 });
 
   await typeBody('x'.repeat(5002));
 
   expect(screen.getByRole('alert', { name: 'Remove 2 characters to use this letter.' })).toBeOnTheScreen();
+});
+
+test('a letter over the limit cannot be attached', async () => {
+  await openEditor({ returnToJobId: 5 });
+
+  await typeBody('x'.repeat(5002));
+
   expect(screen.getByRole('button', { name: 'Use this letter' })).toBeDisabled();
 });
 
@@ -86,7 +93,7 @@ test('attaching a new letter returns to the Apply sheet with its id', async () =
   await openEditor({ returnToJobId: 5, suggestedTitle: 'Baker at Crumbs' });
   await typeBody('Hello');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Use this letter' }));
+  await pressControl('Use this letter');
 
   await waitFor(() =>
     expect(navigationRef.getCurrentRoute()?.params).toEqual({ jobId: 5, isApplying: true, coverLetterId: 8 }),
@@ -94,13 +101,19 @@ test('attaching a new letter returns to the Apply sheet with its id', async () =
   expect(JSON.parse(api.history.post[0]?.data)).toMatchObject({ title: 'Baker at Crumbs', body: '<p>Hello</p>' });
 });
 
-test('with the keyboard open, the title is hidden and the action stays reachable', async () => {
-  jest.mocked(useKeyboardState).mockReturnValue(300);
+describe('with the keyboard open', () => {
+  beforeEach(async () => {
+    jest.mocked(useKeyboardState).mockReturnValue(300);
+    await openEditor(undefined);
+  });
 
-  await openEditor(undefined);
+  test('the title is hidden', () => {
+    expect(screen.queryByLabelText('Title')).toBeNull();
+  });
 
-  expect(screen.queryByLabelText('Title')).toBeNull();
-  expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+  test('the action stays reachable', () => {
+    expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+  });
 });
 
 test('without a session the editor accepts no text', async () => {

@@ -38,6 +38,11 @@ function LetterEditor({ navigation, route, draftKey }: ScreenProps & { draftKey:
     return () => void syncLetterDrafts();
   }, [navigation, draftKey]);
 
+  function closeEditor(): void {
+    // A second tap during the closing transition would close the screen below.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   if (letterId && !letter && !draft) {
     return (
       <QueryView query={query} subject="this letter">
@@ -46,7 +51,7 @@ function LetterEditor({ navigation, route, draftKey }: ScreenProps & { draftKey:
             icon="mail"
             title="This letter is gone"
             message="It was deleted, perhaps on another device."
-            action={{ label: 'Go back', onPress: navigation.goBack }}
+            action={{ label: 'Go back', onPress: closeEditor }}
           />
         )}
       </QueryView>
@@ -71,7 +76,7 @@ function LetterEditor({ navigation, route, draftKey }: ScreenProps & { draftKey:
         isBusy: saving.isPending,
         isDisabled: !getLetterExcerpt(body) || !isWithinLetterLimits({ title, body }),
       }
-    : { label: 'Done', onPress: navigation.goBack };
+    : { label: 'Done', onPress: closeEditor };
 
   return (
     <LetterForm

@@ -33,14 +33,19 @@ export function CoverLettersScreen({ navigation }: RootScreenProps<'CoverLetters
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed)
-      deletion.mutate(entry, { onSuccess: () => showToast({ tone: 'success', title: 'Letter deleted' }) });
+    if (!isConfirmed) return;
+    deletion.mutate(entry, { onSuccess: () => showToast({ tone: 'success', title: 'Letter deleted' }) });
   }
 
   return (
     <SignInGate action="see your letters">
       <StaleDataBanner query={query} subject={SUBJECT} />
-      <ScrollScreen onRefresh={query.refetch} footer={!isEmpty && <Button icon="add" {...writeAction} />}>
+      <ScrollScreen
+        onRefresh={query.refetch}
+        footer={
+          !isEmpty && <Button variant={query.isLoadingError ? 'secondary' : 'primary'} icon="add" {...writeAction} />
+        }
+      >
         {entries.map((entry) => (
           <LetterCard
             key={entry.letter?.id ?? entry.draftKey}

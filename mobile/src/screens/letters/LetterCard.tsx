@@ -1,4 +1,4 @@
-import { formatRelativeTime } from '@jobfinch/core/format';
+import { formatRelativeTime, truncateText } from '@jobfinch/core/format';
 import { getLetterExcerpt, getLetterTitle, isWithinLetterLimits } from '@jobfinch/core/letters';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +12,9 @@ import type { LetterEntry } from '../../data/coverLetters';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../theme';
 
+// A screen reader also reads the text that `numberOfLines` cuts off.
+const MAX_EXCERPT_LENGTH = 200;
+
 export function LetterCard({ entry, onOpenOptions }: { entry: LetterEntry; onOpenOptions: () => void }): ReactElement {
   const navigation = useAppNavigation();
   const { content, letter, draftKey } = entry;
@@ -20,10 +23,7 @@ export function LetterCard({ entry, onOpenOptions }: { entry: LetterEntry; onOpe
 
   return (
     <View>
-      <Card
-        accessibilityLabel={`${title}. ${status}`}
-        onPress={() => navigation.navigate('CoverLetterEditor', { letterId: letter?.id, draftKey })}
-      >
+      <Card onPress={() => navigation.navigate('CoverLetterEditor', { letterId: letter?.id, draftKey })}>
         <View style={styles.header}>
           <IconTile icon={draftKey ? 'phone-portrait' : 'mail'} tone={draftKey ? 'amber' : 'blue'} size={40} />
           <View style={styles.heading}>
@@ -36,7 +36,7 @@ export function LetterCard({ entry, onOpenOptions }: { entry: LetterEntry; onOpe
           </View>
         </View>
         <Text variant="label" weight="regular" color="muted" numberOfLines={3}>
-          {getLetterExcerpt(content.body) || 'Nothing written yet.'}
+          {truncateText(getLetterExcerpt(content.body), MAX_EXCERPT_LENGTH) || 'Nothing written yet.'}
         </Text>
         {!isWithinLetterLimits(content) && (
           <BadgeGroup>

@@ -11,7 +11,7 @@ export function LetterTitleField(inputProps: InputProps & { value: string }): Re
       placeholder={DEFAULT_LETTER_TITLE}
       limit={MAX_LETTER_TITLE_LENGTH}
       error={isLetterTitleTooLong(inputProps.value) ? `Use at most ${MAX_LETTER_TITLE_LENGTH} characters.` : undefined}
-      returnKeyType="done"
+      enterKeyHint="done"
       {...inputProps}
     />
   );

@@ -10,8 +10,8 @@ export function buildEditorCss({ colors, fills, isDark }: Theme, fontSize: numbe
   background: ${colors.surface}; color: ${colors.text}; color-scheme: ${isDark ? 'dark' : 'light'};
   -webkit-tap-highlight-color: transparent;
 }
-.letter-editor:focus-within { border-color: ${colors.accent}; }
-.letter-editor.is-invalid { border-color: ${colors.red}; }
+.letter-editor:focus-within { outline: 2px solid ${colors.accent}; outline-offset: -2px; }
+.letter-editor.is-invalid { border-color: ${colors.red}; outline-color: ${colors.red}; }
 
 .letter-toolbar {
   display: flex; justify-content: space-between; padding: 2px ${spacing.xs}px; border-bottom: 1px solid ${colors.border};
