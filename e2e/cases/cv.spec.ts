@@ -1,16 +1,19 @@
 import type { Page } from '@playwright/test';
 
-import { expectSaveStatus, openCvEditor, tapButton } from '../fixtures/cv';
+import { fillInExperience, openCvEditor, openPersonalInfo, writeAbout } from '../fixtures/cv';
 import {
   createEmployer,
   createSeeker,
   dragTouch,
   expect,
+  expectSaveStatus,
   goOffline,
   goOnline,
+  holdRequests,
   openApp,
   SAMPLE_CV,
   signInWithEmail,
+  tapButton,
   test,
   type CvFields,
   type Seeker,
@@ -30,12 +33,6 @@ async function openSampleCv(page: Page): Promise<Seeker> {
   return seeker;
 }
 
-async function writeAbout(page: Page): Promise<void> {
-  await tapButton(page, 'Edit About');
-  await page.getByLabel('About you').fill(ABOUT);
-  await tapButton(page, 'Done');
-}
-
 async function expectServerCv(seeker: Seeker, expected: Record<string, unknown>): Promise<void> {
   await expect.poll(async () => (await seeker.api.get('/cv')).data).toMatchObject(expected);
 }
@@ -50,17 +47,10 @@ test('acceptance 2: an empty CV blocks Apply and links to the editor', async ({ 
 });
 
 test('each missing item opens its form and returns to the Apply sheet', async ({ page }) => {
-  const lastYear = new Date().getFullYear() - 1;
   await openBlockedSheet(page);
 
   await tapButton(page, /^Add experience or education/);
-  await page.getByLabel('Job title').fill('Reporting Analyst');
-  await page.getByRole('textbox', { name: 'Company' }).fill('Brightmart');
-  await page.getByRole('switch', { name: 'I currently work here' }).tap();
-  await tapButton(page, 'Start: Choose');
-  await page.getByRole('radio', { name: String(lastYear) }).tap();
-  await page.getByRole('radio', { name: `March ${lastYear}` }).tap();
-  await tapButton(page, 'Done');
+  await fillInExperience(page);
   await expect(page.getByRole('heading', { name: 'CV 25% – needs 60%' })).toBeVisible();
 
   await tapButton(page, /^Add 3 skills/);
@@ -81,32 +71,35 @@ test('each missing item opens its form and returns to the Apply sheet', async ({
 test('the whole editor returns to the Apply sheet', async ({ page }) => {
   await openBlockedSheet(page, { ...SAMPLE_CV, experiences: [], educations: [] });
   await tapButton(page, 'Edit my CV');
-  await writeAbout(page);
+  await writeAbout(page, ABOUT);
 
   await tapButton(page, 'Continue to apply');
 
   await expect(page.getByRole('button', { name: 'Send' })).toBeVisible();
 });
 
-test('a job switched to current and a cleared phone are stored as null', async ({ page }) => {
+test('a job that is switched to current loses its end month', async ({ page }) => {
   const seeker = await openSampleCv(page);
-
   await tapButton(page, /^Finance Assistant/);
+
   await page.getByRole('switch', { name: 'I currently work here' }).tap();
-  await tapButton(page, 'Done');
-  await tapButton(page, /^Edit personal info/);
+
+  await expectServerCv(seeker, { experiences: [{}, { title: 'Finance Assistant', current: true, end: null }] });
+});
+
+test('a cleared phone is stored as null', async ({ page }) => {
+  const seeker = await createSeeker({ cv: SAMPLE_CV });
+  await openPersonalInfo(page, seeker);
+
   await page.getByRole('textbox', { name: 'Phone' }).clear();
 
-  await expectServerCv(seeker, {
-    phone: null,
-    experiences: [{}, { title: 'Finance Assistant', current: true, end: null }],
-  });
+  await expectServerCv(seeker, { phone: null });
 });
 
 test('an offline edit merges with another phone’s edit, with the editor closed', async ({ page }) => {
   const seeker = await openSampleCv(page);
   await goOffline(page);
-  await writeAbout(page);
+  await writeAbout(page, ABOUT);
   await expectSaveStatus(page, 'Saved on this phone');
   await tapButton(page, 'Back');
   await expect(page.getByRole('tab', { name: 'Jobs' })).toBeVisible();
@@ -120,7 +113,7 @@ test('an offline edit merges with another phone’s edit, with the editor closed
 test('an edit syncs after its token is revoked and the user signs in again', async ({ page }) => {
   const seeker = await openSampleCv(page);
   await goOffline(page);
-  await writeAbout(page);
+  await writeAbout(page, ABOUT);
   await seeker.api.post('/auth/signout');
   await goOnline(page);
 
@@ -146,11 +139,14 @@ test('a merge that exceeds the skill limit is shown and can be corrected', async
   const seeker = await openSampleCv(page);
   const { items } = (await seeker.api.get('/catalog/skills', { params: { pageSize: 50 } })).data;
   const skillIds = items.map(({ id }: { id: string }) => id);
-  await seeker.api.put('/cv', { ...(await seeker.api.get('/cv')).data, skillIds });
-
+  // A refetch of the full CV would make the app refuse the skill before any merge.
+  const releaseRequests = await holdRequests(page, '/cv');
   await tapButton(page, 'Add skills');
   await page.getByLabel('Search skills').fill('tableau');
   await page.getByRole('checkbox', { name: 'Tableau' }).tap();
+  await seeker.api.put('/cv', { ...(await seeker.api.get('/cv')).data, skillIds });
+
+  releaseRequests();
   await expect(page.getByRole('alert')).toHaveText('Remove 1 to get back to the limit of 50');
   await tapButton(page, `Remove ${items[0].name}`);
 

@@ -1,5 +1,6 @@
-import { chooseImportFile, LINKEDIN_EXPORT, openCvEditor, tapButton } from '../fixtures/cv';
-import { createEmployer, createSeeker, expect, openApp, SAMPLE_CV, signInWithEmail, test } from '../harness';
+import { openCvEditor } from '../fixtures/cv';
+import { chooseImportFile, LINKEDIN_EXPORT } from '../fixtures/cvImport';
+import { createEmployer, createSeeker, expect, openApp, SAMPLE_CV, signInWithEmail, tapButton, test } from '../harness';
 
 test('a new user with a LinkedIn export applies without typing after the sign-in code', async ({ page }) => {
   const employer = await createEmployer();

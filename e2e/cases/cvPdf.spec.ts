@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { extractText } from 'unpdf';
 
-import { createSeeker, expect, SAMPLE_CV, test, type CvFields } from '../harness';
-import { openCvPreview } from '../harness/documents';
+import { openCvPreview } from '../fixtures/cv';
+import { createSeeker, expect, SAMPLE_CV, tapButton, test, type CvFields } from '../harness';
 
 const LONG_EXPERIENCES = Array.from({ length: 12 }, (_, index) => ({
   title: `Start${index}`,
@@ -15,7 +15,7 @@ const LONG_EXPERIENCES = Array.from({ length: 12 }, (_, index) => ({
 async function printCv(page: Page, cv: CvFields, template: string): Promise<string[]> {
   await openCvPreview(page, await createSeeker({ cv }));
   await page.getByRole('radio', { name: template }).tap();
-  await page.getByRole('button', { name: 'Share as PDF' }).tap();
+  await tapButton(page, 'Share as PDF');
   const html = await page.getByTitle(`${cv.fullName} CV.pdf`).getAttribute('srcdoc');
 
   const printPage = await page.context().newPage();

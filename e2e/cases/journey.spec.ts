@@ -2,20 +2,22 @@ import { setTimeout } from 'node:timers/promises';
 
 import type { Page } from '@playwright/test';
 
-import { expectSaveStatus, tapButton } from '../fixtures/cv';
+import { fillInExperience } from '../fixtures/cv';
+import { getLetterField } from '../fixtures/letters';
 import {
   createEmployer,
   createUniqueEmail,
   createUniqueWord,
   expect,
+  expectSaveStatus,
   getApiUrl,
   openApp,
   openTab,
+  tapButton,
   test,
   waitForCode,
   type Employer,
 } from '../harness';
-import { getLetterField } from '../harness/documents';
 
 const FULL_NAME = 'Zoë Adeyemi';
 const LETTER_TEXT = 'I have built weekly sales reports for three years.';
@@ -84,18 +86,11 @@ async function saveJobAsGuest(page: Page, email: string): Promise<void> {
 }
 
 async function fillInCv(page: Page, keyword: string): Promise<void> {
-  const lastYear = new Date().getFullYear() - 1;
   await tapButton(page, new RegExp(keyword));
   await tapButton(page, 'Apply');
 
   await tapButton(page, /^Add experience or education/);
-  await page.getByLabel('Job title').fill('Reporting Analyst');
-  await page.getByRole('textbox', { name: 'Company' }).fill('Brightmart');
-  await page.getByRole('switch', { name: 'I currently work here' }).tap();
-  await tapButton(page, 'Start: Choose');
-  await page.getByRole('radio', { name: String(lastYear) }).tap();
-  await page.getByRole('radio', { name: `March ${lastYear}` }).tap();
-  await tapButton(page, 'Done');
+  await fillInExperience(page);
   await expect(page.getByRole('heading', { name: 'CV 25% – needs 60%' })).toBeVisible();
 
   await tapButton(page, /^Add 3 skills/);
@@ -122,7 +117,7 @@ async function sendApplication(page: Page, employer: Employer): Promise<number> 
   await tapButton(page, 'Send');
   await retryAction(page, 'send your application');
   await tapButton(page, 'See my applications');
-  await expect(page.getByRole('button', { name: `${employer.name} · Submitted` })).toBeVisible();
+  await expect(page.getByRole('button', { name: new RegExp(`${employer.name}.*Submitted`) })).toBeVisible();
   const applications = await employer.listApplications();
   expect(applications).toMatchObject([
     {

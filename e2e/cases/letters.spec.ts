@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { getLetterField, openLetter, openLetterList } from '../fixtures/letters';
 import {
   createEmployer,
   createSeeker,
   expect,
+  expectSaveStatus,
   getApiUrl,
   goOffline,
   goOnline,
@@ -11,10 +13,10 @@ import {
   openApp,
   SAMPLE_CV,
   signInWithEmail,
+  tapButton,
   test,
   type Seeker,
 } from '../harness';
-import { getLetterField, openLetter, openLetterList } from '../harness/documents';
 
 const WORD_PROCESSOR_HTML = `<html><head><style>p.MsoNormal { color: red }</style></head><body>
 <b style="font-weight:normal"><h1>Dear team</h1>
@@ -36,12 +38,9 @@ async function readLetters(): Promise<[string, string][]> {
 async function startLetter(page: Page): Promise<void> {
   await openLetterList(page, seeker);
   await expect(page.getByText('No cover letters yet')).toBeVisible();
-  await page.getByRole('button', { name: 'Write a new letter' }).tap();
+  await tapButton(page, 'Write a new letter');
   await getLetterField(page).tap();
-}
-
-async function waitUntilSaved(page: Page): Promise<void> {
-  await expect(page.getByRole('status', { name: 'Saved', exact: true })).toBeVisible();
+  await expect(getLetterField(page)).toBeFocused();
 }
 
 test('acceptance 4: an application keeps the old text after its letter is edited', async ({ page }) => {
@@ -52,10 +51,10 @@ test('acceptance 4: an application keeps the old text after its letter is edited
   await openLetter(page, 'Analyst');
 
   await getLetterField(page).fill('A later version');
-  await waitUntilSaved(page);
+  await expectSaveStatus(page, 'Saved');
 
   await openApp(page, { seeker, path: `/applications/${application.id}` });
-  await page.getByRole('button', { name: /^Cover letter you sent/ }).tap();
+  await tapButton(page, /^Cover letter you sent/);
   await expect(page.getByText('The text that was sent')).toBeVisible();
   expect(await readLetters()).toEqual([['Analyst', '<p>A later version</p>']]);
 });
@@ -63,13 +62,13 @@ test('acceptance 4: an application keeps the old text after its letter is edited
 test('paragraphs, bold and a list keep their structure through two more saves', async ({ page }) => {
   await startLetter(page);
   await page.keyboard.type('Dear R&D,\nI am ');
-  await page.getByRole('button', { name: 'Bold' }).tap();
+  await tapButton(page, 'Bold');
   await page.keyboard.type('keen');
-  await page.getByRole('button', { name: 'Bold' }).tap();
+  await tapButton(page, 'Bold');
   await page.keyboard.type('.\n');
-  await page.getByRole('button', { name: 'Bulleted list' }).tap();
+  await tapButton(page, 'Bulleted list');
   await page.keyboard.type('SQL\n1 < 2\n\n王芳 🎉');
-  await waitUntilSaved(page);
+  await expectSaveStatus(page, 'Saved');
 
   for (const [storedEnding, suffix] of [
     ['🎉', '!'],
@@ -80,7 +79,7 @@ test('paragraphs, bold and a list keep their structure through two more saves', 
     await expect(getLetterField(page)).toContainText(storedEnding);
     await getLetterField(page).tap();
     await page.keyboard.type(suffix);
-    await waitUntilSaved(page);
+    await expectSaveStatus(page, 'Saved');
   }
 
   const expectedBody =
@@ -96,7 +95,7 @@ test('text pasted from a word processor loses its foreign markup', async ({ page
     clipboardData.setData('text/html', html);
     element.dispatchEvent(new ClipboardEvent('paste', { clipboardData }));
   }, WORD_PROCESSOR_HTML);
-  await waitUntilSaved(page);
+  await expectSaveStatus(page, 'Saved');
 
   expect(await readLetters()).toEqual([['Untitled letter', '<p>Dear team</p><p><strong>Bold</strong> and linked</p>']]);
 });
@@ -107,7 +106,7 @@ test('Undo reverts an edit and stops at the stored text', async ({ page }) => {
   await openLetter(page, 'Analyst');
   await getLetterField(page).fill('Edited');
 
-  await page.getByRole('button', { name: 'Undo' }).tap();
+  await tapButton(page, 'Undo');
 
   await expect(getLetterField(page)).toHaveText('Stored');
   await expect(page.getByRole('button', { name: 'Undo' })).toBeDisabled();
@@ -127,12 +126,13 @@ test('a letter typed offline survives a restart and syncs with the editor closed
 
 test('a lost response creates neither a duplicate nor a copy', async ({ page }) => {
   await startLetter(page);
-  await page.route(`${getApiUrl()}/cover-letters`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route(`${getApiUrl()}/cover-letters`, (route) => route.fetch().then(() => route.abort()));
   await getLetterField(page).fill('First');
-  await expect(page.getByRole('status', { name: 'Saved on this phone' })).toBeVisible();
+  await expectSaveStatus(page, 'Saved on this phone');
 
   await page.keyboard.type(' and second');
-  await page.getByRole('button', { name: 'Done' }).tap();
+  await page.unrouteAll({ behavior: 'wait' });
+  await tapButton(page, 'Done');
 
   await expect.poll(readLetters).toEqual([['Untitled letter', '<p>First and second</p>']]);
 });
@@ -141,10 +141,14 @@ test('an edit that conflicts with another device is kept as a copy', async ({ pa
   const letter = await seeker.createCoverLetter('Analyst', '<p>Original</p>');
   await openLetterList(page, seeker);
   await openLetter(page, 'Analyst');
+  // Until the first edit, a refetch would replace the editor's text with the other device's.
+  await goOffline(page);
+  await getLetterField(page).fill('Phone A');
+  await expectSaveStatus(page, 'Saved on this phone');
   await seeker.api.put(`/cover-letters/${letter.id}`, { title: 'Analyst', body: '<p>Phone B</p>', version: 1 });
 
-  await getLetterField(page).fill('Phone A');
-  await waitUntilSaved(page);
+  await goOnline(page);
+  await expectSaveStatus(page, 'Saved');
 
   expect(await readLetters()).toEqual([
     ['Analyst (copy)', '<p>Phone A</p>'],
@@ -157,7 +161,7 @@ test.describe('after the token expires during an edit', () => {
     await startLetter(page);
     const releaseRequests = await holdRequests(page, '/cover-letters');
     await getLetterField(page).fill('Private text');
-    await expect(page.getByRole('status', { name: 'Saving' })).toBeVisible();
+    await expectSaveStatus(page, 'Saving');
     await seeker.api.post('/auth/signout');
     releaseRequests();
   });
@@ -165,7 +169,7 @@ test.describe('after the token expires during an edit', () => {
   test('the same account syncs the draft', async ({ page }) => {
     await signInWithEmail(page, seeker.email);
 
-    await waitUntilSaved(page);
+    await expectSaveStatus(page, 'Saved');
     await expect(getLetterField(page)).toHaveText('Private text');
   });
 
@@ -173,7 +177,7 @@ test.describe('after the token expires during an edit', () => {
     await signInWithEmail(page);
 
     await expect(getLetterField(page)).toHaveText('');
-    await page.getByRole('button', { name: 'Done' }).tap();
+    await tapButton(page, 'Done');
     await expect(page.getByText('No cover letters yet')).toBeVisible();
   });
 });
@@ -181,12 +185,12 @@ test.describe('after the token expires during an edit', () => {
 test('a letter written from the Apply sheet returns selected', async ({ page }) => {
   const job = await (await createEmployer()).postJob({ title: 'Data Analyst' });
   await openApp(page, { seeker, path: `/jobs/${job.id}` });
-  await page.getByRole('button', { name: 'Apply', exact: true }).tap();
-  await page.getByRole('button', { name: 'Write a new letter' }).tap();
+  await tapButton(page, 'Apply');
+  await tapButton(page, 'Write a new letter');
   await page.getByRole('textbox', { name: 'Title' }).fill('For this job');
   await getLetterField(page).fill('Dear team');
 
-  await page.getByRole('button', { name: 'Use this letter' }).tap();
+  await tapButton(page, 'Use this letter');
 
   await expect(page.getByRole('radio', { name: 'For this job' })).toBeChecked();
 });

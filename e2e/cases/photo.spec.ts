@@ -1,11 +1,6 @@
-import { createSeeker, expect, SAMPLE_CV, test } from '../harness';
-import {
-  chooseFromGallery,
-  createPortrait,
-  openCvPreview,
-  openPersonalInfo,
-  uploadPortrait,
-} from '../harness/documents';
+import { openCvPreview, openPersonalInfo } from '../fixtures/cv';
+import { chooseFromGallery, createPortrait, uploadPortrait } from '../fixtures/photo';
+import { createSeeker, expect, SAMPLE_CV, tapButton, test } from '../harness';
 
 test('a landscape photo from the gallery appears square in the CV preview', async ({ page }) => {
   const seeker = await createSeeker({ cv: SAMPLE_CV });
@@ -36,7 +31,7 @@ test('a removed photo leaves the CV', async ({ page }) => {
   await uploadPortrait(seeker);
   await openPersonalInfo(page, seeker);
 
-  await page.getByRole('button', { name: 'Remove photo' }).tap();
+  await tapButton(page, 'Remove photo');
   await page.getByRole('alertdialog').getByRole('button', { name: 'Remove' }).tap();
 
   await expect(page.getByRole('button', { name: 'Remove photo' })).toBeHidden();

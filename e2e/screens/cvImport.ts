@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { chooseImportFile, LINKEDIN_EXPORT, openCvEditor, tapButton } from '../fixtures/cv';
-import { createSeeker, expect, scene } from '../harness';
+import { openCvEditor } from '../fixtures/cv';
+import { chooseImportFile, LINKEDIN_EXPORT } from '../fixtures/cvImport';
+import { createSeeker, expect, holdRequests, scene, tapButton } from '../harness';
 
 async function openImport(page: Page): Promise<void> {
   await openCvEditor(page, await createSeeker({ cv: { headline: 'Analyst', skills: ['SQL'] } }));
@@ -10,6 +11,13 @@ async function openImport(page: Page): Promise<void> {
 }
 
 scene('sources', ({ page }) => openImport(page));
+
+scene('reading a file', async ({ page }) => {
+  await holdRequests(page, '/cv/import');
+  await openImport(page);
+  await chooseImportFile(page, LINKEDIN_EXPORT);
+  await expect(page.getByRole('button', { name: 'Reading your file' })).toBeVisible();
+});
 
 scene('refused file', async ({ page }) => {
   await openImport(page);

@@ -1,5 +1,6 @@
-import { createSeeker, expect, holdRequests, SAMPLE_CV, scene } from '../harness';
-import { chooseFromGallery, createPortrait, openPersonalInfo, uploadPortrait } from '../harness/documents';
+import { openPersonalInfo } from '../fixtures/cv';
+import { chooseFromGallery, createPortrait, uploadPortrait } from '../fixtures/photo';
+import { createSeeker, expect, getSampleSeeker, holdRequests, SAMPLE_CV, scene, tapButton } from '../harness';
 
 scene('stored photo', async ({ page }) => {
   const seeker = await createSeeker({ cv: SAMPLE_CV });
@@ -16,8 +17,14 @@ scene('uploading', async ({ page }) => {
 });
 
 scene('permission denied', async ({ page }) => {
-  await openPersonalInfo(page, await createSeeker({ cv: SAMPLE_CV }));
+  await openPersonalInfo(page, getSampleSeeker());
   await page.evaluate(() => localStorage.setItem('jobfinch.preview.photoPermission', 'denied'));
-  await page.getByRole('button', { name: 'Camera' }).tap();
+  await tapButton(page, 'Camera');
   await expect(page.getByText(/allow Jobfinch to use your camera/)).toBeVisible();
+});
+
+scene('refused photo', async ({ page }) => {
+  await openPersonalInfo(page, getSampleSeeker());
+  await chooseFromGallery(page, Buffer.from('not an image'));
+  await expect(page.getByText('That photo can’t be opened.')).toBeVisible();
 });
