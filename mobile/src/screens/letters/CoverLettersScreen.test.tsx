@@ -18,6 +18,10 @@ async function chooseOption(name: string): Promise<void> {
   await pressControl(name);
 }
 
+async function expectCardStatus(title: string, status: RegExp): Promise<void> {
+  await waitFor(() => expect(screen.getByRole('button', { name: title })).toHaveTextContent(status));
+}
+
 function storeNewDraft(userId: string): void {
   const content = { title: 'Unsent', body: '<p>Private</p>' };
   const target = { letterId: null, clientId: 'client-1' };
@@ -47,7 +51,7 @@ test('the empty state opens the editor', async () => {
 
 test('a double tap on Done in the editor returns to the list', async () => {
   await openList();
-  await pressControl(/Analyst roles.*Edited/);
+  await pressControl('Analyst roles');
   const doneButton = await screen.findByRole('button', { name: 'Done' });
 
   await act(async () => {
@@ -72,7 +76,7 @@ test('renaming keeps the body', async () => {
   await enterText('Title', 'Data roles');
   await pressControl('Save');
 
-  expect(await screen.findByRole('button', { name: /Data roles.*Edited/ })).toBeOnTheScreen();
+  await expectCardStatus('Data roles', /Edited/);
   expect(JSON.parse(api.history.put[0]?.data)).toEqual({ title: 'Data roles', body: '<p>Dear team,</p>', version: 1 });
 });
 
@@ -92,7 +96,7 @@ test('duplicating adds a copy', async () => {
 
   await chooseOption('Duplicate');
 
-  expect(await screen.findByRole('button', { name: /Analyst roles \(copy\).*Edited/ })).toBeOnTheScreen();
+  await expectCardStatus('Analyst roles (copy)', /Edited/);
 });
 
 test('a confirmed deletion removes the letter', async () => {
@@ -118,7 +122,7 @@ test('a stored draft is sent when the connection returns', async () => {
   storeNewDraft(TEST_ACCOUNT.id);
   setNetworkConnected(false);
   await openList([]);
-  await screen.findByRole('button', { name: /Unsent.*Saved on this phone/ });
+  await expectCardStatus('Unsent', /Saved on this phone/);
 
   await act(async () => setNetworkConnected(true));
 
@@ -131,7 +135,7 @@ test('the draft of another account is neither shown nor sent', async () => {
   await openList();
 
   await chooseOption('Duplicate');
-  await screen.findByRole('button', { name: /Analyst roles \(copy\).*Edited/ });
+  await expectCardStatus('Analyst roles (copy)', /Edited/);
 
   expect(screen.queryByText('Unsent')).toBeNull();
   expect(api.history.post).toHaveLength(1);
