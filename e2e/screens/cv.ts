@@ -122,7 +122,7 @@ scene('about over the limit', async ({ page }) => {
   await expect(page.getByRole('alert')).toBeVisible();
 });
 
-scene('experience', { tag: '@tall' }, ({ page }) => openForm(page, /^Reporting Analyst/));
+scene('experience', ({ page }) => openForm(page, /^Reporting Analyst/));
 
 scene('experience with errors', async ({ page }) => {
   await openCvEditor(page, await createSeeker());

@@ -13,6 +13,7 @@ import {
   SAMPLE_CV,
   scene,
   tapButton,
+  waitForCachedText,
   type Seeker,
 } from '../harness';
 
@@ -113,10 +114,11 @@ scene('editor after a conflict', async ({ page }) => {
 
 scene('deleted letter', async ({ page }) => {
   const { seeker, letterPath } = await openFilledList(page);
-  await goOffline(page);
+  await waitForCachedText(page, 'Analyst roles');
+  const releaseRequests = await holdRequests(page, '/cover-letters');
+  await openLetterList(page, seeker);
   await openLetter(page, 'Analyst roles');
-  await expect(getLetterField(page)).toBeVisible();
   await seeker.api.delete(letterPath);
-  await goOnline(page);
+  releaseRequests();
   await expect(page.getByText('This letter is gone')).toBeVisible();
 });
