@@ -19,6 +19,7 @@
   ul { padding-left: 20px; }
   li { margin: 6px 0; }
   .error { margin: 6px 0 0; color: var(--danger); }
+  .destructive { background: var(--danger); }
 </style>
 {% endblock %}
 {% block content %}
@@ -43,7 +44,7 @@
   <label for="code">Code</label>
   <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" required autofocus />
   {{ render_error() }}
-  <button class="button">Delete my account</button>
+  <button class="button destructive">Delete my account</button>
 </form>
 <p><a href="">Start again</a></p>
 {% else %}

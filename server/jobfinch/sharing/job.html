@@ -2,6 +2,18 @@
 {% set page_title = job.title ~ " at " ~ job.company.name %}
 {% set summary = [job.region.name, type_label, job.salary_text] | select | join(" · ") %}
 
+{% macro render_text(text) %}
+{% for kind, lines in split_text_blocks(text) %}
+{% if kind == "list" %}
+<ul class="list" dir="auto">{% for line in lines %}<li>{{ line }}</li>{% endfor %}</ul>
+{% else %}
+{% for line in lines %}
+<p class="{{ kind }}" dir="auto">{{ line }}</p>
+{% endfor %}
+{% endif %}
+{% endfor %}
+{% endmacro %}
+
 {% block title %}{{ page_title }}{% endblock %}
 
 {% block head %}
@@ -29,7 +41,10 @@
   .facts .wide { grid-column: 1 / -1; }
   .closed { margin: 0 0 16px; padding: 12px 14px; border-radius: 14px; background: var(--field); }
   .hint { margin: 8px 0 0; font-size: 13px; text-align: center; }
-  .posting-text { margin: 0; white-space: pre-line; }
+  .paragraph, .list { margin: 8px 0; }
+  .heading { margin: 16px 0 8px; font-weight: 600; }
+  .list { padding-inline-start: 20px; }
+  .list li { margin: 4px 0; }
   .skills { display: flex; flex-wrap: wrap; gap: 8px; margin: 0; padding: 0; list-style: none; }
   .skills li { padding: 4px 10px; border-radius: 8px; background: var(--field); font-size: 14px; font-weight: 600; }
 </style>
@@ -59,10 +74,10 @@
 <a class="button" href="jobfinch://jobs/{{ job.id }}">Open in Jobfinch</a>
 <p class="hint muted">{{ "Apply with your CV" if job.is_open else "See similar jobs" }} in the phone app.</p>
 <h2>About the job</h2>
-<p class="posting-text" dir="auto">{{ job.description }}</p>
+{{ render_text(job.description) }}
 {% if job.requirements %}
 <h2>Requirements</h2>
-<p class="posting-text" dir="auto">{{ job.requirements }}</p>
+{{ render_text(job.requirements) }}
 {% endif %}
 {% if job.skills %}
 <h2>Skills</h2>

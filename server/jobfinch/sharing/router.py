@@ -9,6 +9,7 @@ from jobfinch.database import DatabaseSession
 from jobfinch.jobs.models import Job, JobType
 from jobfinch.jobs.service import POSTING_OPTIONS, SHARE_PATH
 from jobfinch.sharing.structured_data import build_job_posting
+from jobfinch.sharing.text_blocks import split_text_blocks
 from jobfinch.templating import render_template
 
 router = APIRouter(include_in_schema=False)
@@ -29,6 +30,11 @@ def get_job_page(job_id: str, session: DatabaseSession) -> HTMLResponse:
     # A company may have been suspended for fraud, so its text must not stay on the public web.
     if job is None or job.company.is_suspended:
         return HTMLResponse(render_template("sharing/not_found.html"), status_code=404)
-    return HTMLResponse(
-        render_template("sharing/job.html", job=job, type_label=TYPE_LABELS[job.type], posting=build_job_posting(job))
+    page = render_template(
+        "sharing/job.html",
+        job=job,
+        type_label=TYPE_LABELS[job.type],
+        posting=build_job_posting(job),
+        split_text_blocks=split_text_blocks,
     )
+    return HTMLResponse(page)

@@ -50,11 +50,24 @@ def test_employers_text_is_escaped(client, employer):
     assert read_structured_data(page)["title"] == MARKUP_TEXT
 
 
-def test_closed_job_is_marked_and_not_offered_to_search_engines(client, employer):
-    page = get_page(client, post_job(client, employer, status="closed"))
+@pytest.mark.parametrize(
+    ("description", "expected_markup"),
+    [
+        ("- Reports\n\n• Charts", "<li>Reports</li><li>Charts</li>"),
+        ("What you will do:", '<p class="heading" dir="auto">What you will do:</p>'),
+        ("-18 °C storage", '<p class="paragraph" dir="auto">-18 °C storage</p>'),
+    ],
+)
+def test_description_keeps_its_layout(client, employer, description, expected_markup):
+    assert expected_markup in get_page(client, post_job(client, employer, description=description)).text
 
-    assert "This job has closed" in page.text
-    assert "JobPosting" not in page.text
+
+def test_closed_job_is_marked(client, employer):
+    assert "This job has closed" in get_page(client, post_job(client, employer, status="closed")).text
+
+
+def test_closed_job_is_not_offered_to_search_engines(client, employer):
+    assert "JobPosting" not in get_page(client, post_job(client, employer, status="closed")).text
 
 
 def test_suspended_companys_job_has_no_page(client, employer):
