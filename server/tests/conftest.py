@@ -15,6 +15,7 @@ from jobfinch.settings import get_settings
 from jobfinch.task_queue import celery_app
 from tests.auth.factories import create_seeker
 from tests.auth.google_provider import CLIENT_ID, ISSUER, GoogleProvider
+from tests.catalog.factories import imported_entries
 from tests.companies.factories import create_employer
 from tests.database_setup import create_migrated_database, delete_all_rows
 
@@ -30,6 +31,7 @@ def migrated_database():
 @pytest.fixture(autouse=True)
 def empty_tables(migrated_database):
     delete_all_rows()
+    imported_entries.clear()
 
 
 @pytest.fixture(autouse=True)

@@ -2,10 +2,10 @@ import io
 
 import pytest
 
-from jobfinch.accounts.models import User
 from jobfinch.clock import get_now
 from jobfinch.database import begin_transaction
 from jobfinch.images.service import store_logo
+from tests.applications.factories import send_application, set_deletion_time
 from tests.auth.factories import create_seeker
 from tests.companies.factories import create_employer
 from tests.cv.factories import read_cv, save_cv
@@ -19,8 +19,7 @@ def sent_photo_path(client, seeker, employer):
     """The path of the photo with which `seeker` applied to `employer`."""
     save_cv(client, seeker)
     path = upload_photo(client, seeker)
-    job = post_job(client, employer)
-    client.post("/applications", json={"jobId": job["id"]}, headers=seeker.headers).raise_for_status()
+    send_application(client, seeker, post_job(client, employer))
     return path
 
 
@@ -68,7 +67,6 @@ def test_a_sent_photo_outlives_its_replacement(client, seeker, sent_photo_path):
 
 
 def test_a_deletion_request_hides_the_photo_from_the_employer(client, seeker, employer, sent_photo_path):
-    with begin_transaction() as session:
-        session.get_one(User, seeker.id).deletion_requested_at = get_now()
+    set_deletion_time(seeker, get_now())
 
     assert client.get(sent_photo_path, headers=employer.headers).status_code == 404
