@@ -9,7 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from jobfinch.accounts.models import User
 from jobfinch.clock import get_now
 from jobfinch.companies.models import Company
-from jobfinch.cover_letters.models import CoverLetter
+from jobfinch.cover_letters.models import MAX_TITLE_LENGTH, CoverLetter
 from jobfinch.images.models import Image
 from jobfinch.jobs.models import Job
 from jobfinch.models import EMAIL_ADDRESS, SHA256_HEX, Base
@@ -57,7 +57,7 @@ class Application(Base):
 
     photo_id: Mapped[str | None] = mapped_column(ForeignKey(Image.id), index=True)
     cover_letter_id: Mapped[int | None] = mapped_column(ForeignKey(CoverLetter.id, ondelete="SET NULL"), index=True)
-    cover_letter_title: Mapped[str | None] = mapped_column(String(60))
+    cover_letter_title: Mapped[str | None] = mapped_column(String(MAX_TITLE_LENGTH))
     cover_letter_snapshot: Mapped[str | None] = mapped_column(MEDIUMTEXT, deferred_group="content")
     cv_snapshot: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True), deferred_group="content")
     note: Mapped[str] = mapped_column(Text, default="", deferred_group="content")

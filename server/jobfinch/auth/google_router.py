@@ -3,7 +3,7 @@ from typing import Annotated
 
 import httpx2
 from authlib.common.errors import AuthlibBaseError
-from fastapi import APIRouter, Query, Request, Response, status
+from fastapi import APIRouter, Query, Request, Response
 from fastapi.concurrency import run_in_threadpool
 from fastapi.datastructures import URL
 from fastapi.responses import HTMLResponse, RedirectResponse
@@ -28,7 +28,7 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 
 def redirect_to_app(redirect_uri: str, **parameters: str) -> Response:
-    return RedirectResponse(URL(redirect_uri).include_query_params(**parameters), status.HTTP_302_FOUND)
+    return RedirectResponse(URL(redirect_uri).include_query_params(**parameters), 302)
 
 
 @router.get("/providers")
@@ -38,7 +38,7 @@ async def get_auth_providers() -> AuthProviders:
     return AuthProviders(google=True, google_start_url=f"{get_settings().public_url}/auth/google/start")
 
 
-@router.get("/google/start", status_code=status.HTTP_302_FOUND, response_class=RedirectResponse)
+@router.get("/google/start", status_code=302, response_class=RedirectResponse)
 async def start_google_sign_in(
     request: Request,
     redirect_uri: Annotated[str, Query(alias="redirectUri")],
@@ -59,12 +59,12 @@ async def start_google_sign_in(
     return response
 
 
-@router.get("/google/callback", status_code=status.HTTP_302_FOUND, response_class=RedirectResponse)
+@router.get("/google/callback", status_code=302, response_class=RedirectResponse)
 async def finish_google_sign_in(request: Request) -> Response:
     """Send the browser back to the app with `code`, or with `error` set to `cancelled` or `failed`."""
     app_request = request.session.pop("app_request", None)
     if app_request is None:
-        return HTMLResponse(render_template("auth/google_expired.html"), status.HTTP_400_BAD_REQUEST)
+        return HTMLResponse(render_template("auth/google_expired.html"), 400)
     if request.query_params.get("error") == "access_denied":
         return redirect_to_app(app_request["redirect_uri"], error="cancelled")
     try:
@@ -77,7 +77,7 @@ async def finish_google_sign_in(request: Request) -> Response:
     return redirect_to_app(app_request["redirect_uri"], code=code)
 
 
-@router.post("/google", responses={status.HTTP_409_CONFLICT: {"model": EmailCodeRequired}})
+@router.post("/google", responses={409: {"model": EmailCodeRequired}})
 def exchange_google_code(
     body: GoogleCodeExchange, session: DatabaseSession, client_address: ClientAddress
 ) -> SignInResult:

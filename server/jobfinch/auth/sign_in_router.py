@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Response, status
+from fastapi import APIRouter, Response
 
 from jobfinch.accounts.schemas import Account
 from jobfinch.accounts.service import get_or_create_user
@@ -13,8 +13,8 @@ from jobfinch.rate_limits.dependencies import ClientAddress
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
-@router.post("/register", name="start_sign_in", status_code=status.HTTP_202_ACCEPTED, response_class=Response)
-@router.post("/code", name="resend_sign_in_code", status_code=status.HTTP_202_ACCEPTED, response_class=Response)
+@router.post("/register", name="start_sign_in", status_code=202, response_class=Response)
+@router.post("/code", name="resend_sign_in_code", status_code=202, response_class=Response)
 def send_sign_in_code(body: CodeRequest, session: DatabaseSession, client_address: ClientAddress) -> None:
     """Mail a one-time code. The response is the same for new and known addresses."""
     send_code(session, body.email, CodePurpose.SIGN_IN, client_address)
@@ -30,7 +30,7 @@ def verify_sign_in_code(
     return SignInResult(token=issue_token(session, user), user=Account.model_validate(user))
 
 
-@router.post("/signout", status_code=status.HTTP_204_NO_CONTENT)
+@router.post("/signout", status_code=204)
 def sign_out(session: DatabaseSession, token: CurrentToken) -> None:
     """Revoke the request's token. The user's other devices stay signed in."""
     revoke_token(session, token.id)

@@ -11,6 +11,7 @@ from jobfinch.cover_letters.markup import count_visible_characters, extract_text
 from jobfinch.models import Base
 
 FIRST_VERSION = 1
+MAX_TITLE_LENGTH = 60
 EXCERPT_LENGTH = 200
 
 
@@ -21,7 +22,7 @@ class CoverLetter(Base):
     id: Mapped[int] = mapped_column(primary_key=True)
     user_id: Mapped[str] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"))
     client_id: Mapped[UUID | None] = mapped_column(Uuid(native_uuid=False))
-    title: Mapped[str] = mapped_column(String(60))
+    title: Mapped[str] = mapped_column(String(MAX_TITLE_LENGTH))
     body: Mapped[str] = mapped_column(MEDIUMTEXT)
     version: Mapped[int] = mapped_column(default=FIRST_VERSION)
     updated_at: Mapped[datetime] = mapped_column(default=get_now, onupdate=get_now)

@@ -15,8 +15,7 @@ router = APIRouter(prefix="/cover-letters", tags=["cover-letters"])
 
 @router.get("")
 def list_cover_letters(session: DatabaseSession, user: CurrentUser, page: PageQuery) -> Page[CoverLetter]:
-    letters, next_page = service.list_cover_letters(session, user, page)
-    return Page(items=[CoverLetter.model_validate(letter) for letter in letters], next_page=next_page)
+    return service.list_cover_letters(session, user, page)
 
 
 @router.post("", status_code=201, responses={409: {"model": CoverLetterConflict}})

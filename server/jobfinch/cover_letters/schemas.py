@@ -5,9 +5,9 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from jobfinch.cover_letters.markup import count_visible_characters, sanitize_html
+from jobfinch.cover_letters.models import MAX_TITLE_LENGTH
 from jobfinch.schemas import ErrorResponse, Schema
 
-MAX_TITLE_LENGTH = 60
 MAX_VISIBLE_CHARACTER_COUNT = 5000
 MAX_MARKUP_LENGTH = 200_000
 # Parsing time is quadratic in the depth of nesting, which this bounds.

@@ -6,11 +6,14 @@ from jobfinch.accounts.service import lock_user
 from jobfinch.cover_letters import schemas
 from jobfinch.cover_letters.models import FIRST_VERSION, CoverLetter
 from jobfinch.errors import ConflictError, NotFoundError
-from jobfinch.pagination import PageRequest, fetch_newest_first
+from jobfinch.pagination import Page, PageRequest, fetch_newest_first
 
 
-def list_cover_letters(session: Session, user: User, page: PageRequest) -> tuple[list[CoverLetter], str | None]:
-    return fetch_newest_first(session, select(CoverLetter).filter_by(user_id=user.id), CoverLetter.id, page)
+def list_cover_letters(session: Session, user: User, page: PageRequest) -> Page[schemas.CoverLetter]:
+    letters, next_page = fetch_newest_first(
+        session, select(CoverLetter).filter_by(user_id=user.id), CoverLetter.id, page
+    )
+    return Page(items=[schemas.CoverLetter.model_validate(letter) for letter in letters], next_page=next_page)
 
 
 def get_cover_letter(session: Session, user: User, letter_id: int) -> CoverLetter:

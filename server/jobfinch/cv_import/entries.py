@@ -30,7 +30,7 @@ def derive_entry_id(*texts: str) -> uuid.UUID:
     return uuid.uuid5(ENTRY_ID_NAMESPACE, "\n".join(map(normalize_name, texts)))
 
 
-def check_end(notes: list[ImportNote], label: str, start: DateT | None, end: DateT | None) -> DateT | None:
+def omit_end_before_start(notes: list[ImportNote], label: str, start: DateT | None, end: DateT | None) -> DateT | None:
     if start is not None and end is not None and end < start:
         add_note(notes, ImportNoteKind.UNRECOGNIZED, f"{label}: an end date before the start")
         return None
@@ -52,7 +52,7 @@ def convert_experience(notes: list[ImportNote], source: SourceExperience) -> Exp
         title=title,
         company=company,
         start=start,
-        end=check_end(notes, title, start, read_month(notes, title, source.end or "", DECEMBER)),
+        end=omit_end_before_start(notes, title, start, read_month(notes, title, source.end or "", DECEMBER)),
         current=bool(source.start or source.end) and source.end is not None and is_ongoing(source.end),
         description=fit_text(notes, f"The description of {title}", source.description, MAX_DESCRIPTION_LENGTH),
     )
@@ -71,7 +71,7 @@ def convert_education(notes: list[ImportNote], source: SourceEducation) -> Educa
         degree=degree,
         field=fit_line(notes, "A subject", source.field, MAX_ENTRY_TEXT_LENGTH),
         start=start,
-        end=check_end(notes, institution, start, read_year(notes, institution, source.end)),
+        end=omit_end_before_start(notes, institution, start, read_year(notes, institution, source.end)),
     )
 
 

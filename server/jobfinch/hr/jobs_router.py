@@ -1,19 +1,14 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Path
+from fastapi import APIRouter
 
 from jobfinch.alerts.service import enqueue_job_alerts
 from jobfinch.companies.api_keys import CurrentCompany
 from jobfinch.database import DatabaseSession
+from jobfinch.hr.dependencies import ExternalId
 from jobfinch.jobs import service
 from jobfinch.jobs.schemas import EmployerJob, JobInput
 from jobfinch.pagination import Page, PageQuery
 
 router = APIRouter(prefix="/jobs")
-
-ExternalId = Annotated[
-    str, Path(alias="externalId", min_length=1, max_length=100, description="The employer's own id.")
-]
 
 
 # The `path` converter admits references such as "HR/2027/14".

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from jobfinch.companies.api_keys import CurrentCompany
 from jobfinch.database import DatabaseSession
-from jobfinch.hr.jobs_router import ExternalId
+from jobfinch.hr.dependencies import ExternalId
 from jobfinch.trainings import publishing
 from jobfinch.trainings.schemas import EmployerTraining, TrainingInput
 

@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Response, status
+from fastapi import APIRouter, Response
 
 from jobfinch.accounts.schemas import Account
 from jobfinch.auth.codes import consume_code, send_code
@@ -18,7 +18,7 @@ class ZipResponse(Response):
     media_type = "application/zip"
 
 
-@router.delete("", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete("", status_code=204)
 def delete_account(session: DatabaseSession, user: CurrentUser) -> None:
     """Revoke every token and schedule the purge."""
     request_deletion(session, user)
@@ -37,7 +37,7 @@ def export_account(session: DatabaseSession, user: CurrentUser) -> ZipResponse:
     return ZipResponse(build_export_archive(session, user), headers=headers)
 
 
-@router.post("/email/code", status_code=status.HTTP_202_ACCEPTED, response_class=Response)
+@router.post("/email/code", status_code=202, response_class=Response)
 def send_email_change_code(
     body: CodeRequest, session: DatabaseSession, _user: CurrentUser, client_address: ClientAddress
 ) -> None:

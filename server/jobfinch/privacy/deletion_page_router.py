@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal
 
-from fastapi import APIRouter, Form, status
+from fastapi import APIRouter, Form
 from fastapi.responses import HTMLResponse
 from pydantic import ValidationError
 
@@ -26,7 +26,7 @@ def render_step(step: Literal["email", "code", "done"], email: str = "", error_c
     page = render_template(
         "privacy/deletion_page.html", step=step, email=email, error_code=error_code, purge_days=PURGE_DELAY.days
     )
-    return HTMLResponse(page, status.HTTP_422_UNPROCESSABLE_CONTENT if error_code else status.HTTP_200_OK)
+    return HTMLResponse(page, 422 if error_code else 200)
 
 
 @router.get("")

@@ -1,4 +1,4 @@
-from fastapi import APIRouter, status
+from fastapi import APIRouter
 
 from jobfinch.auth.dependencies import OptionalUser
 from jobfinch.database import DatabaseSession, run_after_commit
@@ -11,7 +11,7 @@ from jobfinch.support.tasks import mail_support_message
 router = APIRouter(tags=["support"])
 
 
-@router.post("/support", status_code=status.HTTP_201_CREATED)
+@router.post("/support", status_code=201)
 def send_support_message(
     body: SupportRequest,
     session: DatabaseSession,
