@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 
 import type { RootStackParamList } from './types';
 
@@ -9,6 +10,8 @@ function parseId(text: string): number {
 
 export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: ['jobfinch://'],
+  // The default drops the link if the native call takes over 150 ms, as it can on a slow cold start.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     // After a cold start from a link, Back leads to the tabs and does not leave the app.
     initialRouteName: 'Tabs',
