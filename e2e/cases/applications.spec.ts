@@ -1,16 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
-import {
-  createEmployer,
-  createSeeker,
-  expect,
-  openApp,
-  openTab,
-  SAMPLE_CV,
-  test,
-  type Employer,
-  type Seeker,
-} from '../harness';
+import { openAppWithNotifications } from '../fixtures/notifications';
+import { createEmployer, createSeeker, expect, SAMPLE_CV, test, type Employer, type Seeker } from '../harness';
 
 let employer: Employer;
 let seeker: Seeker;
@@ -26,9 +17,13 @@ function getTimelineEntries(page: Page): Locator {
   return page.getByRole('group', { name: 'Status timeline' }).getByRole('group');
 }
 
+function getApplicationCard(page: Page, status: string): Locator {
+  return page.getByRole('button', { name: new RegExp(`^Data Analyst ${employer.name}.* ${status}`) });
+}
+
 async function openApplication(page: Page): Promise<void> {
-  await openApp(page, { seeker, path: '/activity' });
-  await page.getByRole('button', { name: `${employer.name} · Submitted` }).tap();
+  await openAppWithNotifications(page, { seeker, path: '/activity' });
+  await getApplicationCard(page, 'Submitted').tap();
   await expect(getTimelineEntries(page)).toHaveCount(1);
 }
 
@@ -41,16 +36,15 @@ async function typeNote(page: Page, text: string): Promise<void> {
 test('acceptance 5: In review arrives as a push notification, an alert and a second timeline entry', async ({
   page,
 }) => {
-  await openApp(page, { seeker });
-  await openTab(page, 'My Activity');
-  await expect(page.getByRole('button', { name: `${employer.name} · Submitted` })).toBeVisible();
+  await openAppWithNotifications(page, { seeker, path: '/activity' });
+  await expect(getApplicationCard(page, 'Submitted')).toBeVisible();
 
   await employer.setStatus(applicationId, 'in_review');
 
   await expect(page.getByRole('button', { name: 'Notification: Your application is in review' })).toBeVisible();
-  await expect(page.getByRole('button', { name: `${employer.name} · In review` })).toBeVisible();
+  await expect(getApplicationCard(page, 'In review')).toBeVisible();
   await page.getByRole('tab', { name: 'Alerts · 1' }).tap();
-  await page.getByText('Your application is in review').tap();
+  await page.getByRole('button', { name: /^Unread Your application is in review/ }).tap();
   await expect(getTimelineEntries(page)).toHaveText([/^In review/, /^Submitted/]);
 });
 
@@ -72,7 +66,7 @@ test('a withdrawal is confirmed as final, then shows in the list', async ({ page
   await page.getByRole('alertdialog').getByRole('button', { name: 'Withdraw' }).tap();
   await page.getByRole('button', { name: 'Back' }).tap();
 
-  await expect(page.getByRole('button', { name: `${employer.name} · Withdrawn` })).toBeVisible();
+  await expect(getApplicationCard(page, 'Withdrawn')).toBeVisible();
 });
 
 test('the sent CV keeps its text after the CV changes', async ({ page }) => {

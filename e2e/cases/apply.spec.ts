@@ -1,15 +1,18 @@
 import type { Page } from '@playwright/test';
+import { addMinutes } from 'date-fns';
 
-import { tapButton } from '../fixtures/cv';
+import { dropNextResponse } from '../fixtures/lostResponse';
 import {
   createEmployer,
   createSeeker,
   expect,
+  failRequests,
   getApiUrl,
   goOffline,
   openApp,
   SAMPLE_CV,
   signInWithEmail,
+  tapButton,
   test,
   type Employer,
   type PostedJob,
@@ -48,7 +51,7 @@ test('acceptance 3: an 80% CV and a letter make a submitted application with a l
   await page.getByRole('radio', { name: 'Data roles' }).tap();
   await tapButton(page, 'Send');
   await tapButton(page, 'See my applications');
-  await page.getByRole('button', { name: `Data Analyst · ${employer.name} · Submitted` }).tap();
+  await page.getByRole('button', { name: /^Data Analyst .* Submitted/ }).tap();
   await tapButton(page, 'Cover letter you sent');
 
   await expect(page.getByText('I have built reports for three years.')).toBeVisible();
@@ -77,9 +80,26 @@ test('the selected letter survives a CV preview', async ({ page }) => {
   await expect(page.getByRole('radio', { name: 'Data roles' })).toBeChecked();
 });
 
+test('the sheet shows a letter list failure that precedes its first frame', async ({ page }) => {
+  await page.clock.install();
+  await failRequests(page, '/cover-letters');
+  await openApp(page, { seeker: await createSeeker({ cv: SAMPLE_CV }), path: `/jobs/${job.id}` });
+  await expect(page.getByRole('heading', { name: 'Data Analyst' })).toBeVisible();
+  // The sheet mounts its content in an animation frame, which a paused clock holds back.
+  await page.clock.pauseAt(addMinutes(new Date(), 1));
+  const lettersRequest = page.waitForEvent('requestfinished', (request) => request.url().includes('/cover-letters'));
+
+  await tapButton(page, 'Apply');
+  await lettersRequest;
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.clock.resume();
+
+  await expect(page.getByRole('dialog')).toContainText('Couldn’t load your letters');
+});
+
 test('a retry after a lost response shows the one application', async ({ page }) => {
   await tapApply(page, await createSeeker({ cv: SAMPLE_CV }));
-  await page.route(`${getApiUrl()}/applications`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await dropNextResponse(page, 'POST', '/applications');
 
   await tapButton(page, 'Send');
   await tapButton(page, 'Retry');

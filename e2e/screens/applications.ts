@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { createLongTextApplication } from '../fixtures/longText';
 import {
-  createEmployer,
   createSeeker,
   expect,
   failRequests,
@@ -14,9 +14,6 @@ import {
   scene,
   type Seeker,
 } from '../harness';
-
-const LONG_TITLE =
-  'Senior Principal Reporting and Insight Analyst, Customer Operations and Regional Network Performance (Fixed Term, Maternity Cover, Hybrid, Security Clearance Is Required)';
 
 async function openApplySheet(page: Page, seeker: Seeker): Promise<void> {
   await openApp(page, { seeker, path: `/jobs/${getSampleJob('Insight Analyst').id}` });
@@ -54,6 +51,18 @@ scene('apply without the letter list', async ({ page }) => {
   await failRequests(page, '/cover-letters');
   await openApplySheet(page, getSampleSeeker());
   await expect(page.getByText('Couldn’t load your letters')).toBeVisible();
+});
+
+scene('apply while the letters load', async ({ page }) => {
+  await holdRequests(page, '/cover-letters');
+  await openApplySheet(page, getSampleSeeker());
+  await expect(page.getByText('Loading your letters…')).toBeVisible();
+});
+
+scene('apply without the CV', async ({ page }) => {
+  await failRequests(page, '/cv');
+  await openApplySheet(page, getSampleSeeker());
+  await expect(page.getByRole('dialog')).toContainText('Couldn’t load your CV');
 });
 
 scene('apply confirmation', async ({ page }) => {
@@ -96,19 +105,65 @@ scene('list offline', async ({ page }) => {
   await expect(page.getByText(/^Offline/)).toBeVisible();
 });
 
+scene('list end with long text', async ({ page }) => {
+  const { employer, seeker, applicationId } = await createLongTextApplication();
+  await employer.setStatus(applicationId, 'shortlisted');
+  await employer.sendMessage(applicationId, 'Are you free on Thursday?');
+  await openActivity(page, seeker);
+  await expect(page.getByText('That’s all your applications.')).toBeVisible();
+});
+
 scene('detail with a message', { tag: '@tall' }, ({ page }) => openSampleApplication(page, 'Data Analyst'));
 
 scene('detail while waiting', ({ page }) => openSampleApplication(page, 'Product Analyst'));
 
 scene('detail of a closed job with long text', { tag: '@tall' }, async ({ page }) => {
-  const employer = await createEmployer({ name: 'Greater Manchester and Cheshire Community Transport Partnership' });
-  const seeker = await createSeeker({ cv: SAMPLE_CV });
-  const job = await employer.postJob({ title: LONG_TITLE });
-  const { id } = await seeker.applyToJob(job.id);
-  await employer.updateJob(job, { status: 'closed' });
-  await seeker.api.put(`/applications/${id}/note`, { note: 'Met Sam at the careers fair.\nFollow up on Friday.' });
-  await openApp(page, { seeker, path: `/applications/${id}` });
+  const { seeker, applicationId } = await createLongTextApplication();
+  const path = `/applications/${applicationId}`;
+  await seeker.api.put(`${path}/note`, { note: 'Met Sam at the careers fair.\nFollow up on Friday.' });
+  await openApp(page, { seeker, path });
   await expect(page.getByText('This job has closed')).toBeVisible();
+});
+
+scene('detail rejected', { tag: '@tall' }, async ({ page }) => {
+  await openSampleApplication(page, 'Performance Analyst');
+  await expect(page.getByRole('heading', { name: 'Similar jobs' })).toBeVisible();
+});
+
+scene('detail hired', async ({ page }) => {
+  const { employer, seeker, applicationId } = await createLongTextApplication();
+  await seeker.createSubscription({ name: 'Data roles', skills: ['SQL'] });
+  await employer.setStatus(applicationId, 'hired');
+  await openApp(page, { seeker, path: `/applications/${applicationId}` });
+  await expect(page.getByText('Finished looking?')).toBeVisible();
+});
+
+scene('detail loading', async ({ page }) => {
+  await holdRequests(page, '/applications');
+  await openApp(page, { seeker: getSampleSeeker(), path: '/applications/1' });
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
+scene('detail error', async ({ page }) => {
+  await failRequests(page, '/applications');
+  await openApp(page, { seeker: getSampleSeeker(), path: '/applications/1' });
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
+scene('detail of another account', async ({ page }) => {
+  await openApp(page, { seeker: await createSeeker(), path: '/applications/1' });
+  await expect(page.getByText('Couldn’t find this application')).toBeVisible();
+});
+
+scene('detail offline', async ({ page }) => {
+  await openSampleApplication(page, 'Demand Planner');
+  await goOffline(page);
+  await expect(page.getByText(/^Offline. Showing this application/)).toBeVisible();
+});
+
+scene('detail as a guest', async ({ page }) => {
+  await openApp(page, { path: '/applications/1' });
+  await expect(page.getByRole('heading', { name: 'Sign in to see your application' })).toBeVisible();
 });
 
 scene('sent CV', async ({ page }) => {

@@ -27,8 +27,8 @@ it('describes each application in its row', async () => {
   api.onGet('/applications').reply(200, { items: [application], nextPage: null });
   await renderActivity();
 
-  const name = /^Data Analyst · Northwave · In review · 2 messages · Job closed/;
-  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  const card = await screen.findByRole('button', { name: '2 messages' });
+  expect(card).toHaveTextContent(/Data Analyst.*Northwave.*In review.*Job closed/);
 });
 
 it('counts all applications, not only the loaded ones', async () => {

@@ -1,10 +1,10 @@
 import type { ApplicationDetail } from '@jobfinch/core/api';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildSubscription, mockSubscriptions } from '../../testing/alertFactories';
 import { buildApplication } from '../../testing/applicationFactories';
-import { pressControl } from '../../testing/interactions';
+import { enterText, pressControl } from '../../testing/interactions';
 import { buildJobSummary } from '../../testing/jobFactories';
 import { api, renderApp } from '../../testing/renderApp';
 
@@ -60,7 +60,7 @@ it('shows the snapshot of a deleted letter', async () => {
 it('asks a guest to sign in', async () => {
   await renderApp({ route: ROUTE, account: null });
 
-  expect(screen.getByText('Sign in with the account that sent it.')).toBeOnTheScreen();
+  expect(screen.getByText('Use the account that sent it.')).toBeOnTheScreen();
 });
 
 describe('messages', () => {
@@ -125,7 +125,7 @@ describe('private note', () => {
   async function typeNote(text: string) {
     await renderApplication();
     await pressControl(/^Add a private note/);
-    fireEvent.changeText(await screen.findByLabelText('Note'), text);
+    await enterText('Note', text);
   }
 
   it('shows the saved note', async () => {

@@ -15,7 +15,7 @@ export function ApplicationLoader({
 }): ReactElement {
   const query = useApplication(applicationId);
   return (
-    <SignInGate action="see your application" message="Sign in with the account that sent it.">
+    <SignInGate action="see your application" message="Use the account that sent it.">
       <QueryView query={query} subject="this application">
         {children}
       </QueryView>

@@ -1,5 +1,5 @@
 import type { Cv, JobDetail } from '@jobfinch/core/api';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { editCv } from '../../data/cv';
 import { navigationRef } from '../../navigation/navigationRef';
@@ -41,7 +41,7 @@ function getWrites() {
 
 it('sends the selected letter', async () => {
   await openSheet();
-  fireEvent.press(screen.getByRole('radio', { name: LETTER.title }));
+  await pressControl(LETTER.title, 'radio');
 
   await sendApplication();
 
@@ -51,7 +51,7 @@ it('sends the selected letter', async () => {
 it('saves pending CV edits before it sends', async () => {
   await openSheet();
   api.onPut('/cv').reply(200, buildCv({ version: 2, headline: 'Data analyst' }));
-  act(() => editCv((cv) => ({ ...cv, headline: 'Data analyst' })));
+  await act(async () => editCv((cv) => ({ ...cv, headline: 'Data analyst' })));
 
   await sendApplication();
 
@@ -61,8 +61,8 @@ it('saves pending CV edits before it sends', async () => {
 it('saves pending letter edits before it sends', async () => {
   await openSheet();
   api.onPut('/cover-letters/7').reply(createLetterReply(7));
-  act(() => editLetterDraft('draft-1', { body: '<p>Dear Northwave,</p>' }, LETTER));
-  fireEvent.press(screen.getByRole('radio', { name: LETTER.title }));
+  await act(async () => editLetterDraft('draft-1', { body: '<p>Dear Northwave,</p>' }, LETTER));
+  await pressControl(LETTER.title, 'radio');
 
   await sendApplication();
 
@@ -72,7 +72,7 @@ it('saves pending letter edits before it sends', async () => {
 it('sends nothing when pending CV edits cannot be saved', async () => {
   await openSheet();
   api.onPut('/cv').networkError();
-  act(() => editCv((cv) => ({ ...cv, headline: 'Data analyst' })));
+  await act(async () => editCv((cv) => ({ ...cv, headline: 'Data analyst' })));
 
   await pressControl('Send');
 
@@ -131,7 +131,7 @@ it('removes Apply when the job closes before Send', async () => {
 
 it('blocks Send while offline', async () => {
   await openSheet();
-  act(() => setNetworkConnected(false));
+  await act(async () => setNetworkConnected(false));
 
   await pressControl('Send');
 

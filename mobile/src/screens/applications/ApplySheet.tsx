@@ -29,7 +29,8 @@ export function ApplySheet({
   onSelectLetter: (letterId: number | undefined) => void;
   onClose: () => void;
 }): ReactElement {
-  const lettersQuery = useCoverLetters();
+  // A query notifies only of properties that have been read, and the sheet's content mounts a frame later.
+  const { data: letters, isFetching: isFetchingLetters, refetch: refetchLetters } = useCoverLetters();
   const requestPushPermission = useRequestPushPermission();
   const isSending = useSendStatus(job.id) === 'pending';
   const sendMutation = useSendApplication(job.id, () => {
@@ -37,7 +38,7 @@ export function ApplySheet({
     requestPushPermission();
   });
   const cv = cvQuery.data;
-  const isLetterDeleted = lettersQuery.data?.every((letter) => letter.id !== letterId);
+  const isLetterDeleted = letters?.every((letter) => letter.id !== letterId);
   const selectedId = isLetterDeleted ? undefined : letterId;
 
   if (cv && cv.completeness < cv.requiredCompleteness) {
@@ -58,7 +59,14 @@ export function ApplySheet({
       {cv ? (
         <>
           <CvCard cv={cv} />
-          <LetterPicker query={lettersQuery} job={job} selectedId={selectedId} onSelect={onSelectLetter} />
+          <LetterPicker
+            letters={letters}
+            isFetching={isFetchingLetters}
+            onRetry={refetchLetters}
+            job={job}
+            selectedId={selectedId}
+            onSelect={onSelectLetter}
+          />
           <Text variant="caption" color="muted">
             {job.company.name} gets your {selectedId === undefined ? 'CV as it is' : 'CV and letter as they are'} now.
             Later edits won’t change this application.

@@ -12,7 +12,9 @@ import { spacing } from '../../theme';
 export function JobHeading({ job }: { job: JobReference }): ReactElement {
   return (
     <View style={styles.row}>
-      <CompanyLogo company={job.company} />
+      <View style={styles.logo}>
+        <CompanyLogo company={job.company} />
+      </View>
       <View style={styles.text}>
         <Text variant="cardTitle" numberOfLines={3}>
           {job.title}
@@ -28,5 +30,6 @@ export function JobHeading({ job }: { job: JobReference }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  logo: { alignSelf: 'flex-start' },
   text: { flex: 1 },
 });

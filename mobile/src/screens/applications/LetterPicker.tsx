@@ -6,7 +6,6 @@ import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
 import { ListRow, RadioRow, RowGroup } from '../../components/ListRow';
-import type { QueryState } from '../../components/QueryView';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useTheme } from '../../theme';
@@ -14,12 +13,16 @@ import { useTheme } from '../../theme';
 const ICON_SIZE = 24;
 
 export function LetterPicker({
-  query,
+  letters,
+  isFetching,
+  onRetry,
   job,
   selectedId,
   onSelect,
 }: {
-  query: QueryState<CoverLetter[]>;
+  letters: CoverLetter[] | undefined;
+  isFetching: boolean;
+  onRetry: () => void;
   job: JobDetail;
   selectedId: number | undefined;
   onSelect: (letterId: number | undefined) => void;
@@ -31,14 +34,14 @@ export function LetterPicker({
       <RowGroup>
         <View role="radiogroup" aria-label="Cover letter">
           <RadioRow title="No cover letter" isSelected={selectedId === undefined} onPress={() => onSelect(undefined)} />
-          {query.data?.map(({ id, title, excerpt }) => (
+          {letters?.map(({ id, title, excerpt }) => (
             <Fragment key={id}>
               <Divider />
               <RadioRow title={title} subtitle={excerpt} isSelected={id === selectedId} onPress={() => onSelect(id)} />
             </Fragment>
           ))}
         </View>
-        {!query.data && <LettersPlaceholder query={query} />}
+        {!letters && <LettersPlaceholder isFetching={isFetching} onRetry={onRetry} />}
         <ListRow
           leading={<Icon name="add-circle-outline" size={ICON_SIZE} color="accent" />}
           title="Write a new letter"
@@ -56,9 +59,9 @@ export function LetterPicker({
   );
 }
 
-function LettersPlaceholder({ query }: { query: QueryState<CoverLetter[]> }): ReactElement {
+function LettersPlaceholder({ isFetching, onRetry }: { isFetching: boolean; onRetry: () => void }): ReactElement {
   const { colors } = useTheme();
-  if (query.fetchStatus === 'fetching') {
+  if (isFetching) {
     return (
       <ListRow
         leading={<ActivityIndicator aria-hidden size={ICON_SIZE} color={colors.muted} />}
@@ -72,7 +75,7 @@ function LettersPlaceholder({ query }: { query: QueryState<CoverLetter[]> }): Re
       leading={<Icon name="alert-circle-outline" size={ICON_SIZE} color="amber" />}
       title="Couldn’t load your letters"
       titleColor="amber"
-      control={<Button variant="link" size="small" label="Retry" onPress={query.refetch} />}
+      control={<Button variant="link" size="small" label="Retry" onPress={onRetry} />}
     />
   );
 }

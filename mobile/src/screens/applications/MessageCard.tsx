@@ -1,13 +1,15 @@
 import type { ApplicationMessage, JobReference } from '@jobfinch/core/api';
 import { buildReplyUrl } from '@jobfinch/core/applications';
-import { formatDateTime, joinFacts } from '@jobfinch/core/format';
+import { formatDateTime } from '@jobfinch/core/format';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 
+import { CompanyLogo } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
+import { spacing } from '../../theme';
 
 function openReply(address: string, jobTitle: string): void {
   Linking.openURL(buildReplyUrl(address, jobTitle)).catch(() =>
@@ -19,9 +21,15 @@ export function MessageCard({ message, job }: { message: ApplicationMessage; job
   const { body, createdAt, replyToEmail } = message;
   return (
     <Card>
-      <Text variant="caption" color="muted">
-        {joinFacts(`${job.company.name} hiring team`, formatDateTime(createdAt))}
-      </Text>
+      <View style={styles.header}>
+        <CompanyLogo company={job.company} size={34} />
+        <View style={styles.sender}>
+          <Text variant="label" numberOfLines={2}>{`${job.company.name} hiring team`}</Text>
+          <Text variant="caption" color="muted">
+            {formatDateTime(createdAt)}
+          </Text>
+        </View>
+      </View>
       <Text selectable>{body}</Text>
       {!!replyToEmail && (
         <>
@@ -40,3 +48,8 @@ export function MessageCard({ message, job }: { message: ApplicationMessage; job
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  sender: { flex: 1 },
+});

@@ -7,7 +7,7 @@ import { useServices } from '../../services';
 
 export function WithdrawButton({ application }: { application: ApplicationDetail }): ReactElement {
   const { confirmAction } = useServices();
-  const withdrawal = useWithdrawApplication(application.id);
+  const withdrawMutation = useWithdrawApplication(application.id);
 
   async function confirmWithdrawal(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -16,10 +16,15 @@ export function WithdrawButton({ application }: { application: ApplicationDetail
       confirmLabel: 'Withdraw',
       isDestructive: true,
     });
-    if (isConfirmed) withdrawal.mutate();
+    if (isConfirmed) withdrawMutation.mutate();
   }
 
   return (
-    <Button variant="danger" label="Withdraw application" isBusy={withdrawal.isPending} onPress={confirmWithdrawal} />
+    <Button
+      variant="danger"
+      label="Withdraw application"
+      isBusy={withdrawMutation.isPending}
+      onPress={confirmWithdrawal}
+    />
   );
 }
