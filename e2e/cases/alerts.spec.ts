@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { openAppWithNotifications, setPushPermission } from '../fixtures/notifications';
 import {
   createEmployer,
   createSeeker,
@@ -7,7 +8,6 @@ import {
   expect,
   goOffline,
   goOnline,
-  openApp,
   SAMPLE_CV,
   test,
   waitForMail,
@@ -19,17 +19,14 @@ function getBanner(page: Page) {
 }
 
 async function openAlerts(page: Page, seeker: Seeker) {
-  // The app polls once its stream is ready.
-  const firstPoll = page.waitForResponse(/\/notifications\?.*unread=true/);
-  await openApp(page, { seeker, path: '/activity?segment=alerts' });
-  await firstPoll;
+  await openAppWithNotifications(page, { seeker, path: '/activity?segment=alerts' });
 }
 
 async function openAlertsAsFollower(page: Page) {
   const [employer, seeker] = await Promise.all([createEmployer(), createSeeker()]);
   await seeker.api.put(`/subscriptions/followed-companies/${employer.id}`);
   await openAlerts(page, seeker);
-  return employer;
+  return { employer, seeker };
 }
 
 test('an HR message arrives as a banner, an alert and an email', async ({ page }) => {
@@ -45,17 +42,21 @@ test('an HR message arrives as a banner, an alert and an email', async ({ page }
   expect((await waitForMail(email, /Thursday, Zoë & <李>/)).subject).toContain(employer.name);
 });
 
-test('a burst of jobs raises one summary banner and lists every alert', async ({ page }) => {
-  const employer = await openAlertsAsFollower(page);
-
+test('alerts that arrive together raise one summary banner, and all count as unread', async ({ page }) => {
+  const { employer, seeker } = await openAlertsAsFollower(page);
+  // Online, the worker's speed would decide which alerts arrive together.
+  await goOffline(page);
   await Promise.all(Array.from({ length: 25 }, (_, index) => employer.postJob({ title: `Picker ${index}` })));
+  await expect.poll(async () => (await seeker.api.get('/notifications/unread-count')).data.count).toBe(25);
+
+  await goOnline(page);
 
   await expect(getBanner(page)).toHaveAccessibleName(/25 new job alerts/);
   await expect(page.getByRole('tab', { name: 'Alerts · 25' })).toBeVisible();
 });
 
 test('Mark all read clears the count, also after a restart', async ({ page }) => {
-  const employer = await openAlertsAsFollower(page);
+  const { employer } = await openAlertsAsFollower(page);
   await employer.postJob({ title: 'Pastry Chef' });
 
   await page.getByRole('button', { name: 'Mark all read' }).tap();
@@ -66,8 +67,8 @@ test('Mark all read clears the count, also after a restart', async ({ page }) =>
 });
 
 test('Alerts fills while the notification permission is denied', async ({ page }) => {
-  await page.addInitScript(() => localStorage.setItem('jobfinch.preview.pushPermission', 'denied'));
-  const employer = await openAlertsAsFollower(page);
+  await setPushPermission(page, 'denied');
+  const { employer } = await openAlertsAsFollower(page);
 
   await employer.postJob({ title: 'Pastry Chef' });
 
@@ -75,7 +76,7 @@ test('Alerts fills while the notification permission is denied', async ({ page }
 });
 
 test('an alert created while offline arrives on reconnection', async ({ page }) => {
-  const employer = await openAlertsAsFollower(page);
+  const { employer } = await openAlertsAsFollower(page);
   await goOffline(page);
   await employer.postJob({ title: 'Pastry Chef' });
 

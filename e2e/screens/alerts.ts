@@ -1,3 +1,7 @@
+import type { Page } from '@playwright/test';
+
+import { createLongTextApplication } from '../fixtures/longText';
+import { setPushPermission } from '../fixtures/notifications';
 import {
   createSeeker,
   expect,
@@ -11,21 +15,28 @@ import {
 
 const path = '/activity?segment=alerts';
 
+async function openDigest(page: Page): Promise<void> {
+  // Other scenes show this seeker's unread alerts.
+  await failRequests(page, '/notifications/read');
+  await openApp(page, { seeker: getSampleSeeker(), path });
+  await page.getByRole('button', { name: /for “Data roles”/ }).tap();
+}
+
 scene('list', async ({ page }) => {
-  await openApp(page, { seeker: await getSampleSeeker(), path });
+  await openApp(page, { seeker: getSampleSeeker(), path });
   await expect(page.getByRole('button', { name: 'Mark all read' })).toBeVisible();
 });
 
 scene('list offline', async ({ page }) => {
-  await openApp(page, { seeker: await getSampleSeeker(), path });
+  await openApp(page, { seeker: getSampleSeeker(), path });
   await expect(page.getByRole('heading', { name: 'Earlier' })).toBeVisible();
   await goOffline(page);
   await expect(page.getByText(/Offline/)).toBeVisible();
 });
 
 scene('list with a permission offer', async ({ page }) => {
-  await page.addInitScript(() => localStorage.setItem('jobfinch.preview.pushPermission', 'undetermined'));
-  await openApp(page, { seeker: await getSampleSeeker(), path });
+  await setPushPermission(page, 'undetermined');
+  await openApp(page, { seeker: getSampleSeeker(), path });
   await expect(page.getByRole('button', { name: 'Turn on' })).toBeVisible();
 });
 
@@ -36,18 +47,31 @@ scene('list empty', async ({ page }) => {
 
 scene('list loading', async ({ page }) => {
   await holdRequests(page, '/notifications');
-  await openApp(page, { seeker: await getSampleSeeker(), path });
+  await openApp(page, { seeker: getSampleSeeker(), path });
   await expect(page.getByRole('progressbar')).toBeVisible();
 });
 
 scene('list error', async ({ page }) => {
   await failRequests(page, '/notifications');
-  await openApp(page, { seeker: await getSampleSeeker(), path });
+  await openApp(page, { seeker: getSampleSeeker(), path });
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
 });
 
+scene('list end with long text', async ({ page }) => {
+  const { employer, seeker, applicationId } = await createLongTextApplication();
+  await employer.setStatus(applicationId, 'shortlisted');
+  await employer.sendMessage(applicationId, 'Please bring your passport and proof of address. '.repeat(8));
+  await openApp(page, { seeker, path });
+  await expect(page.getByText('That’s all your alerts.')).toBeVisible();
+});
+
 scene('digest', async ({ page }) => {
-  await openApp(page, { seeker: await getSampleSeeker(), path });
-  await page.getByRole('button', { name: /for “Data roles”/ }).tap();
+  await openDigest(page);
   await expect(page.getByRole('button', { name: 'Edit subscription' })).toBeVisible();
+});
+
+scene('digest error', async ({ page }) => {
+  await page.route(/\/notifications\/\d+\/jobs/, (route) => route.abort());
+  await openDigest(page);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
 });

@@ -2,12 +2,13 @@ import { parseNotificationTarget } from '@jobfinch/core/notifications';
 import { useEffect, useSyncExternalStore } from 'react';
 
 import { useNotificationStream } from './useNotificationStream';
+import { useAccount } from '../data/account';
 import { markReadSilently } from '../data/notifications';
 import { navigationRef } from '../navigation/navigationRef';
 import { openNotificationTarget } from '../navigation/openNotificationTarget';
 import { useServices, type PushMessage } from '../services';
 import { clearHandledNotifications } from '../stores/handledNotifications';
-import { getUserId, useIsSignedIn, useSessionStore } from '../stores/session';
+import { getUserId, useIsSignedIn } from '../stores/session';
 
 function subscribeToNavigationReady(onReady: () => void): () => void {
   return navigationRef.addListener('ready', onReady);
@@ -24,7 +25,7 @@ function openBanner({ data }: PushMessage): void {
 export function useNotificationDelivery(): void {
   const { push } = useServices();
   const isSignedIn = useIsSignedIn();
-  const areBannersEnabled = useSessionStore(({ account }) => account?.notificationsEnabled === true);
+  const areBannersEnabled = useAccount()?.notificationsEnabled === true;
   const isNavigationReady = useSyncExternalStore(subscribeToNavigationReady, () => navigationRef.isReady());
 
   useNotificationStream();

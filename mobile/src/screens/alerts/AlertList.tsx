@@ -8,11 +8,13 @@ import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { SectionHeader } from '../../components/SectionHeader';
+import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import { SkeletonRows } from '../../components/SkeletonRows';
+import { useAccount } from '../../data/account';
 import { useMarkAllRead, useNotifications, useUnreadCount } from '../../data/notifications';
 import { invalidateTags } from '../../data/queryClient';
 import { usePushPermission } from '../../hooks/usePushPermission';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useSessionStore } from '../../stores/session';
 import { spacing } from '../../theme';
 
 function getSectionTitle(notification: NotificationItem): string {
@@ -21,12 +23,12 @@ function getSectionTitle(notification: NotificationItem): string {
 
 export function AlertList(): ReactElement {
   const navigation = useAppNavigation();
-  const notifications = useNotifications();
+  const query = useNotifications();
   const unreadCount = useUnreadCount();
   const markAllRead = useMarkAllRead();
   const { permission, enablePush } = usePushPermission();
-  const areBannersEnabled = useSessionStore(({ account }) => account?.notificationsEnabled === true);
-  const sectionTitles = notifications.data?.pages.flatMap((page) => page.items.map(getSectionTitle)) ?? [];
+  const areBannersEnabled = useAccount()?.notificationsEnabled === true;
+  const sectionTitles = query.data?.pages.flatMap((page) => page.items.map(getSectionTitle)) ?? [];
 
   function renderAlert({ item, index }: { item: NotificationItem; index: number }): ReactElement {
     const title = getSectionTitle(item);
@@ -48,11 +50,18 @@ export function AlertList(): ReactElement {
   const canOfferPush = areBannersEnabled && permission === 'undetermined' && sectionTitles.length > 0;
   return (
     <PagedList
-      query={notifications}
+      query={query}
       subject="your alerts"
       renderItem={renderAlert}
       getKey={(notification) => notification.id}
       hasItemGap={false}
+      skeleton={
+        <SkeletonGroup>
+          <Skeleton width={64} height={20} />
+          <SkeletonRows count={6} hasSubtitles />
+        </SkeletonGroup>
+      }
+      endText="That’s all your alerts."
       onRefresh={() => invalidateTags('notifications')}
       header={
         canOfferPush && (
@@ -68,7 +77,7 @@ export function AlertList(): ReactElement {
           icon="notifications"
           title="No alerts yet"
           message="Replies from employers and new jobs from your subscriptions will appear here."
-          action={{ label: 'Set up job alerts', onPress: () => navigation.navigate('Subscriptions') }}
+          action={{ label: 'Create a job alert', onPress: () => navigation.navigate('SubscriptionEditor') }}
         />
       }
     />

@@ -45,25 +45,33 @@ export function AlertRow({
   return (
     <View style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>
       {!isFirst && <Divider />}
-      <Touchable
-        aria-label={`${read ? '' : 'Unread. '}${title}. ${body}, ${formatRelativeTime(createdAt)}`}
-        onPress={openNotification}
-        style={styles.row}
-      >
-        <IconTile {...EVENT_TILES[event]} />
-        <View style={styles.text}>
-          <Text weight={read ? 'medium' : 'semibold'} numberOfLines={3}>
-            {title}
-          </Text>
-          <Text variant="caption" color="muted" numberOfLines={2}>
-            {body}
-          </Text>
+      <Touchable onPress={openNotification} style={styles.row}>
+        {/* The row's name comes from its content, in order, so "Unread" is announced here and not by the dot. */}
+        <View aria-label={read ? undefined : 'Unread'}>
+          <IconTile {...EVENT_TILES[event]} />
         </View>
-        <View style={styles.status}>
-          <Text variant="caption" color="muted" align="right" maxFontSizeMultiplier={1.5}>
-            {formatCompactTime(createdAt)}
-          </Text>
-          {!read && <View style={styles.unreadDot} />}
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            <Text weight={read ? 'medium' : 'semibold'} numberOfLines={3} style={styles.text}>
+              {title}
+            </Text>
+            <Text
+              aria-label={formatRelativeTime(createdAt)}
+              variant="caption"
+              color="muted"
+              align="right"
+              maxFontSizeMultiplier={1.5}
+              style={styles.time}
+            >
+              {formatCompactTime(createdAt)}
+            </Text>
+          </View>
+          <View style={styles.line}>
+            <Text variant="caption" color="muted" numberOfLines={2} style={styles.text}>
+              {body}
+            </Text>
+            {!read && <View style={styles.unreadDot} />}
+          </View>
         </View>
       </Touchable>
     </View>
@@ -81,7 +89,9 @@ const useStyles = createStyles(({ colors }) => ({
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   row: { flexDirection: 'row', gap: spacing.gap, paddingVertical: spacing.gap },
-  text: { flex: 1, marginTop: -2 },
-  status: { maxWidth: '20%', alignItems: 'flex-end', gap: spacing.sm },
-  unreadDot: { width: 8, height: 8, borderRadius: radius.pill, backgroundColor: colors.accent },
+  lines: { flex: 1, marginTop: -2 },
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  text: { flex: 1 },
+  time: { maxWidth: '40%', marginTop: 2 },
+  unreadDot: { width: 8, height: 8, marginTop: 5, borderRadius: radius.pill, backgroundColor: colors.accent },
 }));

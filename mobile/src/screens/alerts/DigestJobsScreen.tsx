@@ -29,12 +29,12 @@ function DigestHeading({ digest: { title, createdAt, subscriptionId } }: { diges
 }
 
 export function DigestJobsScreen({ navigation, route }: RootScreenProps<'DigestJobs'>): ReactElement {
-  const jobs = useDigestJobs(route.params.notificationId);
-  const digest = jobs.data?.pages[0];
+  const query = useDigestJobs(route.params.notificationId);
+  const digest = query.data?.pages[0];
   return (
     <SignInGate action="see your digest">
       <PagedList
-        query={jobs}
+        query={query}
         subject="these jobs"
         renderItem={renderJobCard}
         getKey={getJobKey}
