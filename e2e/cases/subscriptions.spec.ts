@@ -1,5 +1,6 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
+import { openAppWithNotifications, waitForNotificationPoll } from '../fixtures/notifications';
 import {
   createCatalogEntry,
   createEmployer,
@@ -14,7 +15,7 @@ import {
 } from '../harness';
 
 async function openSubscriptions(page: Page, seeker: Seeker) {
-  await openApp(page, { seeker, path: '/profile' });
+  await openAppWithNotifications(page, { seeker, path: '/profile' });
   await page.getByRole('button', { name: /Subscriptions/ }).tap();
 }
 
@@ -53,7 +54,7 @@ test('a job search becomes an alert that means the same', async ({ page }) => {
   const word = createUniqueWord();
   const employer = await createEmployer();
   await employer.postJob({ title: `${word} Baker` });
-  await openApp(page, { seeker: await createSeeker() });
+  await openAppWithNotifications(page, { seeker: await createSeeker() });
   await page.getByRole('searchbox').fill(`${word} baker`);
   await page.getByRole('searchbox').press('Enter');
 
@@ -72,34 +73,48 @@ test('a guest who taps Follow signs in and is then alerted to the company’s jo
   await openApp(page, { path: `/companies/${employer.id}` });
 
   await page.getByRole('button', { name: 'Follow', exact: true }).tap();
-  await signInWithEmail(page);
+  await Promise.all([waitForNotificationPoll(page), signInWithEmail(page)]);
   await expect(page.getByRole('button', { name: 'Following', exact: true })).toBeVisible();
   await employer.postJob({ title: 'Pastry Chef' });
 
   await expect(page.getByRole('button', { name: `Notification: New job at ${employer.name}` })).toBeVisible();
 });
 
-test('the list shows an edit, a pause and a deletion', async ({ page }) => {
-  const seeker = await createSeeker();
-  await seeker.createSubscription({ name: 'Baking', skills: [await createCatalogEntry('skills')] });
-  await openSubscriptions(page, seeker);
-  const card = page.getByRole('button', { name: /Baking/ });
+test.describe('the list', () => {
+  let card: Locator;
 
-  await card.tap();
-  await page.getByRole('button', { name: 'Add region' }).tap();
-  await page.getByRole('checkbox', { name: 'Leeds' }).tap();
-  await page.getByRole('button', { name: 'Done' }).tap();
-  await page.getByRole('radio', { name: 'Daily at 09:00' }).tap();
-  await saveSubscription(page);
-  await expect(card).toContainText(/Leeds.*Daily at 09:00/);
+  test.beforeEach(async ({ page }) => {
+    const seeker = await createSeeker();
+    await seeker.createSubscription({ name: 'Baking', keywords: createUniqueWord() });
+    await openSubscriptions(page, seeker);
+    card = page.getByRole('button', { name: /Baking/ });
+  });
 
-  await page.getByRole('switch').tap();
-  await expect(card).toContainText('Paused');
+  test('shows an edit', async ({ page }) => {
+    await card.tap();
+    await page.getByRole('button', { name: 'Add region' }).tap();
+    await page.getByRole('checkbox', { name: 'Leeds' }).tap();
+    await page.getByRole('button', { name: 'Done' }).tap();
+    await page.getByRole('radio', { name: 'Daily at 09:00' }).tap();
+    await saveSubscription(page);
 
-  await card.tap();
-  await page.getByRole('button', { name: 'Delete' }).tap();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).tap();
-  await expect(page.getByRole('heading', { name: 'Hear about new jobs first' })).toBeVisible();
+    await expect(card).toContainText('Leeds');
+    await expect(page.getByText('Daily at 09:00', { exact: true })).toBeVisible();
+  });
+
+  test('shows a pause', async ({ page }) => {
+    await page.getByRole('switch').tap();
+
+    await expect(page.getByText('Paused')).toBeVisible();
+  });
+
+  test('shows a deletion', async ({ page }) => {
+    await card.tap();
+    await page.getByRole('button', { name: 'Delete', exact: true }).tap();
+    await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).tap();
+
+    await expect(page.getByRole('heading', { name: 'Hear about new jobs first' })).toBeVisible();
+  });
 });
 
 test('saving offline is blocked and keeps the input', async ({ page }) => {

@@ -1,12 +1,13 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { lightTheme, sizes, spacing, useTheme, type ForegroundColor, type Tone } from '../theme';
+import { sizes, spacing, type ForegroundColor, type Tone } from '../theme';
 import { Card } from './Card';
 import { Divider } from './Divider';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { Toggle } from './Toggle';
 import { Touchable } from './Touchable';
 
 /** A card of rows with a divider between each pair. */
@@ -102,55 +103,23 @@ export function ListRow({
   );
 }
 
-export function Toggle({
-  label,
-  isOn,
-  onChange,
-  isDisabled,
-}: {
-  label: string;
-  isOn: boolean;
-  onChange: (isOn: boolean) => void;
-  isDisabled?: boolean;
-}): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <Switch
-      // The native switch ignores `aria-label`.
-      accessibilityLabel={label}
-      value={isOn}
-      onValueChange={onChange}
-      disabled={isDisabled}
-      trackColor={{ false: colors.muted, true: colors.accent }}
-      thumbColor={lightTheme.colors.surface}
-      style={styles.toggle}
-    />
-  );
-}
-
 export function SwitchRow({
   title,
   subtitle,
   icon,
-  tone,
   ...toggleProps
 }: {
   title: string;
   subtitle?: string;
   icon?: IconName;
-  tone?: Tone;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  isDisabled?: boolean;
 }): ReactElement {
   return (
-    <ListRow
-      title={title}
-      subtitle={subtitle}
-      icon={icon}
-      tone={tone}
-      control={<Toggle label={title} {...toggleProps} />}
-    />
+    <Toggle label={title} {...toggleProps}>
+      {icon && <IconTile icon={icon} />}
+      <RowText title={title} subtitle={subtitle} />
+    </Toggle>
   );
 }
 
@@ -190,6 +159,4 @@ const styles = StyleSheet.create({
   row: { minHeight: sizes.button, flexDirection: 'row', alignItems: 'center', gap: spacing.gap, paddingVertical: 10 },
   fill: { flex: 1 },
   value: { maxWidth: '45%' },
-  // The iOS default is `flex-start`, which overrides the row's `alignItems`.
-  toggle: { alignSelf: 'center' },
 });

@@ -2,6 +2,7 @@ import {
   createSubscription,
   deleteSubscription,
   followCompany,
+  getErrorCode,
   getFieldErrors,
   listSubscriptions,
   listSubscriptionsOptions,
@@ -90,10 +91,17 @@ export function useSaveSubscription(subscriptionId?: number): WriteMutation<Subs
   });
 }
 
-export function useDeleteSubscription(): WriteMutation<unknown, number> {
+async function deleteIfExists(subscriptionId: number): Promise<void> {
+  // A retry after a lost response gets 404.
+  await deleteSubscription({ path: { subscriptionId } }).catch((error: unknown) => {
+    if (getErrorCode(error) !== 'not_found') throw error;
+  });
+}
+
+export function useDeleteSubscription(): WriteMutation<void, number> {
   return useWriteMutation({
     action: 'delete this subscription',
-    mutationFn: (subscriptionId: number) => deleteSubscription({ path: { subscriptionId } }),
+    mutationFn: deleteIfExists,
     onSuccess: (_response, subscriptionId) =>
       updateCachedList((items) => items.filter(({ id }) => id !== subscriptionId)),
   });

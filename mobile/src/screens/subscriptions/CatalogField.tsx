@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { FieldGroup } from './FieldGroup';
 import { RemovableChip } from './RemovableChip';
 import { Button } from '../../components/Button';
 import { CatalogChips } from '../../components/CatalogChips';
 import { Chip, ChipGroup } from '../../components/Chip';
+import { FieldGroup } from '../../components/FieldGroup';
 import { Sheet } from '../../components/Sheet';
 import { useCatalog, type ListedCatalog } from '../../data/catalog';
 

@@ -10,13 +10,13 @@ import { useRequireSignIn } from '../../hooks/useRequireSignIn';
 
 export function FollowButton({ company }: { company: CompanyReference }): ReactElement {
   const isFollowing = useIsFollowing(company.id);
-  const follow = useSetFollowing(company.id, true);
-  const unfollow = useSetFollowing(company.id, false);
+  const followMutation = useSetFollowing(company.id, true);
+  const unfollowMutation = useSetFollowing(company.id, false);
   const requireSignIn = useRequireSignIn();
   const requestPushPermission = useRequestPushPermission();
 
   function followCompany(): void {
-    follow.mutate(undefined, {
+    followMutation.mutate(undefined, {
       onSuccess: () => {
         playSuccessHaptic();
         showToast({ tone: 'success', title: `Following ${company.name}`, message: 'We’ll tell you about new jobs.' });
@@ -27,7 +27,7 @@ export function FollowButton({ company }: { company: CompanyReference }): ReactE
 
   function unfollowCompany(): void {
     const action = { label: 'Undo', onPress: followCompany };
-    unfollow.mutate(undefined, {
+    unfollowMutation.mutate(undefined, {
       onSuccess: () => showToast({ tone: 'info', title: `Unfollowed ${company.name}`, action }),
     });
   }
@@ -42,7 +42,7 @@ export function FollowButton({ company }: { company: CompanyReference }): ReactE
       variant={isFollowing ? 'tonal' : 'primary'}
       icon={isFollowing ? 'checkmark' : 'notifications-outline'}
       label={isFollowing ? 'Following' : 'Follow'}
-      isBusy={follow.isPending || unfollow.isPending}
+      isBusy={followMutation.isPending || unfollowMutation.isPending}
       onPress={isFollowing ? unfollowCompany : signInAndFollow}
     />
   );

@@ -1,11 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { SubscriptionsParamList } from './routes';
 import { endSession, startSession } from '../../data/session';
 import { navigationRef } from '../../navigation/navigationRef';
 import { buildSubscription, getRequestBodies, mockSubscriptions } from '../../testing/alertFactories';
 import { createFakeServices } from '../../testing/fakeServices';
-import { pressControl } from '../../testing/interactions';
+import { enterText, pressControl } from '../../testing/interactions';
 import { api, renderApp, TEST_ACCOUNT } from '../../testing/renderApp';
 
 beforeEach(() => {
@@ -41,7 +41,7 @@ test('saves a company, a skill and a category from the one search field', async 
   await renderEditor();
 
   for (const name of ['company Powell Foods', 'skill Power BI', 'category Power and utilities']) {
-    fireEvent.changeText(screen.getByLabelText('Search companies, skills and categories'), 'pow');
+    await enterText('Search companies, skills and categories', 'pow');
     await pressControl(`Add ${name}`);
   }
   await pressControl('Save');
@@ -54,7 +54,7 @@ test('saves a company, a skill and a category from the one search field', async 
 
 test('saves a changed region, type and frequency', async () => {
   api.onPut('/subscriptions/1').reply(200, buildSubscription());
-  const services = await renderEditor({ subscriptionId: 1 });
+  await renderEditor({ subscriptionId: 1 });
 
   await pressControl('Remove SQL');
   await pressControl('Add region');
@@ -68,6 +68,15 @@ test('saves a changed region, type and frequency', async () => {
   expect(getRequestBodies('/subscriptions/1')).toMatchObject([
     { name: 'Data roles', skillIds: [], regionIds: ['leeds'], types: ['remote'], frequency: 'instant' },
   ]);
+});
+
+test('does not ask about discarding a saved edit', async () => {
+  const services = await renderEditor();
+  await pressControl('Remote', 'checkbox');
+
+  await pressControl('Save');
+
+  await waitForEditorToClose();
   expect(services.confirmAction).not.toHaveBeenCalled();
 });
 
@@ -105,7 +114,7 @@ test('requests the notification permission after saving, not before', async () =
 
 test('refuses a name over the limit', async () => {
   await renderEditor({ prefill: { keywords: 'python' } });
-  fireEvent.changeText(screen.getByLabelText('Name'), 'n'.repeat(41));
+  await enterText('Name', 'n'.repeat(41));
 
   await pressControl('Save');
 
@@ -146,11 +155,23 @@ test('deletes after a confirmation', async () => {
   expect(services.confirmAction).toHaveBeenCalledWith(expect.objectContaining({ title: 'Delete “Data roles”?' }));
 });
 
+test('a retry after a lost response completes a deletion', async () => {
+  api.onDelete('/subscriptions/1').networkErrorOnce();
+  api.onDelete('/subscriptions/1').replyOnce(404, { code: 'not_found' });
+  await renderEditor({ subscriptionId: 1 });
+  await pressControl('Delete');
+
+  await pressControl('Retry');
+
+  await waitForEditorToClose();
+  expect(screen.queryByText('Couldn’t delete this subscription')).toBeNull();
+});
+
 test('offers only companies for the follow list', async () => {
   mockSubscriptions([buildSubscription({ isFollowList: true })]);
   await renderEditor({ subscriptionId: 1 });
 
-  fireEvent.changeText(await screen.findByLabelText('Search companies'), 'pow');
+  await enterText('Search companies', 'pow');
 
   expect(await screen.findByRole('button', { name: /^Add / })).toHaveAccessibleName('Add company Powell Foods');
 });

@@ -21,8 +21,8 @@ export function SubscriptionEditorScreen(props: ScreenProps): ReactElement {
 
 function SubscriptionEditor({ navigation, route }: ScreenProps): ReactElement {
   const { subscriptionId, prefill } = route.params ?? {};
-  const subscriptions = useSubscriptions();
-  const listedSubscription = subscriptions.data?.items.find(({ id }) => id === subscriptionId);
+  const query = useSubscriptions();
+  const listedSubscription = query.data?.items.find(({ id }) => id === subscriptionId);
 
   // The form keeps its first copy, so that it stays mounted when a deletion or a 401 empties the cache.
   const [subscription, setSubscription] = useState(listedSubscription);
@@ -33,7 +33,7 @@ function SubscriptionEditor({ navigation, route }: ScreenProps): ReactElement {
   }
   return (
     <SignInGate action="edit this subscription">
-      <QueryView query={subscriptions} subject="this subscription">
+      <QueryView query={query} subject="this subscription">
         {() => (
           <ScrollScreen>
             <EmptyState

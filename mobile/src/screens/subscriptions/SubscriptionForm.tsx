@@ -10,13 +10,13 @@ import {
 import type { ReactElement } from 'react';
 
 import { CatalogField } from './CatalogField';
-import { FieldGroup } from './FieldGroup';
 import { MatchCount } from './MatchCount';
 import { TopicField } from './TopicField';
 import { useSubscriptionEditor } from './useSubscriptionEditor';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ChoiceChips, JOB_TYPE_CHOICES } from '../../components/ChoiceChips';
+import { FieldGroup } from '../../components/FieldGroup';
 import { FormScreen } from '../../components/FormScreen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { FieldError, FormTextField } from '../../components/TextField';

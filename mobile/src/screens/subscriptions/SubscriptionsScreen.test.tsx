@@ -11,14 +11,15 @@ async function renderSubscriptions(items: SubscriptionDetail[]) {
   await renderApp({ route: { name: 'Subscriptions' } });
 }
 
-async function switchOff() {
+async function pauseSubscription() {
   fireEvent(await screen.findByRole('switch', { name: 'Alerts for Data roles' }), 'valueChange', false);
 }
 
 test('shows the criteria and frequency of a subscription', async () => {
   await renderSubscriptions([buildSubscription({ types: ['remote'] })]);
 
-  expect(await screen.findByRole('button', { name: /Data roles/ })).toHaveTextContent(/SQL · Remote.*Daily at 09:00/);
+  expect(await screen.findByRole('button', { name: /Data roles/ })).toHaveTextContent(/SQL · Remote/);
+  expect(screen.getByText('Daily at 09:00')).toBeOnTheScreen();
 });
 
 test('opens the editor from the empty state', async () => {
@@ -32,7 +33,7 @@ test('opens the editor from the empty state', async () => {
 test('pauses a subscription with its switch', async () => {
   await renderSubscriptions([buildSubscription()]);
 
-  await switchOff();
+  await pauseSubscription();
 
   await waitFor(() =>
     expect(getRequestBodies('/subscriptions/1')).toMatchObject([{ active: false, skillIds: ['sql'] }]),
@@ -43,7 +44,7 @@ test('restores the switch when the request fails', async () => {
   api.onPut('/subscriptions/1').reply(503);
   await renderSubscriptions([buildSubscription()]);
 
-  await switchOff();
+  await pauseSubscription();
 
   expect(await screen.findByText('Couldn’t save this subscription')).toBeOnTheScreen();
   expect(await screen.findByRole('switch', { checked: true })).toBeOnTheScreen();
@@ -52,22 +53,27 @@ test('restores the switch when the request fails', async () => {
 test('blocks the switch while offline', async () => {
   await renderSubscriptions([buildSubscription()]);
   await screen.findByRole('switch');
-  act(() => setNetworkConnected(false));
+  await act(async () => setNetworkConnected(false));
 
-  await switchOff();
+  await pauseSubscription();
 
   expect(await screen.findByText('Connect to save this subscription.')).toBeOnTheScreen();
   expect(api.history.put).toEqual([]);
 });
 
-test.each([
-  ['ten subscriptions', false],
-  ['nine subscriptions and the follow list', true],
-])('with %s, offering a new one is %s', async (_description, isFollowList) => {
-  const items = Array.from({ length: 9 }, (_, index) => buildSubscription({ id: index + 2 }));
-  await renderSubscriptions([buildSubscription({ isFollowList }), ...items]);
-  await screen.findAllByRole('switch');
+describe('the limit of 10', () => {
+  const nineSubscriptions = Array.from({ length: 9 }, (_, index) => buildSubscription({ id: index + 2 }));
 
-  expect(screen.queryByRole('button', { name: 'New subscription' }) !== null).toBe(isFollowList);
-  expect(screen.queryByText(/up to 10 subscriptions/) === null).toBe(isFollowList);
+  test('replaces New subscription with an explanation', async () => {
+    await renderSubscriptions([buildSubscription(), ...nineSubscriptions]);
+
+    await screen.findByText(/up to 10 subscriptions/);
+    expect(screen.queryByRole('button', { name: 'New subscription' })).toBeNull();
+  });
+
+  test('does not count the follow list', async () => {
+    await renderSubscriptions([buildSubscription({ isFollowList: true }), ...nineSubscriptions]);
+
+    expect(await screen.findByRole('button', { name: 'New subscription' })).toBeOnTheScreen();
+  });
 });

@@ -59,11 +59,11 @@ function SubscriptionCards({
 }
 
 export function SubscriptionsScreen(): ReactElement {
-  const subscriptions = useSubscriptions();
+  const query = useSubscriptions();
   return (
     <SignInGate action="see your subscriptions">
-      <QueryView query={subscriptions} subject="your subscriptions" skeleton={<SkeletonCards count={3} />}>
-        {(list) => <SubscriptionCards list={list} onRefresh={subscriptions.refetch} />}
+      <QueryView query={query} subject="your subscriptions" skeleton={<SkeletonCards count={3} />}>
+        {(list) => <SubscriptionCards list={list} onRefresh={query.refetch} />}
       </QueryView>
     </SignInGate>
   );

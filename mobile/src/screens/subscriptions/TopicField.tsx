@@ -2,10 +2,10 @@ import { countCodePoints } from '@jobfinch/core/format';
 import { getTopicKey, type Topic } from '@jobfinch/core/subscriptions';
 import { useState, type ReactElement } from 'react';
 
-import { FieldGroup } from './FieldGroup';
 import { RemovableChip } from './RemovableChip';
 import { Banner } from '../../components/Banner';
 import { Chip, ChipGroup } from '../../components/Chip';
+import { FieldGroup } from '../../components/FieldGroup';
 import { playSelectionHaptic } from '../../components/haptics';
 import { SearchField } from '../../components/SearchField';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';

@@ -43,8 +43,8 @@ export function useSubscriptionEditor(
   const navigation = useAppNavigation();
   const { confirmAction } = useServices();
   const requestPushPermission = useRequestPushPermission();
-  const save = useSaveSubscription(subscription?.id);
-  const deletion = useDeleteSubscription();
+  const saveMutation = useSaveSubscription(subscription?.id);
+  const deleteMutation = useDeleteSubscription();
   const form = useForm<SubscriptionFormValues>({
     defaultValues: buildFormValues(subscription, prefill),
     // The schema's input fields are optional, but the form holds a value for each.
@@ -55,7 +55,7 @@ export function useSubscriptionEditor(
   const { data: regions = [] } = useCatalog('regions');
   const suggestedName = suggestName(values, [...industries, ...regions]);
 
-  const isFinished = save.isSuccess || deletion.isSuccess;
+  const isFinished = saveMutation.isSuccess || deleteMutation.isSuccess;
   useDiscardConfirmation(form.formState.isDirty && !isFinished);
   // Leaving in an effect lets the discard confirmation switch off first.
   useEffect(() => {
@@ -64,7 +64,7 @@ export function useSubscriptionEditor(
 
   function saveValues(validValues: SubscriptionFormValues): void {
     if (!hasCriteria(extractCriteria(validValues))) return;
-    save.mutate(buildSubscriptionInput(validValues, suggestedName), {
+    saveMutation.mutate(buildSubscriptionInput(validValues, suggestedName), {
       onSuccess: ({ active, frequency }) => {
         playSuccessHaptic();
         const message = active ? DELIVERY_MESSAGES[frequency] : 'It’s paused until you switch it on.';
@@ -85,14 +85,17 @@ export function useSubscriptionEditor(
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate(id);
+    if (isConfirmed) deleteMutation.mutate(id);
   }
 
   return {
     form,
     values,
     suggestedName,
-    saveAction: { onPress: form.handleSubmit(saveValues), isBusy: save.isPending || save.isSuccess },
-    deleteAction: subscription && { onPress: () => void confirmDeletion(subscription), isBusy: deletion.isPending },
+    saveAction: { onPress: form.handleSubmit(saveValues), isBusy: saveMutation.isPending || saveMutation.isSuccess },
+    deleteAction: subscription && {
+      onPress: () => void confirmDeletion(subscription),
+      isBusy: deleteMutation.isPending,
+    },
   };
 }

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../components/Text';
-import { spacing } from '../../theme';
+import { Text } from './Text';
+import { spacing } from '../theme';
 
 /** A visible label above controls that are not a `TextField`. */
 export function FieldGroup({ label, children }: { label: string; children: ReactNode }): ReactElement {
