@@ -1,27 +1,40 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '../../navigation/navigationRef';
+import { enterText, pressControl } from '../../testing/interactions';
 import { api, renderApp } from '../../testing/renderApp';
 
-function sendMessage(body: string) {
-  fireEvent.changeText(screen.getByLabelText('Message'), body);
-  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+async function sendMessage(body: string) {
+  await enterText('Message', body);
+  await pressControl('Send');
 }
 
 test('a sent message is confirmed with the reply address', async () => {
   api.onPost('/support').reply(201, { id: 1 });
   await renderApp({ route: { name: 'Contact' } });
 
-  sendMessage('Please add welding skills.');
+  await sendMessage('Please add welding skills.');
 
   expect(await screen.findByText('Thank you. We’ll reply to maya@example.com.')).toBeOnTheScreen();
+});
+
+test('a retry repeats the idempotency key', async () => {
+  api.onPost('/support').networkError();
+  await renderApp({ route: { name: 'Contact' } });
+  await sendMessage('Please add welding skills.');
+
+  await pressControl('Retry');
+
+  await waitFor(() => expect(api.history.post).toHaveLength(2));
+  const keys = new Set(api.history.post.map(({ headers }) => headers?.['Idempotency-Key']));
+  expect([...keys]).toEqual([expect.any(String)]);
 });
 
 test('the server’s refusal of the address appears beside that field', async () => {
   api.onPost('/support').reply(422, { code: 'invalid_input', fieldErrors: { email: 'not a valid email address' } });
   await renderApp({ route: { name: 'Contact' } });
 
-  sendMessage('Please add welding skills.');
+  await sendMessage('Please add welding skills.');
 
   expect(await screen.findByText('Enter an email address like name@example.com.')).toBeOnTheScreen();
 });
@@ -36,7 +49,7 @@ test('the route fills in the topic and the message', async () => {
 test('an unsent message stays unless the user agrees to discard it', async () => {
   const services = await renderApp({ route: { name: 'Contact' } });
   services.confirmAction.mockResolvedValue(false);
-  fireEvent.changeText(screen.getByLabelText('Message'), 'Half a');
+  await enterText('Message', 'Half a');
 
   await act(async () => navigationRef.goBack());
 

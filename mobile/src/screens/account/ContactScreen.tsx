@@ -9,16 +9,15 @@ import {
 } from '@jobfinch/core/api';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { EMAIL_INPUT_PROPS, emailSchema, INVALID_EMAIL_MESSAGE } from './emailField';
 import { Button } from '../../components/Button';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
+import { FieldGroup } from '../../components/FieldGroup';
 import { FormScreen } from '../../components/FormScreen';
 import { playSuccessHaptic } from '../../components/haptics';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { Text } from '../../components/Text';
 import { FormTextField } from '../../components/TextField';
 import { useAccount } from '../../data/account';
 import { useSendSupportMessage } from '../../data/support';
@@ -78,8 +77,7 @@ export function ContactScreen({ navigation, route }: RootScreenProps<'Contact'>)
     <FormScreen
       footer={<Button icon="paper-plane" label="Send" isBusy={sendMessage.isPending} onPress={submitMessage} />}
     >
-      <View>
-        <Text variant="label">Topic</Text>
+      <FieldGroup label="Topic">
         <ChipGroup label="Topic">
           {zSupportTopic.options.map((topic) => (
             <Chip
@@ -91,7 +89,7 @@ export function ContactScreen({ navigation, route }: RootScreenProps<'Contact'>)
             />
           ))}
         </ChipGroup>
-      </View>
+      </FieldGroup>
       <FormTextField
         control={control}
         name="body"
