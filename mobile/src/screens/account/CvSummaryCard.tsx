@@ -1,3 +1,4 @@
+import type { Cv } from '@jobfinch/core/api';
 import { isCvEmpty } from '@jobfinch/core/cv';
 import { joinFacts } from '@jobfinch/core/format';
 import type { ReactElement } from 'react';
@@ -11,20 +12,15 @@ import { Card } from '../../components/Card';
 import { CompletenessBar } from '../../components/CompletenessBar';
 import { formatNextStep } from '../../components/completenessItems';
 import { CreateCvPrompt } from '../../components/CreateCvPrompt';
-import { QueryPlaceholder } from '../../components/QueryView';
-import { SkeletonCards } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import type { CvQuery } from '../../data/cv';
 import { useImageSource } from '../../hooks/useImageSource';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../theme';
 
-export function CvSummaryCard({ query }: { query: CvQuery }): ReactElement {
+export function CvSummaryCard({ cv }: { cv: Cv }): ReactElement {
   const navigation = useAppNavigation();
-  const cv = query.data;
-  const photoSource = useImageSource(cv?.photoUrl);
+  const photoSource = useImageSource(cv.photoUrl);
 
-  if (!cv) return <QueryPlaceholder query={query} subject="your CV" skeleton={<SkeletonCards count={1} />} />;
   if (isCvEmpty(cv)) return <CreateCvPrompt />;
   const nextStep = formatNextStep(cv);
   return (

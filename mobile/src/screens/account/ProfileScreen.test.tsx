@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { editCv } from '../../data/cv';
 import { buildCv, EMPTY_CV } from '../../testing/cvFactories';
+import { pressControl } from '../../testing/interactions';
 import { setNetworkConnected } from '../../testing/networkMock';
 import { api, renderApp, TEST_TOKEN } from '../../testing/renderApp';
 
@@ -15,10 +16,20 @@ test('an empty CV shows the prompt to create one', async () => {
   expect(await screen.findByRole('heading', { name: 'Create your CV' })).toBeOnTheScreen();
 });
 
+test('the profile is marked as cached while offline', async () => {
+  api.onGet('/cv').reply(200, buildCv());
+  await renderApp({ route });
+  await screen.findByRole('button', { name: 'Edit CV' });
+
+  await act(async () => setNetworkConnected(false));
+
+  expect(await screen.findByText(/^Offline. Showing your profile/)).toBeOnTheScreen();
+});
+
 test('signing out revokes the token', async () => {
   await renderApp({ route });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await pressControl('Sign out');
 
   await waitFor(() =>
     expect(api.history.post).toMatchObject([
@@ -37,7 +48,7 @@ test('signing out with unsynced edits asks first', async () => {
     editCv((cv) => ({ ...cv, about: 'Unsynced' }));
   });
 
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Sign out' })));
+  await pressControl('Sign out');
 
   expect(services.confirmAction).toHaveBeenCalled();
   expect(services.tokenStorage.deleteToken).not.toHaveBeenCalled();

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { CvSummaryCard } from './CvSummaryCard';
+import { ProfileSkeleton } from './ProfileSkeleton';
 import { ListRow, RowGroup } from '../../components/ListRow';
+import { QueryPlaceholder, StaleDataBanner } from '../../components/QueryView';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { SkeletonCards } from '../../components/Skeleton';
 import { useCoverLetters } from '../../data/coverLetters';
 import { useCv } from '../../data/cv';
 import { invalidateTags } from '../../data/queryClient';
@@ -31,43 +32,41 @@ export function SeekerProfile(): ReactElement {
     if (isConfirmed) await signOut();
   }
 
+  const placeholder = <QueryPlaceholder query={cvQuery} subject="your CV" skeleton={<ProfileSkeleton />} />;
   // The card's height depends on the CV, so rows shown before it has loaded would move during a tap.
-  if (!cvQuery.data && cvQuery.fetchStatus === 'fetching') {
-    return (
-      <ScrollScreen>
-        <SkeletonCards />
-      </ScrollScreen>
-    );
-  }
+  if (!cvQuery.data && cvQuery.fetchStatus === 'fetching') return <ScrollScreen>{placeholder}</ScrollScreen>;
   return (
-    <ScrollScreen onRefresh={() => invalidateTags('cv', 'cover-letters', 'subscriptions')}>
-      <CvSummaryCard query={cvQuery} />
-      <RowGroup>
-        <ListRow
-          icon="mail"
-          title="Cover letters"
-          value={letterCount ? String(letterCount) : undefined}
-          onPress={() => navigation.navigate('CoverLetters')}
-        />
-        <ListRow
-          icon="notifications"
-          title="Subscriptions"
-          value={subscriptionCount ? String(subscriptionCount) : undefined}
-          onPress={() => navigation.navigate('Subscriptions')}
-        />
-        <ListRow icon="chatbubbles" title="Contact us" onPress={() => navigation.navigate('Contact')} />
-        <ListRow icon="settings" title="Settings" onPress={() => navigation.navigate('Settings')} />
-      </RowGroup>
-      <RowGroup>
-        <ListRow icon="log-out" tone="gray" title="Sign out" onPress={hasUnsyncedEdits ? confirmSignOut : signOut} />
-        <ListRow
-          icon="trash"
-          tone="red"
-          title="Delete account"
-          titleColor="red"
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
-      </RowGroup>
-    </ScrollScreen>
+    <>
+      <StaleDataBanner query={cvQuery} subject="your profile" />
+      <ScrollScreen onRefresh={() => invalidateTags('cv', 'cover-letters', 'subscriptions')}>
+        {cvQuery.data ? <CvSummaryCard cv={cvQuery.data} /> : placeholder}
+        <RowGroup>
+          <ListRow
+            icon="mail"
+            title="Cover letters"
+            value={letterCount ? String(letterCount) : undefined}
+            onPress={() => navigation.navigate('CoverLetters')}
+          />
+          <ListRow
+            icon="notifications"
+            title="Subscriptions"
+            value={subscriptionCount ? String(subscriptionCount) : undefined}
+            onPress={() => navigation.navigate('Subscriptions')}
+          />
+          <ListRow icon="chatbubbles" title="Contact us" onPress={() => navigation.navigate('Contact')} />
+          <ListRow icon="settings" title="Settings" onPress={() => navigation.navigate('Settings')} />
+        </RowGroup>
+        <RowGroup>
+          <ListRow icon="log-out" tone="gray" title="Sign out" onPress={hasUnsyncedEdits ? confirmSignOut : signOut} />
+          <ListRow
+            icon="trash"
+            tone="red"
+            title="Delete account"
+            titleColor="red"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </RowGroup>
+      </ScrollScreen>
+    </>
   );
 }
