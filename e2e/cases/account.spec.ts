@@ -1,11 +1,13 @@
 import type { Page } from '@playwright/test';
 
+import { dropNextResponse } from '../fixtures/lostResponse';
 import {
   createSeeker,
   createUniqueEmail,
   createUniqueWord,
   expect,
   getApiUrl,
+  holdRequests,
   openApp,
   SAMPLE_CV,
   signInWithEmail,
@@ -23,19 +25,61 @@ async function sendSupportMessage(page: Page, message: string, email: string) {
   await page.getByRole('button', { name: 'Send' }).tap();
 }
 
+async function deleteAccount(page: Page) {
+  await page.getByRole('button', { name: 'Delete account' }).tap();
+  await page.getByRole('button', { name: 'Delete my account' }).tap();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).tap();
+}
+
 test('acceptance 10: deleting the account signs out, and the next sign-in shows "Deletion pending"', async ({
   page,
 }) => {
   const seeker = await createSeeker();
   await openApp(page, { seeker, path: '/profile' });
 
-  await page.getByRole('button', { name: 'Delete account' }).tap();
-  await page.getByRole('button', { name: 'Delete my account' }).tap();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).tap();
+  await deleteAccount(page);
   await page.getByRole('button', { name: 'Sign in or register' }).tap();
   await signInWithEmail(page, seeker.email);
 
   await expect(page.getByRole('heading', { name: 'Deletion pending' })).toBeVisible();
+});
+
+test('a deletion whose response is lost is confirmed', async ({ page }) => {
+  await dropNextResponse(page, 'DELETE', '/me');
+  await openApp(page, { seeker: await createSeeker(), path: '/profile' });
+
+  await deleteAccount(page);
+
+  await expect(page.getByRole('alert')).toContainText('Your account will be deleted');
+  await expect(page.getByRole('button', { name: 'Sign in or register' })).toBeVisible();
+});
+
+test('a sign-in whose response is lost finishes with a new code', async ({ page }) => {
+  const email = createUniqueEmail();
+  await dropNextResponse(page, 'POST', '/auth/verify');
+  await openApp(page, { path: '/profile' });
+  await page.getByRole('button', { name: 'Sign in or register' }).tap();
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('button', { name: 'Email me a code' }).tap();
+  const codeField = page.getByRole('textbox', { name: 'Code' });
+  await codeField.fill(await waitForCode(email));
+
+  await page.getByRole('button', { name: 'Retry' }).tap();
+  await page.getByRole('button', { name: 'Send a new code', exact: true }).tap();
+  await expect(codeField).toBeEmpty();
+  await codeField.fill(await waitForCode(email));
+
+  await expect(page.getByRole('heading', { name: 'Create your CV' })).toBeVisible();
+});
+
+test('a tap on the title of a setting switches it', async ({ page }) => {
+  const seeker = await createSeeker();
+  await openApp(page, { seeker, path: '/profile' });
+  await page.getByRole('button', { name: 'Settings' }).tap();
+
+  await page.getByText('Email updates').tap();
+
+  await expect.poll(async () => (await seeker.api.get('/me')).data.emailUpdatesEnabled).toBe(false);
 });
 
 test('acceptance 11: a 5-character message gets the 10-character minimum', async ({ page }) => {
@@ -69,10 +113,12 @@ test('signing out leaves nothing personal in storage', async ({ page }) => {
 
 test('a revoked token opens Sign in', async ({ page }) => {
   const seeker = await createSeeker();
+  const releaseRequests = await holdRequests(page, '/');
   await openApp(page, { seeker });
+  await expect(page.getByRole('heading', { name: 'Jobs' })).toBeVisible();
   await seeker.api.post('/auth/signout');
 
-  await page.reload();
+  releaseRequests();
 
   await expect(page.getByRole('heading', { name: 'Sign in to continue' })).toBeVisible();
 });

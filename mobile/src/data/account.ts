@@ -1,8 +1,10 @@
 import {
   changeEmail,
   exportAccount,
+  getAccount,
   getAccountOptions,
   getAccountQueryKey,
+  getErrorCode,
   hasFieldErrors,
   restoreAccount,
   sendEmailChangeCode,
@@ -18,6 +20,9 @@ import { invalidateTags, queryClient } from './queryClient';
 import { useWriteMutation, type WriteMutation } from './useWriteMutation';
 import { useServices } from '../services';
 import { useSessionStore } from '../stores/session';
+
+// The archive holds every photo, and on Android the timeout covers the whole download.
+const EXPORT_TIMEOUT_MS = 120_000;
 
 function storeAccount(account: Account): void {
   // A response that arrives after sign-out must not restore the session.
@@ -79,10 +84,22 @@ export function useSendEmailChangeCode(): WriteMutation<unknown, string> {
   });
 }
 
+async function submitEmailChange(body: CodeVerification): Promise<{ data: Account }> {
+  try {
+    return await changeEmail({ body });
+  } catch (error) {
+    if (getErrorCode(error) !== 'code_expired') throw error;
+    // An earlier attempt whose response was lost can have consumed the code and changed the address.
+    const response = await getAccount();
+    if (response.data.email !== body.email.toLowerCase()) throw error;
+    return response;
+  }
+}
+
 export function useChangeEmail(): WriteMutation<void, CodeVerification> {
   return useWriteMutation({
     action: 'change your email',
-    mutationFn: async (body: CodeVerification) => storeAccountResponse(await changeEmail({ body })),
+    mutationFn: async (body: CodeVerification) => storeAccountResponse(await submitEmailChange(body)),
     // The CV document prints the address.
     onSuccess: () => void invalidateTags('cv'),
     errorMessages: { email_taken: 'Another Jobfinch account already uses this address.' },
@@ -95,7 +112,7 @@ export function useDownloadAccountData(): WriteMutation<void> {
   return useWriteMutation({
     action: 'download your data',
     mutationFn: async () => {
-      const { data } = await exportAccount({ responseType: 'arraybuffer' });
+      const { data } = await exportAccount({ responseType: 'arraybuffer', timeout: EXPORT_TIMEOUT_MS });
       // The generated type does not follow `responseType`.
       const content = data as unknown as ArrayBuffer;
       await shareFile({ fileName: 'Jobfinch data.zip', mimeType: 'application/zip', content });

@@ -1,5 +1,6 @@
 import {
   exchangeGoogleCode,
+  getErrorCode,
   hasFieldErrors,
   resendSignInCode,
   startSignIn,
@@ -27,8 +28,11 @@ export function useResendSignInCode(): WriteMutation<unknown, string> {
   });
 }
 
-/** With `googleExchange`, the code also links that Google account. */
-export function useVerifySignInCode(googleExchange?: GoogleCodeExchange): WriteMutation<void, CodeVerification> {
+/** With `googleExchange`, the code also links that Google account, and `onExchangeExpired` follows its refusal. */
+export function useVerifySignInCode(
+  googleExchange: GoogleCodeExchange | undefined,
+  onExchangeExpired: () => void,
+): WriteMutation<void, CodeVerification> {
   const services = useServices();
   return useWriteMutation({
     action: 'sign in',
@@ -38,7 +42,10 @@ export function useVerifySignInCode(googleExchange?: GoogleCodeExchange): WriteM
         : await verifySignInCode({ body: verification });
       await startSession(services, data);
     },
-    errorMessages: { google_code_invalid: 'That took too long. Start again with Google.' },
+    onError: (error) => {
+      if (getErrorCode(error) === 'google_code_invalid') onExchangeExpired();
+    },
+    errorMessages: { google_code_invalid: 'That sign-in has expired. Continue with Google again.' },
     isErrorHandled: hasFieldErrors,
   });
 }

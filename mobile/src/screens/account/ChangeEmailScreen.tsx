@@ -35,7 +35,7 @@ export function ChangeEmailScreen({ navigation }: RootScreenProps<'ChangeEmail'>
   return (
     <FormScreen hasButtonBelowField>
       <Introduction
-        picture={<IconTile icon="at" size={64} />}
+        image={<IconTile icon="at" size={64} />}
         title="Change your email"
         message={`You sign in with ${account?.email ?? 'your email'}, and employers you applied to see it. We’ll send a code to the new address.`}
       />

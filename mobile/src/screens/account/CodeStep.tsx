@@ -1,4 +1,11 @@
-import { getFieldErrors, getMaxLength, zCodeVerification, type CodeVerification } from '@jobfinch/core/api';
+import {
+  getErrorCode,
+  getFieldErrors,
+  getMaxLength,
+  isTransientError,
+  zCodeVerification,
+  type CodeVerification,
+} from '@jobfinch/core/api';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,35 +21,65 @@ import { fonts } from '../../theme';
 
 const CODE_LENGTH = getMaxLength(zCodeVerification.shape.code);
 
-/** The second step of proving an address: takes the mailed code, and submits it as soon as it is complete. */
-export function CodeStep({
-  email,
-  submitLabel,
-  verifyCode,
-  resendCode,
-  onVerified,
-  onChangeEmail,
-}: {
+const EXPIRED_MESSAGE = 'This code no longer works. Get a new one to continue.';
+const LOST_RESPONSE_MESSAGE = 'The connection dropped, and this code can’t be used twice. Get a new one to continue.';
+
+type CodeFormProps = {
   email: string;
   submitLabel: string;
   verifyCode: WriteMutation<void, CodeVerification>;
-  resendCode: WriteMutation<unknown, string>;
   onVerified?: () => void;
   onChangeEmail: () => void;
-}): ReactElement {
-  const [code, setCode] = useState('');
-  const [error, setError] = useState<string>();
+};
+
+/** The second step of proving an address: takes the mailed code, and starts afresh for each new one. */
+export function CodeStep({
+  resendCode,
+  ...formProps
+}: CodeFormProps & { resendCode: WriteMutation<unknown, string> }): ReactElement {
   const [resendCount, setResendCount] = useState(0);
+
+  function requestNewCode(): void {
+    resendCode.mutate(formProps.email, {
+      onSuccess: () => {
+        setResendCount(resendCount + 1);
+        showToast({ tone: 'success', title: 'New code sent', message: 'Earlier codes no longer work.' });
+      },
+    });
+  }
+
+  return <CodeForm key={resendCount} {...formProps} isResending={resendCode.isPending} onResend={requestNewCode} />;
+}
+
+/** Submits the code as soon as it is complete. */
+function CodeForm({
+  email,
+  submitLabel,
+  verifyCode,
+  onVerified,
+  onChangeEmail,
+  isResending,
+  onResend,
+}: CodeFormProps & { isResending: boolean; onResend: () => void }): ReactElement {
+  const [code, setCode] = useState('');
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const [isExpired, setIsExpired] = useState(false);
+  // The server consumes a correct code even if its response never arrives.
+  const [hasLostResponse, setHasLostResponse] = useState(false);
+  const expiredMessage = hasLostResponse ? LOST_RESPONSE_MESSAGE : EXPIRED_MESSAGE;
+
+  function showError(error: Error): void {
+    if (isTransientError(error)) setHasLostResponse(true);
+    setIsExpired(getErrorCode(error) === 'code_expired');
+    setErrorMessage(getFieldErrors(error).code);
+  }
 
   function submitCode(digits: string): void {
     if (digits.length < CODE_LENGTH) {
-      setError(`Enter all ${CODE_LENGTH} digits.`);
+      setErrorMessage(`Enter all ${CODE_LENGTH} digits.`);
       return;
     }
-    verifyCode.mutate(
-      { email, code: digits },
-      { onSuccess: onVerified, onError: (refusal) => setError(getFieldErrors(refusal).code) },
-    );
+    verifyCode.mutate({ email, code: digits }, { onSuccess: onVerified, onError: showError });
   }
 
   function changeCode(text: string): void {
@@ -50,24 +87,19 @@ export function CodeStep({
     const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
     if (digits === code) return;
     setCode(digits);
-    setError(undefined);
+    setErrorMessage(undefined);
     if (digits.length === CODE_LENGTH) submitCode(digits);
   }
 
-  function requestNewCode(): void {
-    resendCode.mutate(email, {
-      onSuccess: () => {
-        changeCode('');
-        setResendCount(resendCount + 1);
-        showToast({ tone: 'success', title: 'New code sent', message: 'Earlier codes no longer work.' });
-      },
-    });
-  }
-
+  const footer = isExpired ? (
+    <Button label="Send a new code" isBusy={isResending} onPress={onResend} />
+  ) : (
+    <Button label={submitLabel} isBusy={verifyCode.isPending} onPress={() => submitCode(code)} />
+  );
   return (
-    <FormScreen footer={<Button label={submitLabel} isBusy={verifyCode.isPending} onPress={() => submitCode(code)} />}>
+    <FormScreen footer={footer}>
       <Introduction
-        picture={<IconTile icon="mail-unread" size={64} />}
+        image={<IconTile icon="mail-unread" size={64} />}
         title="Check your email"
         message={`We sent a ${CODE_LENGTH}-digit code to ${email}.`}
       />
@@ -75,7 +107,7 @@ export function CodeStep({
         label="Code"
         value={code}
         onChangeText={changeCode}
-        error={error}
+        error={isExpired ? expiredMessage : errorMessage}
         hint="Not there? Look in your spam folder."
         autoFocus
         inputMode="numeric"
@@ -83,7 +115,7 @@ export function CodeStep({
         style={styles.code}
       />
       <View>
-        <ResendCodeButton key={resendCount} isBusy={resendCode.isPending} onPress={requestNewCode} />
+        {!isExpired && <ResendCodeButton isBusy={isResending} onPress={onResend} />}
         <Button variant="link" label="Use a different email" onPress={onChangeEmail} />
       </View>
     </FormScreen>

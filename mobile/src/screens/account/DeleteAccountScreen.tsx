@@ -7,13 +7,19 @@ import { ListRow, RowGroup } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { showToast } from '../../components/toast';
 import { useDownloadAccountData } from '../../data/account';
-import { useDeleteAccount } from '../../data/signOut';
+import { useDeleteAccount } from '../../data/deleteAccount';
+import { useRequireSignIn } from '../../hooks/useRequireSignIn';
 import type { RootScreenProps } from '../../navigation/types';
 import { useServices } from '../../services';
 
 export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccount'>): ReactElement {
   const { confirmAction } = useServices();
-  const deleteAccount = useDeleteAccount();
+  const requireSignIn = useRequireSignIn();
+  const deleteAccount = useDeleteAccount(() => {
+    // This also closes the Sign in screen that a 401 has opened.
+    navigation.popToTop();
+    showToast({ tone: 'info', title: 'Your account will be deleted', message: 'We’ve emailed you the details.' });
+  });
   const downloadData = useDownloadAccountData();
 
   async function confirmDeletion(): Promise<void> {
@@ -23,23 +29,31 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    deleteAccount.mutate(undefined, {
-      onSuccess: () => {
-        navigation.popToTop();
-        showToast({ tone: 'info', title: 'Your account will be deleted', message: 'We’ve emailed you the details.' });
-      },
-    });
+    if (isConfirmed) deleteAccount.mutate();
   }
 
   return (
     <ScrollScreen
       footer={
-        <Button variant="danger" label="Delete my account" isBusy={deleteAccount.isPending} onPress={confirmDeletion} />
+        <>
+          <Button
+            variant="link"
+            icon="download-outline"
+            label="Download my data first"
+            isBusy={downloadData.isPending}
+            onPress={downloadData.mutate}
+          />
+          <Button
+            variant="danger"
+            label="Delete my account"
+            isBusy={deleteAccount.isPending}
+            onPress={() => requireSignIn({ action: 'delete your account', resume: confirmDeletion })}
+          />
+        </>
       }
     >
       <Introduction
-        picture={<IconTile icon="trash" tone="red" size={64} />}
+        image={<IconTile icon="trash" tone="red" size={64} />}
         title="Delete your account"
         message="If you change your mind, sign in within 28 days and keep everything."
       />
@@ -63,13 +77,6 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
           subtitle="The job and status history of each application, without your name."
         />
       </RowGroup>
-      <Button
-        variant="link"
-        icon="download-outline"
-        label="Download my data first"
-        isBusy={downloadData.isPending}
-        onPress={downloadData.mutate}
-      />
     </ScrollScreen>
   );
 }

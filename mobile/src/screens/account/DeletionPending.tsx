@@ -5,6 +5,7 @@ import { Introduction } from './Introduction';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { IconTile } from '../../components/IconTile';
+import { ListRow, RowGroup } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useRestoreAccount } from '../../data/account';
 import { useSignOut } from '../../data/signOut';
@@ -13,7 +14,7 @@ export function DeletionPending({ purgeAt, onSignedOut }: { purgeAt: string; onS
   const restoreAccount = useRestoreAccount();
   const signOut = useSignOut();
 
-  function leaveAccount(): void {
+  function signOutAndNotify(): void {
     void signOut();
     onSignedOut?.();
   }
@@ -22,16 +23,30 @@ export function DeletionPending({ purgeAt, onSignedOut }: { purgeAt: string; onS
     <ScrollScreen
       footer={
         <ButtonRow>
-          <Button variant="secondary" label="Sign out" onPress={leaveAccount} />
+          <Button variant="secondary" label="Sign out" onPress={signOutAndNotify} />
           <Button label="Keep my account" isBusy={restoreAccount.isPending} onPress={restoreAccount.mutate} />
         </ButtonRow>
       }
     >
       <Introduction
-        picture={<IconTile icon="hourglass" tone="amber" size={64} />}
+        image={<IconTile icon="hourglass" tone="amber" size={64} />}
         title="Deletion pending"
-        message={`Your account will be deleted for good on ${format(purgeAt, 'd MMMM yyyy')}. Keep it, and your CV, applications and alerts come back as you left them.`}
+        message="You asked us to delete your account. It isn’t too late to keep it."
       />
+      <RowGroup>
+        <ListRow
+          icon="calendar"
+          tone="red"
+          title={format(purgeAt, 'd MMMM yyyy')}
+          subtitle="On this day your account is deleted for good."
+        />
+        <ListRow
+          icon="arrow-undo"
+          tone="green"
+          title="If you keep it"
+          subtitle="Your CV, applications and alerts come back as you left them."
+        />
+      </RowGroup>
     </ScrollScreen>
   );
 }

@@ -4,19 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
 
-/** The picture, title and explanation at the top of an account screen. */
+/** The image, title and explanation at the top of an account screen. */
 export function Introduction({
-  picture,
+  image,
   title,
   message,
 }: {
-  picture: ReactElement;
+  image: ReactElement;
   title: string;
   message: string;
 }): ReactElement {
   return (
     <View style={styles.introduction}>
-      {picture}
+      {image}
       <Text role="heading" variant="title" style={styles.title}>
         {title}
       </Text>

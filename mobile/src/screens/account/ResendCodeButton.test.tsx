@@ -4,13 +4,19 @@ import { ResendCodeButton } from './ResendCodeButton';
 
 jest.useFakeTimers();
 
-test.each([
-  [29, { name: 'Send a new code in 1 s', disabled: true }],
-  [30, { name: 'Send a new code', disabled: false }],
-])('after %i seconds the button is %j', (seconds, expected) => {
+function renderAfterSeconds(seconds: number) {
   render(<ResendCodeButton isBusy={false} onPress={jest.fn()} />);
-
   act(() => jest.advanceTimersByTime(seconds * 1000));
+}
 
-  expect(screen.getByRole('button', expected)).toBeOnTheScreen();
+test('the countdown still shows after 29 seconds', () => {
+  renderAfterSeconds(29);
+
+  expect(screen.getByText('You can get a new code in 1 s')).toBeOnTheScreen();
+});
+
+test('the button appears after 30 seconds', () => {
+  renderAfterSeconds(30);
+
+  expect(screen.getByRole('button', { name: 'Send a new code' })).toBeEnabled();
 });

@@ -1,10 +1,13 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { sizes } from '../../theme';
 
 const RESEND_DELAY_SECONDS = 30;
 
-/** Disabled for 30 seconds after it mounts. Change its `key` to restart the countdown. */
+/** A countdown replaces the button for 30 seconds after it mounts. */
 export function ResendCodeButton({ isBusy, onPress }: { isBusy: boolean; onPress: () => void }): ReactElement {
   const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_SECONDS);
 
@@ -15,13 +18,13 @@ export function ResendCodeButton({ isBusy, onPress }: { isBusy: boolean; onPress
     return () => clearInterval(timer);
   }, []);
 
+  if (remainingSeconds === 0)
+    return <Button variant="link" label="Send a new code" isBusy={isBusy} onPress={onPress} />;
   return (
-    <Button
-      variant="link"
-      label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'}
-      isDisabled={remainingSeconds > 0}
-      isBusy={isBusy}
-      onPress={onPress}
-    />
+    <View style={styles.countdown}>
+      <Text color="muted" align="center">{`You can get a new code in ${remainingSeconds} s`}</Text>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { minHeight: sizes.touchTarget, justifyContent: 'center' } });

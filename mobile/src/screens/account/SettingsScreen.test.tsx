@@ -30,7 +30,7 @@ test('the data export opens the share sheet', async () => {
   api.onGet('/me/export').reply(200, content);
   const services = await renderApp({ route });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Download my data' }));
+  await pressControl('Download my data');
 
   await waitFor(() =>
     expect(services.shareFile).toHaveBeenCalledWith({
@@ -41,10 +41,19 @@ test('the data export opens the share sheet', async () => {
   );
 });
 
+test('the data export has a timeout of two minutes', async () => {
+  api.onGet('/me/export').reply(200, new ArrayBuffer(4));
+  await renderApp({ route });
+
+  await pressControl('Download my data');
+
+  await waitFor(() => expect(api.history.get.find(({ url }) => url === '/me/export')?.timeout).toBe(120_000));
+});
+
 test('a guest can change the appearance', async () => {
   await renderApp({ route, account: null });
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+  await pressControl('Dark', 'radio');
 
   expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
 });

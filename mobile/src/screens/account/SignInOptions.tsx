@@ -38,9 +38,7 @@ export function SignInOptions({
   return (
     <FormScreen hasButtonBelowField>
       <Introduction
-        picture={
-          <Image source={require('../../../assets/logo.png')} accessibilityLabel="Jobfinch" style={styles.logo} />
-        }
+        image={<Image source={require('../../../assets/logo.png')} accessibilityLabel="Jobfinch" style={styles.logo} />}
         title={pendingAction ? `Sign in to ${pendingAction.action}` : 'Sign in to Jobfinch'}
         message="One CV, one tap to apply, and every answer in one place. New here? The same steps create your account."
       />

@@ -1,7 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getAuthProvidersQueryKey } from '@jobfinch/core/api';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { queryClient } from '../../data/queryClient';
 import { setPendingAction } from '../../stores/pendingAction';
-import { pressControl } from '../../testing/interactions';
+import { enterText, pressControl } from '../../testing/interactions';
 import { api, renderApp, TEST_ACCOUNT } from '../../testing/renderApp';
 
 jest.mock('expo-crypto', () => ({
@@ -11,6 +13,7 @@ jest.mock('expo-crypto', () => ({
 }));
 
 const SIGN_IN_RESULT = { token: 'new-token', user: TEST_ACCOUNT };
+const EXPIRED_CODE_ERROR = { code: 'code_expired', fieldErrors: { code: 'This code no longer works.' } };
 const resumeAction = jest.fn();
 
 function openSignIn() {
@@ -19,13 +22,14 @@ function openSignIn() {
   return renderApp({ account: null, route: { name: 'SignIn' } });
 }
 
-function submitEmail(email = TEST_ACCOUNT.email) {
-  fireEvent.changeText(screen.getByLabelText('Email'), email);
-  fireEvent.press(screen.getByRole('button', { name: 'Email me a code' }));
+async function submitEmail(email = TEST_ACCOUNT.email) {
+  await enterText('Email', email);
+  await pressControl('Email me a code');
 }
 
-async function enterCode(text = '123456') {
-  fireEvent.changeText(await screen.findByLabelText('Code'), text);
+async function submitEmailAndCode(code = '123456') {
+  await submitEmail();
+  await enterText('Code', code);
 }
 
 async function continueWithGoogle(resultUrl: string | null) {
@@ -40,7 +44,7 @@ async function continueWithGoogle(resultUrl: string | null) {
 test('a malformed address gets an error beside the field', async () => {
   await openSignIn();
 
-  submitEmail('maya');
+  await submitEmail('maya');
 
   expect(await screen.findByText('Enter an email address like name@example.com.')).toBeOnTheScreen();
 });
@@ -49,8 +53,7 @@ test('a pasted code is submitted without the text around it', async () => {
   api.onPost('/auth/verify', { email: TEST_ACCOUNT.email, code: '123456' }).reply(200, SIGN_IN_RESULT);
   const services = await openSignIn();
 
-  submitEmail();
-  await enterCode('123 456 is your Jobfinch code');
+  await submitEmailAndCode('123 456 is your Jobfinch code');
 
   await waitFor(() => expect(services.tokenStorage.writeToken).toHaveBeenCalledWith('new-token'));
 });
@@ -59,20 +62,40 @@ test('the pending action resumes once after sign-in', async () => {
   api.onPost('/auth/verify').reply(200, SIGN_IN_RESULT);
   await openSignIn();
 
-  submitEmail();
-  await enterCode();
+  await submitEmailAndCode();
 
   await waitFor(() => expect(resumeAction).toHaveBeenCalledTimes(1));
 });
 
-test('a refused code shows the reason beside the field', async () => {
-  api.onPost('/auth/verify').reply(422, { code: 'code_expired', fieldErrors: { code: 'This code no longer works.' } });
+test('a wrong code shows the reason beside the field', async () => {
+  api.onPost('/auth/verify').reply(422, { code: 'code_incorrect', fieldErrors: { code: 'That code isn’t right.' } });
   await openSignIn();
 
-  submitEmail();
-  await enterCode();
+  await submitEmailAndCode();
 
-  expect(await screen.findByText('This code no longer works.')).toBeOnTheScreen();
+  expect(await screen.findByText('That code isn’t right.')).toBeOnTheScreen();
+});
+
+test('an expired code can be replaced without the countdown', async () => {
+  api.onPost('/auth/verify').reply(422, EXPIRED_CODE_ERROR);
+  api.onPost('/auth/code').reply(202);
+  await openSignIn();
+  await submitEmailAndCode();
+
+  await pressControl('Send a new code');
+
+  await screen.findByText('New code sent');
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
+});
+
+test('a retry after a lost response explains why the code no longer works', async () => {
+  api.onPost('/auth/verify').networkErrorOnce().onPost('/auth/verify').replyOnce(422, EXPIRED_CODE_ERROR);
+  await openSignIn();
+  await submitEmailAndCode();
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText(/^The connection dropped/)).toBeOnTheScreen();
 });
 
 test('the Google button is hidden when Google is not configured', async () => {
@@ -80,6 +103,7 @@ test('the Google button is hidden when Google is not configured', async () => {
 
   await openSignIn();
 
+  await waitFor(() => expect(queryClient.getQueryData(getAuthProvidersQueryKey())).toBeDefined());
   expect(screen.queryByRole('button', { name: 'Continue with Google' })).toBeNull();
 });
 
@@ -96,17 +120,27 @@ test('a failed Google sign-in keeps the pending action', async () => {
   expect(screen.getByRole('heading', { name: 'Sign in to apply' })).toBeOnTheScreen();
 });
 
+test('an expired Google sign-in returns from the code to the Google button', async () => {
+  const unconfirmed = { email: TEST_ACCOUNT.email };
+  api.onPost('/auth/google').replyOnce(409, { code: 'email_code_required', unconfirmed });
+  api.onPost('/auth/google').replyOnce(422, { code: 'google_code_invalid' });
+  await continueWithGoogle('jobfinch://oauth?code=abc');
+
+  await enterText('Code', '123456');
+
+  expect(await screen.findByRole('button', { name: 'Continue with Google' })).toBeOnTheScreen();
+});
+
 test('an account whose deletion is pending resumes only after it is kept', async () => {
   const user = { ...TEST_ACCOUNT, deletionRequestedAt: '2027-01-01T12:00:00Z', purgeAt: '2027-01-29T12:00:00Z' };
   api.onPost('/auth/verify').reply(200, { ...SIGN_IN_RESULT, user });
   api.onPost('/me/restore').reply(200, TEST_ACCOUNT);
   await openSignIn();
-  submitEmail();
-  await enterCode();
+  await submitEmailAndCode();
 
-  const keepButton = await screen.findByRole('button', { name: 'Keep my account' });
+  await screen.findByRole('button', { name: 'Keep my account' });
   expect(resumeAction).not.toHaveBeenCalled();
-  fireEvent.press(keepButton);
+  await pressControl('Keep my account');
 
   await waitFor(() => expect(resumeAction).toHaveBeenCalled());
 });

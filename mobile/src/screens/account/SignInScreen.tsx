@@ -16,7 +16,8 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
   const [step, setStep] = useState<Step>({ name: 'options', email: '' });
   const purgeAt = useAccount()?.purgeAt;
   const isSignedIn = useIsSignedIn();
-  const verifyCode = useVerifySignInCode(step.exchange);
+  const showOptions = (): void => setStep({ name: 'options', email: step.email });
+  const verifyCode = useVerifySignInCode(step.exchange, showOptions);
   const resendCode = useResendSignInCode();
 
   useEffect(() => navigation.addListener('beforeRemove', () => setPendingAction(null)), [navigation]);
@@ -36,7 +37,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
         submitLabel="Sign in"
         verifyCode={verifyCode}
         resendCode={resendCode}
-        onChangeEmail={() => setStep({ name: 'options', email: step.email })}
+        onChangeEmail={showOptions}
       />
     );
   }
