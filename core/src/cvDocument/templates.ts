@@ -52,6 +52,7 @@ ${NARROW_SCREEN} {
   .entry { display: block; }
 }`;
 
+// On a phone, a name that does not fit beside the photo moves below it.
 const MODERN_CSS = `
 header { flex-direction: row-reverse; padding-bottom: 1.6rem; border-bottom: 2.5px solid #2553d6; }
 .photo { border-radius: 50%; }
@@ -63,9 +64,9 @@ h2::after { content: ''; flex: 1; border-top: 1px solid #dde2ee; }
 .skill { margin-bottom: 0.4rem; margin-inline-end: 0.15rem; padding: 0.2rem 0.75rem; border-radius: 1rem; }
 .skill { background: #e7edff; color: #1f47b8; font-size: 0.95rem; font-weight: 500; }
 ${NARROW_SCREEN} {
-  header { display: flow-root; padding-bottom: 1.2rem; }
-  .photo { float: right; margin-inline-start: 0.7rem; }
-  .photo:dir(rtl) { float: left; }
+  header { flex-wrap: wrap; align-items: flex-start; justify-content: flex-end; padding-bottom: 1.2rem; }
+  .identity { min-width: auto; max-width: 100%; overflow-wrap: break-word; }
+  .contact { max-width: 100%; }
 }`;
 
 const CLASSIC_CSS = `
@@ -103,8 +104,8 @@ ${NARROW_SCREEN} {
   .content { margin-inline-start: 0; }
 }`;
 
-const TEMPLATE_CSS: Record<CvTemplate, string> = { modern: MODERN_CSS, classic: CLASSIC_CSS, bold: BOLD_CSS };
+const CSS_BY_TEMPLATE: Record<CvTemplate, string> = { modern: MODERN_CSS, classic: CLASSIC_CSS, bold: BOLD_CSS };
 
 export function getTemplateCss(template: CvTemplate): string {
-  return BASE_CSS + TEMPLATE_CSS[template];
+  return BASE_CSS + CSS_BY_TEMPLATE[template];
 }
