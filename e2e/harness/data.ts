@@ -42,14 +42,6 @@ export async function createCatalogEntry(kind: catalogs.CatalogKind): Promise<st
   return name;
 }
 
-export function getCatalogId(kind: catalogs.CatalogKind, name: string): Promise<string> {
-  return catalogs.getCatalogId(getStackConfig(), kind, name);
-}
-
-export function listMail(recipient: string): Promise<inbox.Mail[]> {
-  return inbox.listMail(getStackConfig(), recipient);
-}
-
 export function waitForMail(recipient: string, pattern: RegExp): Promise<inbox.Mail> {
   return inbox.waitForMail(getStackConfig(), recipient, pattern);
 }

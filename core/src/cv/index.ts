@@ -5,5 +5,4 @@ export * from './forms';
 export * from './formState';
 export * from './importItems';
 export * from './labels';
-export type { CvProblem } from './problems';
 export * from './syncEngine';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { SaveStatus } from '../../components/SaveStatus';
+import { SyncIndicator } from '../../components/SyncIndicator';
 import { useHasUnsyncedCvEdits } from '../../data/cv';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCvDraft, useCvSyncStore } from '../../stores/cvDraft';
@@ -14,8 +14,8 @@ export function CvSaveStatus(): ReactElement | null {
   const isOnline = useIsOnline();
   const { failureCount, hasStorageError } = useCvSyncStore();
 
-  if (isRefused) return <SaveStatus status="notSaved" />;
-  if (isDirty && isOnline && failureCount === 0) return <SaveStatus status="saving" />;
-  if (isDirty || hasUnfinishedForms) return <SaveStatus status={hasStorageError ? 'notSaved' : 'savedLocally'} />;
-  return hasSavedCv ? <SaveStatus status="saved" /> : null;
+  if (isRefused) return <SyncIndicator status="notSaved" />;
+  if (isDirty && isOnline && failureCount === 0) return <SyncIndicator status="saving" />;
+  if (isDirty || hasUnfinishedForms) return <SyncIndicator status={hasStorageError ? 'notSaved' : 'savedLocally'} />;
+  return hasSavedCv ? <SyncIndicator status="saved" /> : null;
 }

@@ -10,7 +10,6 @@ import { CreateCvPrompt } from '../../components/CreateCvPrompt';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useCv } from '../../data/cv';
 import { setCvTemplate, useCvTemplateStore } from '../../stores/cvTemplate';
 import { spacing } from '../../theme';
 import { CvLoader } from '../cv/CvLoader';

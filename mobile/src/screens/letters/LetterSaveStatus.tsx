@@ -1,7 +1,7 @@
 import { isWithinLetterLimits } from '@jobfinch/core/letters';
 import type { ReactElement } from 'react';
 
-import { SaveStatus } from '../../components/SaveStatus';
+import { SyncIndicator } from '../../components/SyncIndicator';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLetterDraft, useLetterSyncStore } from '../../stores/letterDrafts';
 
@@ -11,7 +11,7 @@ export function LetterSaveStatus({ draftKey }: { draftKey: string }): ReactEleme
   const { failureCount, hasStorageError } = useLetterSyncStore();
 
   if (!draft) return null;
-  if (!draft.isDirty) return <SaveStatus status="saved" />;
-  if (isOnline && failureCount === 0 && isWithinLetterLimits(draft.content)) return <SaveStatus status="saving" />;
-  return <SaveStatus status={hasStorageError ? 'notSaved' : 'savedLocally'} />;
+  if (!draft.isDirty) return <SyncIndicator status="saved" />;
+  if (isOnline && failureCount === 0 && isWithinLetterLimits(draft.content)) return <SyncIndicator status="saving" />;
+  return <SyncIndicator status={hasStorageError ? 'notSaved' : 'savedLocally'} />;
 }

@@ -3,8 +3,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MonthPicker, YearPicker } from './calendarPickers';
-import { SelectField } from './SelectField';
+import { MonthGrid, YearGrid } from './calendarGrids';
+import { PickerField } from './PickerField';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { spacing } from '../../../theme';
@@ -36,7 +36,7 @@ export function DateField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name, rules: { deps: dependentName } });
   const { fontScale } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
-  const Picker = unit === 'month' ? MonthPicker : YearPicker;
+  const Grid = unit === 'month' ? MonthGrid : YearGrid;
   const valueText = field.value && (unit === 'month' ? formatMonth(field.value, 'short') : String(field.value));
 
   function selectValue(value: string | number | null): void {
@@ -47,7 +47,7 @@ export function DateField<Values extends FieldValues>({
 
   return (
     <View style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>
-      <SelectField
+      <PickerField
         label={label}
         value={(!isDisabled && valueText) || undefined}
         placeholder={placeholder}
@@ -62,7 +62,7 @@ export function DateField<Values extends FieldValues>({
         onClose={() => setIsOpen(false)}
         footer={clearLabel && <Button variant="secondary" label={clearLabel} onPress={() => selectValue(null)} />}
       >
-        <Picker value={field.value} onSelect={selectValue} />
+        <Grid value={field.value} onSelect={selectValue} />
       </Sheet>
     </View>
   );

@@ -3,7 +3,7 @@ import { foldText } from '@jobfinch/core/format';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
-import { SelectField } from './SelectField';
+import { PickerField } from './PickerField';
 import { Button } from '../../../components/Button';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { QueryPlaceholder } from '../../../components/QueryView';
@@ -31,7 +31,7 @@ export function IndustryField({ control }: { control: Control<Experience> }): Re
 
   return (
     <>
-      <SelectField
+      <PickerField
         label="Industry"
         value={field.value?.name}
         placeholder="Optional"

@@ -15,7 +15,7 @@ const STATUS_APPEARANCES = {
 type SaveState = keyof typeof STATUS_APPEARANCES;
 
 /** The autosave indicator, for a screen's `headerRight`. */
-export function SaveStatus({ status }: { status: SaveState }): ReactElement {
+export function SyncIndicator({ status }: { status: SaveState }): ReactElement {
   const { label, icon, color } = STATUS_APPEARANCES[status];
   return (
     <View accessible role="status" aria-label={label} style={styles.status}>

@@ -8,7 +8,7 @@ import { Touchable } from '../../../components/Touchable';
 import { createStyles, radius, sizes, spacing } from '../../../theme';
 
 /** A labelled button in the shape of a text field, which opens a picker. */
-export function SelectField({
+export function PickerField({
   label,
   value,
   placeholder,

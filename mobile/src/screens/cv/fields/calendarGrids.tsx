@@ -9,14 +9,14 @@ import { Text } from '../../../components/Text';
 const YEARS_PER_PAGE = 12;
 const MONTH_LABELS = Array.from({ length: 12 }, (_, index) => getMonthName(index + 1, 'short'));
 
-type PickerProps<Value> = { value: Value | null; onSelect: (value: Value) => void };
+type GridProps<Value> = { value: Value | null; onSelect: (value: Value) => void };
 
 function isValidYear(year: number): boolean {
   return zEducationInput.shape.start.safeParse(year).success;
 }
 
 /** Pages of years, aligned so that one page ends with the current year. */
-export function YearPicker({ value, onSelect }: PickerProps<number>): ReactElement {
+export function YearGrid({ value, onSelect }: GridProps<number>): ReactElement {
   const [lastYear, setLastYear] = useState(() => {
     const currentYear = new Date().getFullYear();
     return currentYear + Math.ceil(((value ?? currentYear) - currentYear) / YEARS_PER_PAGE) * YEARS_PER_PAGE;
@@ -44,14 +44,14 @@ export function YearPicker({ value, onSelect }: PickerProps<number>): ReactEleme
 }
 
 /** Picks a `YYYY-MM` value: the year, then its month. The platforms' own pickers require a day. */
-export function MonthPicker({ value, onSelect }: PickerProps<string>): ReactElement {
+export function MonthGrid({ value, onSelect }: GridProps<string>): ReactElement {
   const selected = value ? parseCalendarDate(value) : undefined;
   const [year, setYear] = useState(selected?.year ?? null);
   const [isChoosingYear, setIsChoosingYear] = useState(false);
 
   if (year === null || isChoosingYear) {
     return (
-      <YearPicker
+      <YearGrid
         value={year}
         onSelect={(newYear) => {
           setYear(newYear);
