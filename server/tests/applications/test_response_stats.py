@@ -57,6 +57,13 @@ def test_median_is_the_middle_response_time(job, read_stats, day_counts, expecte
     assert read_stats()["medianResponseDays"] == expected_median
 
 
+def test_only_the_newest_1000_applications_count(job, read_stats):
+    insert_past_applications(job, 1, age_days=60)
+    insert_past_applications(job, 1000, response_days=2)
+
+    assert read_stats()["responseRate"] == 1
+
+
 def test_viewed_is_not_an_answer(client, seeker, employer, application):
     post_status(client, employer, application, "viewed")
 
