@@ -1,9 +1,8 @@
-from collections.abc import Sequence
 from typing import Any
 
 from sqlalchemy import delete
 from sqlalchemy.dialects.mysql import insert
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from jobfinch.accounts.models import User
 from jobfinch.catalog.models import Industry, Skill
@@ -15,11 +14,10 @@ from jobfinch.cv.completeness import (
     compute_completeness,
     find_missing_items,
 )
-from jobfinch.cv.models import CvEducation, CvExperience, CvListItem, CvRecord, CvSkill
+from jobfinch.cv.models import CvRecord
 from jobfinch.cv.schemas import Cv, CvInput, CvSection, CvSnapshot
 from jobfinch.errors import ConflictError
 from jobfinch.images.models import build_image_path
-from jobfinch.schemas import Schema
 
 
 def get_cv(session: Session, user: User) -> Cv:
@@ -36,17 +34,13 @@ def save_cv(session: Session, user: User, body: CvInput) -> Cv:
     if body.version != record.version:
         message = f"version {body.version} is stale; the current version is {record.version}"
         raise ConflictError("cv_version_conflict", message, cv=build_cv(record, user))
-    validate_references(session, body)
+    validate_new_references(session, record, body)
 
-    skill_ids = list(dict.fromkeys(body.skill_ids))
-    # Most saves edit only text, and each skill row costs a write to another index page.
-    if skill_ids != [item.skill_id for item in record.skills]:
-        # Each insert locks its skill. A catalog import locks skills in id order too, so the two cannot deadlock.
-        skill_rows = [{"position": skill_ids.index(skill_id), "skill_id": skill_id} for skill_id in sorted(skill_ids)]
-        replace_list_rows(session, user, CvSkill, skill_rows)
-        session.expire(record, ["skills"])
-    replace_list_rows(session, user, CvExperience, build_entry_rows(body.experiences))
-    replace_list_rows(session, user, CvEducation, build_entry_rows(body.educations))
+    replace_list(
+        session, record, CvRecord.skills, [{"skill_id": skill_id} for skill_id in dict.fromkeys(body.skill_ids)]
+    )
+    replace_list(session, record, CvRecord.experiences, [dict(entry) for entry in body.experiences])
+    replace_list(session, record, CvRecord.educations, [dict(entry) for entry in body.educations])
     record.full_name = body.full_name
     record.headline = body.headline
     record.phone = body.phone
@@ -55,35 +49,44 @@ def save_cv(session: Session, user: User, body: CvInput) -> Cv:
     record.languages = [language.model_dump() for language in body.languages]
     record.section_order = list(body.section_order)
     increment_version(record)
-    session.expire(record, ["experiences", "educations"])
     return build_cv(record, user)
 
 
-def build_entry_rows(entries: Sequence[Schema]) -> list[dict[str, Any]]:
-    return [{"position": index, **dict(entry)} for index, entry in enumerate(entries)]
+def replace_list(
+    session: Session, record: CvRecord, relationship: InstrumentedAttribute[Any], items: list[dict[str, Any]]
+) -> None:
+    """Store `items` with two statements, where assigning to `relationship` would use one for each row."""
+    stored_items = getattr(record, relationship.key)
+    column_names = items[0].keys() if items else []
+    if items == [{name: getattr(item, name) for name in column_names} for item in stored_items]:
+        return
+    model = relationship.property.mapper.class_
+    session.execute(delete(model).filter_by(user_id=record.user_id))
+    if rows := [{"user_id": record.user_id, "position": index, **item} for index, item in enumerate(items)]:
+        # Each insert locks its skill. A catalog import locks skills in id order too, so the two cannot deadlock.
+        session.connection().execute(insert(model), sorted(rows, key=lambda row: row.get("skill_id", "")))
+    session.expire(record, [relationship.key])
 
 
-def replace_list_rows(session: Session, user: User, model: type[CvListItem], rows: list[dict[str, Any]]) -> None:
-    """Use two statements, where assigning to the relationship would use one for each row."""
-    session.execute(delete(model).filter_by(user_id=user.id))
-    if rows:
-        session.connection().execute(insert(model), [{"user_id": user.id, **row} for row in rows])
-
-
-def validate_references(session: Session, body: CvInput) -> None:
+def validate_new_references(session: Session, record: CvRecord, body: CvInput) -> None:
+    """The ids that `record` already has need no query, because foreign keys keep them valid."""
+    stored_skill_ids = {item.skill_id for item in record.skills}
+    stored_industry_ids = {experience.industry_id for experience in record.experiences}
     references: dict[str, CatalogReference] = {}
     for index, skill_id in enumerate(body.skill_ids):
-        references[f"skillIds.{index}"] = (Skill, [skill_id])
+        references[f"skillIds.{index}"] = (Skill, {skill_id} - stored_skill_ids)
     for index, experience in enumerate(body.experiences):
-        references[f"experiences.{index}.industryId"] = (Industry, [experience.industry_id])
+        references[f"experiences.{index}.industryId"] = (Industry, {experience.industry_id} - stored_industry_ids)
     validate_catalog_ids(session, references)
 
 
 def lock_cv(session: Session, user: User) -> CvRecord:
     """Return the row of `user`'s CV, locked until the transaction ends, and create it if needed."""
-    # The upsert takes the exclusive row lock, whether or not the row existed.
+    if record := session.get(CvRecord, user.id, with_for_update=True, populate_existing=True):
+        return record
+    # The upsert takes the exclusive row lock, even if a concurrent request has just created the row.
     session.execute(insert(CvRecord).values(build_empty_columns(user)).on_duplicate_key_update(user_id=user.id))
-    return session.get_one(CvRecord, user.id, populate_existing=True)
+    return session.get_one(CvRecord, user.id)
 
 
 def increment_version(record: CvRecord) -> None:
