@@ -23,14 +23,23 @@ REFERENCE_FIELDS: list[tuple[str, str, type[Company] | type[CatalogEntry]]] = [
 ]
 
 
-def load_records(session: Session, model: type[Company] | type[CatalogEntry], ids: list[Any]) -> dict[Any, Any]:
-    return dict(session.execute(select(model.id, model).where(model.id.in_(ids))).all()) if ids else {}
+# The records of each ids field, by id.
+References = dict[str, dict[Any, Any]]
 
 
-def validate_references(session: Session, criteria: SubscriptionCriteria) -> None:
+def load_references(session: Session, subscriptions: Sequence[Subscription | SubscriptionCriteria]) -> References:
+    references: References = {}
     for ids_field, _records_field, model in REFERENCE_FIELDS:
-        ids = getattr(criteria, ids_field)
-        if unknown_ids := sorted(ids - load_records(session, model, ids).keys()):
+        ids = [record_id for subscription in subscriptions for record_id in getattr(subscription, ids_field)]
+        references[ids_field] = (
+            dict(session.execute(select(model.id, model).where(model.id.in_(ids))).all()) if ids else {}
+        )
+    return references
+
+
+def validate_references(criteria: SubscriptionCriteria, references: References) -> None:
+    for ids_field, records in references.items():
+        if unknown_ids := sorted(getattr(criteria, ids_field) - records.keys()):
             raise InvalidInputError(
                 "unknown_id",
                 f"{to_camel(ids_field)} holds unknown ids: {unknown_ids}",
@@ -38,14 +47,13 @@ def validate_references(session: Session, criteria: SubscriptionCriteria) -> Non
             )
 
 
+def build_subscription_detail(subscription: Subscription, references: References) -> SubscriptionDetail:
+    detail = dict(SubscriptionRecord.model_validate(subscription))
+    for ids_field, records_field, _model in REFERENCE_FIELDS:
+        detail[records_field] = [references[ids_field][record_id] for record_id in detail[ids_field]]
+    return SubscriptionDetail.model_validate(detail)
+
+
 def describe_subscriptions(session: Session, subscriptions: Sequence[Subscription]) -> list[SubscriptionDetail]:
-    details = [dict(SubscriptionRecord.model_validate(subscription)) for subscription in subscriptions]
-    for ids_field, records_field, model in REFERENCE_FIELDS:
-        records = load_records(session, model, [record_id for detail in details for record_id in detail[ids_field]])
-        for detail in details:
-            detail[records_field] = [records[record_id] for record_id in detail[ids_field]]
-    return [SubscriptionDetail.model_validate(detail) for detail in details]
-
-
-def describe_subscription(session: Session, subscription: Subscription) -> SubscriptionDetail:
-    return describe_subscriptions(session, [subscription])[0]
+    references = load_references(session, subscriptions)
+    return [build_subscription_detail(subscription, references) for subscription in subscriptions]

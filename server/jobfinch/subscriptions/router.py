@@ -6,7 +6,7 @@ from jobfinch.auth.dependencies import CurrentUser
 from jobfinch.companies.dependencies import CompanyId
 from jobfinch.database import DatabaseSession
 from jobfinch.subscriptions.follows import add_followed_company, remove_followed_company
-from jobfinch.subscriptions.references import describe_subscription, describe_subscriptions
+from jobfinch.subscriptions.references import describe_subscriptions
 from jobfinch.subscriptions.schemas import SubscriptionDetail, SubscriptionInput, SubscriptionList, SubscriptionTopics
 from jobfinch.subscriptions.service import (
     MAX_SUBSCRIPTION_COUNT,
@@ -32,7 +32,7 @@ def list_subscriptions(session: DatabaseSession, user: CurrentUser) -> Subscript
 
 @router.post("", status_code=201)
 def create_subscription(body: SubscriptionInput, session: DatabaseSession, user: CurrentUser) -> SubscriptionDetail:
-    return describe_subscription(session, add_subscription(session, user, body))
+    return add_subscription(session, user, body)
 
 
 @router.get("/topics")
@@ -56,14 +56,14 @@ def unfollow_company(company_id: CompanyId, session: DatabaseSession, user: Curr
 def get_subscription(
     subscription_id: SubscriptionId, session: DatabaseSession, user: CurrentUser
 ) -> SubscriptionDetail:
-    return describe_subscription(session, get_own_subscription(session, user, subscription_id))
+    return describe_subscriptions(session, [get_own_subscription(session, user, subscription_id)])[0]
 
 
 @router.put("/{subscriptionId}")
 def update_subscription(
     subscription_id: SubscriptionId, body: SubscriptionInput, session: DatabaseSession, user: CurrentUser
 ) -> SubscriptionDetail:
-    return describe_subscription(session, replace_subscription(session, user, subscription_id, body))
+    return replace_subscription(session, user, subscription_id, body)
 
 
 @router.delete("/{subscriptionId}", status_code=204)

@@ -8,8 +8,13 @@ from jobfinch.accounts.service import lock_user
 from jobfinch.errors import InvalidInputError, NotFoundError
 from jobfinch.subscriptions.criteria import index_criteria, list_criterion_groups
 from jobfinch.subscriptions.models import CriterionKind, Subscription
-from jobfinch.subscriptions.references import validate_references
-from jobfinch.subscriptions.schemas import SubscriptionInput
+from jobfinch.subscriptions.references import (
+    References,
+    build_subscription_detail,
+    load_references,
+    validate_references,
+)
+from jobfinch.subscriptions.schemas import SubscriptionDetail, SubscriptionInput
 
 MAX_SUBSCRIPTION_COUNT = 10
 
@@ -29,7 +34,7 @@ def get_own_subscription(session: Session, user: User, subscription_id: int) -> 
     return subscription
 
 
-def validate_criteria(session: Session, body: SubscriptionInput, *, is_follow_list: bool) -> None:
+def validate_criteria(body: SubscriptionInput, references: References, *, is_follow_list: bool) -> None:
     kinds = [group.kind for group in list_criterion_groups(body)]
     if body.keywords and CriterionKind.KEYWORD not in kinds:
         raise InvalidInputError(
@@ -43,11 +48,12 @@ def validate_criteria(session: Session, body: SubscriptionInput, *, is_follow_li
         )
     if is_follow_list and kinds != [CriterionKind.COMPANY]:
         raise InvalidInputError("invalid_follow_list", "The follow list accepts no criteria other than companyIds")
-    validate_references(session, body)
+    validate_references(body, references)
 
 
-def add_subscription(session: Session, user: User, body: SubscriptionInput) -> Subscription:
-    validate_criteria(session, body, is_follow_list=False)
+def add_subscription(session: Session, user: User, body: SubscriptionInput) -> SubscriptionDetail:
+    references = load_references(session, [body])
+    validate_criteria(body, references, is_follow_list=False)
     lock_user(session, user)
     if sum(not item.is_follow_list for item in list_user_subscriptions(session, user)) >= MAX_SUBSCRIPTION_COUNT:
         raise InvalidInputError("subscription_limit", f"A user can have at most {MAX_SUBSCRIPTION_COUNT} subscriptions")
@@ -55,17 +61,20 @@ def add_subscription(session: Session, user: User, body: SubscriptionInput) -> S
     index_criteria(subscription)
     session.add(subscription)
     session.flush()
-    return subscription
+    return build_subscription_detail(subscription, references)
 
 
-def replace_subscription(session: Session, user: User, subscription_id: int, body: SubscriptionInput) -> Subscription:
+def replace_subscription(
+    session: Session, user: User, subscription_id: int, body: SubscriptionInput
+) -> SubscriptionDetail:
     lock_user(session, user)
     subscription = get_own_subscription(session, user, subscription_id)
-    validate_criteria(session, body, is_follow_list=subscription.is_follow_list)
+    references = load_references(session, [body])
+    validate_criteria(body, references, is_follow_list=subscription.is_follow_list)
     for field_name, value in body:
         setattr(subscription, field_name, value)
     index_criteria(subscription)
-    return subscription
+    return build_subscription_detail(subscription, references)
 
 
 def remove_subscription(session: Session, user: User, subscription_id: int) -> None:
