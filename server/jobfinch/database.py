@@ -26,6 +26,8 @@ engine = create_engine(
     isolation_level="READ COMMITTED",
     pool_size=POOL_SIZE,
     pool_pre_ping=True,
+    # A session always ends its transaction, so the pool's own rollback would only add a round trip.
+    pool_reset_on_return=None,
     # Parameters hold personal data, which must stay out of logged exceptions.
     hide_parameters=True,
 )

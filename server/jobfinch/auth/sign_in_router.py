@@ -6,7 +6,7 @@ from jobfinch.auth.codes import consume_code, send_code
 from jobfinch.auth.dependencies import CurrentToken
 from jobfinch.auth.models import CodePurpose
 from jobfinch.auth.schemas import CodeRequest, CodeVerification, SignInResult
-from jobfinch.auth.tokens import issue_token, revoke_token
+from jobfinch.auth.tokens import issue_token, revoke_tokens
 from jobfinch.database import DatabaseSession
 from jobfinch.rate_limits.dependencies import ClientAddress
 
@@ -33,4 +33,4 @@ def verify_sign_in_code(
 @router.post("/signout", status_code=204)
 def sign_out(session: DatabaseSession, token: CurrentToken) -> None:
     """Revoke the request's token. The user's other devices stay signed in."""
-    revoke_token(session, token.id)
+    revoke_tokens(session, [token.id])

@@ -1,9 +1,11 @@
 """Issues, checks and revokes bearer tokens."""
 
+from collections.abc import Sequence
 from datetime import timedelta
+from functools import partial
 
 import jwt
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from jobfinch.accounts.models import User
@@ -19,6 +21,8 @@ JWT_ALGORITHM = "HS256"
 JWT_KEY = jwt.Key.load(get_settings().secret_key.get_secret_value(), JWT_ALGORITHM)
 # Each message is the id of a revoked token, so that any API process can close that token's WebSockets.
 REVOKED_TOKENS_CHANNEL = get_channel_name("revoked-tokens")
+# Built once, because nearly every request runs it.
+SELECT_TOKEN = select(AccessToken).where(AccessToken.id == bindparam("token_id"))
 
 
 def issue_token(session: Session, user: User) -> str:
@@ -34,17 +38,17 @@ def authenticate_token(session: Session, token: str) -> AccessToken:
         claims = jwt.decode(token, JWT_KEY, [JWT_ALGORITHM], options={"require": ["sub", "jti", "exp"]})
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("The bearer token is invalid or expired") from error
-    access_token = session.get(AccessToken, claims["jti"])
+    access_token = session.scalar(SELECT_TOKEN, {"token_id": claims["jti"]})
     if access_token is None:
         raise UnauthorizedError("The bearer token was revoked")
     return access_token
 
 
-def revoke_token(session: Session, token_id: str) -> None:
-    session.execute(delete(AccessToken).where(AccessToken.id == token_id))
-    run_after_commit(session, lambda: redis_client.publish(REVOKED_TOKENS_CHANNEL, token_id))
+def revoke_tokens(session: Session, token_ids: Sequence[str]) -> None:
+    session.execute(delete(AccessToken).where(AccessToken.id.in_(token_ids)))
+    for token_id in token_ids:
+        run_after_commit(session, partial(redis_client.publish, REVOKED_TOKENS_CHANNEL, token_id))
 
 
 def revoke_all_tokens(session: Session, user: User) -> None:
-    for token_id in session.scalars(select(AccessToken.id).where(AccessToken.user_id == user.id)).all():
-        revoke_token(session, token_id)
+    revoke_tokens(session, session.scalars(select(AccessToken.id).filter_by(user_id=user.id)).all())
