@@ -16,7 +16,12 @@ IS_UNREAD = Notification.read == false()
 def fetch_notification_page(
     session: Session, user: User, page: PageRequest, *, is_unread_only: bool
 ) -> Page[NotificationItem]:
-    statement = select(Notification).where(Notification.user_id == user.id)
+    statement = (
+        select(Notification)
+        # For a user with many rows, MySQL would scan the primary key through other users' newer rows.
+        .with_hint(Notification, "USE INDEX (ix_notifications_user_id, ix_notifications_user_id_read)")
+        .where(Notification.user_id == user.id)
+    )
     if is_unread_only:
         statement = statement.where(IS_UNREAD)
     notifications, next_page = fetch_newest_first(session, statement, Notification.id, page)
