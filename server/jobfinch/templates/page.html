@@ -17,6 +17,7 @@
       h2 { margin: 24px 0 8px; font-size: 18px; line-height: 24px; }
       a { color: var(--accent); }
       main { padding: 20px; border: 1px solid var(--border); border-radius: 16px; background: var(--surface); }
+      main > :last-child { margin-bottom: 0; }
       .muted { color: var(--muted); }
       .button { display: block; width: 100%; margin-top: 16px; padding: 14px; border: 0; border-radius: 14px; background: var(--accent); color: var(--on-accent); font: inherit; font-weight: 600; text-align: center; text-decoration: none; cursor: pointer; }
     </style>
