@@ -1,22 +1,25 @@
 """Keyset pagination: a cursor holds the sort key of the previous page's last row."""
 
 import base64
+import operator
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Annotated, Generic, TypeVar
 
 from fastapi import Depends, Query
 from pydantic import TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Select
+from sqlalchemy import Select, asc, desc
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from jobfinch.errors import InvalidInputError
-from jobfinch.schemas import Schema
+from jobfinch.schemas import Schema, UtcInstant
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
 ID_CURSOR = TypeAdapter(int)
+TIME_CURSOR = TypeAdapter(tuple[UtcInstant, int])
 
 ItemT = TypeVar("ItemT")
 KeyT = TypeVar("KeyT")
@@ -72,3 +75,24 @@ def fetch_newest_first(
         statement = statement.where(id_column < last_id)
     rows = session.scalars(statement.order_by(id_column.desc()).limit(page.row_limit)).all()
     return page.split_rows(rows, lambda row: getattr(row, id_column.key))
+
+
+def fetch_by_time(
+    session: Session,
+    statement: Select[ItemT],
+    key_columns: tuple[InstrumentedAttribute[datetime], InstrumentedAttribute[int]],
+    page: PageRequest,
+    *,
+    is_descending: bool,
+) -> tuple[list[ItemT], str | None]:
+    """Return one page of `statement` in the order of a time column and an id column, and the next page's cursor."""
+    time_column, id_column = key_columns
+    direction, is_after = (desc, operator.lt) if is_descending else (asc, operator.gt)
+    if last_key := page.decode_cursor(TIME_CURSOR):
+        last_time, last_id = last_key
+        # MySQL would not use a row comparison as an index range.
+        statement = statement.where(
+            is_after(time_column, last_time) | ((time_column == last_time) & is_after(id_column, last_id))
+        )
+    rows = session.scalars(statement.order_by(direction(time_column), direction(id_column)).limit(page.row_limit)).all()
+    return page.split_rows(rows, lambda row: [getattr(row, column.key) for column in key_columns])

@@ -1,8 +1,9 @@
 """The base class and shared field types of request and response bodies."""
 
+from datetime import UTC, datetime
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, EmailStr, Field
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, EmailStr, Field
 from pydantic.alias_generators import to_camel
 
 
@@ -13,6 +14,14 @@ def normalize_email_address(address: str) -> str:
     return address.lower()
 
 
+def convert_to_utc(instant: datetime) -> datetime:
+    try:
+        return instant.astimezone(UTC)
+    except OverflowError as error:
+        raise ValueError("The instant is outside the years 1 to 9999 in UTC") from error
+
+
+UtcInstant = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
 EmailAddress = Annotated[EmailStr, AfterValidator(normalize_email_address), Field(max_length=254)]
 
 

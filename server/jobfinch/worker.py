@@ -8,12 +8,14 @@ from jobfinch.task_queue import celery_app
 FEATURES_WITH_TASKS = [
     "alerts",
     "auth",
+    "index",
     "mail",
     "notifications",
     "privacy",
     "rate_limits",
     "search",
     "support",
+    "trainings",
 ]
 
 signals.after_setup_logger.connect(redact_handlers)

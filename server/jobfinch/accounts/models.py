@@ -18,7 +18,7 @@ class User(Base):
     # Google's `sub` claim, once the user has signed in with Google.
     auth_id: Mapped[str | None] = mapped_column(create_exact_string_type(255), unique=True)
     email: Mapped[str] = mapped_column(EMAIL_ADDRESS, unique=True)
-    time_zone: Mapped[str] = mapped_column(String(64))
+    time_zone: Mapped[str] = mapped_column(String(64), index=True)
     notifications_enabled: Mapped[bool] = mapped_column(default=True)
     email_updates_enabled: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime] = mapped_column(default=get_now)

@@ -4,6 +4,7 @@ from collections import defaultdict
 from datetime import datetime
 from typing import NamedTuple
 
+from pyroaring import BitMap
 from sqlalchemy import ColumnElement, SQLColumnExpression, delete, func, insert, or_, select, update
 from sqlalchemy.orm import Session
 
@@ -16,7 +17,7 @@ from jobfinch.jobs.models import Job
 from jobfinch.notifications.bulk import create_notifications
 from jobfinch.notifications.models import NotificationEvent
 from jobfinch.notifications.service import build_notification_values
-from jobfinch.subscriptions.criteria import build_job_condition
+from jobfinch.subscriptions.criteria import list_matching_job_ids
 from jobfinch.subscriptions.models import Subscription
 
 NAMED_JOB_COUNT = 2
@@ -80,13 +81,12 @@ def list_due_entries(session: Session, user_ids: list[str], cutoffs: Cutoffs) ->
 
 def find_outdated_entry_ids(session: Session, entries: list[DueEntry]) -> set[int]:
     """Return the entries whose job no longer matches, because the subscription was edited after it opened."""
-    outdated_ids: set[int] = set()
-    for subscription_id in {entry.subscription_id for entry in entries if entry.has_newer_criteria}:
-        is_match = build_job_condition(session.get_one(Subscription, subscription_id))
-        statement = select(PendingDigestJob.id).filter_by(subscription_id=subscription_id).join(Job)
-        # A job without a category makes the condition NULL, which NOT would leave NULL.
-        outdated_ids.update(session.scalars(statement.where(is_match.is_not(True))))
-    return outdated_ids
+    suspect_entries = [entry for entry in entries if entry.has_newer_criteria]
+    subscription_ids = {entry.subscription_id for entry in suspect_entries}
+    subscriptions = session.scalars(select(Subscription).where(Subscription.id.in_(subscription_ids))).all()
+    job_id_sets = list_matching_job_ids(session, subscriptions, BitMap(entry.job_id for entry in suspect_entries))
+    matching_ids = {subscription.id: job_ids for subscription, job_ids in zip(subscriptions, job_id_sets, strict=True)}
+    return {entry.id for entry in suspect_entries if entry.job_id not in matching_ids[entry.subscription_id]}
 
 
 def group_by_subscription(entries: list[DueEntry]) -> dict[int, list[DueEntry]]:

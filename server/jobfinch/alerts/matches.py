@@ -1,6 +1,6 @@
 """Reads the jobs that subscriptions match. A user's hidden jobs and companies are left out, as they are in alerts."""
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from jobfinch.accounts.models import User
@@ -8,17 +8,18 @@ from jobfinch.alerts.models import Digest
 from jobfinch.alerts.schemas import DigestPage
 from jobfinch.errors import NotFoundError
 from jobfinch.hidden_items.conditions import build_visible_condition
+from jobfinch.hidden_items.service import load_visible_job_ids
 from jobfinch.jobs.models import Job
 from jobfinch.notifications.models import Notification
 from jobfinch.pagination import PageRequest, fetch_newest_first
 from jobfinch.search.summaries import load_job_summaries
-from jobfinch.subscriptions.criteria import build_job_condition
+from jobfinch.subscriptions.criteria import list_matching_job_ids
 from jobfinch.subscriptions.schemas import SubscriptionCriteria
 
 
 def count_matching_jobs(session: Session, user: User, criteria: SubscriptionCriteria) -> int:
-    statement = select(func.count(Job.id)).where(Job.is_open, build_visible_condition(user.id))
-    return session.execute(statement.where(build_job_condition(criteria))).scalar_one()
+    [job_ids] = list_matching_job_ids(session, [criteria], load_visible_job_ids(session, user))
+    return len(job_ids)
 
 
 def fetch_digest_page(session: Session, user: User, notification_id: int, page: PageRequest) -> DigestPage:

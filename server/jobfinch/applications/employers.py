@@ -2,7 +2,6 @@
 
 from datetime import datetime
 
-from pydantic import TypeAdapter
 from sqlalchemy import select
 from sqlalchemy.orm import Session, joinedload, selectinload, undefer_group
 
@@ -10,16 +9,16 @@ from jobfinch.accounts.models import User
 from jobfinch.applications.changes import append_status, mark_updated, wait_for_uncommitted_update
 from jobfinch.applications.models import Application, ApplicationStatus, HrMessage
 from jobfinch.applications.notifications import notify_message, notify_status_change
-from jobfinch.applications.schemas import ApplicationMessage, ApplicationMessageInput, EmployerApplication, UtcInstant
+from jobfinch.applications.schemas import ApplicationMessage, ApplicationMessageInput, EmployerApplication
 from jobfinch.clock import get_now
 from jobfinch.companies.models import Company
 from jobfinch.cv.schemas import CvSnapshot
 from jobfinch.errors import ConflictError, NotFoundError
 from jobfinch.idempotency import compute_request_hash
 from jobfinch.jobs.models import Job
-from jobfinch.pagination import Page, PageRequest
+from jobfinch.pagination import Page, PageRequest, fetch_by_time
 
-UPDATE_CURSOR = TypeAdapter(tuple[UtcInstant, int])
+UPDATE_ORDER = (Application.updated_at, Application.id)
 LOAD_OPTIONS = (
     undefer_group("content"),
     joinedload(Application.user).load_only(User.email, User.deletion_requested_at),
@@ -51,26 +50,14 @@ def build_employer_application(application: Application) -> EmployerApplication:
 def list_received_applications(
     session: Session, company: Company, job_id: int | None, updated_since: datetime | None, page: PageRequest
 ) -> Page[EmployerApplication]:
-    statement = (
-        select(Application)
-        .filter_by(company_id=company.id)
-        .options(*LOAD_OPTIONS)
-        .order_by(Application.updated_at, Application.id)
-        .limit(page.row_limit)
-    )
+    statement = select(Application).filter_by(company_id=company.id).options(*LOAD_OPTIONS)
     if job_id is not None:
         statement = statement.where(Application.job_id == job_id)
     if updated_since is not None:
         statement = statement.where(Application.updated_at >= updated_since)
-    if cursor := page.decode_cursor(UPDATE_CURSOR):
-        updated_at, last_id = cursor
-        statement = statement.where(
-            (Application.updated_at > updated_at)
-            | ((Application.updated_at == updated_at) & (Application.id > last_id))
-        )
     # This lets a client use the start time of this poll as its next `updatedSince`.
     wait_for_uncommitted_update(session, company.id)
-    rows, next_page = page.split_rows(session.scalars(statement).all(), lambda row: (row.updated_at, row.id))
+    rows, next_page = fetch_by_time(session, statement, UPDATE_ORDER, page, is_descending=False)
     return Page(items=[build_employer_application(row) for row in rows], next_page=next_page)
 
 

@@ -1,7 +1,7 @@
-from datetime import UTC, datetime
-from typing import Annotated, Literal
+from datetime import datetime
+from typing import Literal
 
-from pydantic import AfterValidator, AwareDatetime, Field
+from pydantic import Field
 
 from jobfinch.applications.models import ApplicationStatus
 from jobfinch.applications.response_stats import ResponseStats
@@ -11,16 +11,6 @@ from jobfinch.schemas import EmailAddress, ErrorResponse, Schema
 
 MAX_NOTE_LENGTH = 2000
 MAX_MESSAGE_LENGTH = 10_000
-
-
-def convert_to_utc(instant: datetime) -> datetime:
-    try:
-        return instant.astimezone(UTC)
-    except OverflowError as error:
-        raise ValueError("The instant is outside the years 1 to 9999 in UTC") from error
-
-
-UtcInstant = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
 
 
 class ApplicationInput(Schema):

@@ -1,6 +1,5 @@
 """What a job seeker does with applications."""
 
-from pydantic import TypeAdapter
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session, joinedload, selectinload, undefer_group
 
@@ -15,15 +14,14 @@ from jobfinch.applications.schemas import (
     ApplicationDetail,
     ApplicationInput,
     ApplicationSummary,
-    UtcInstant,
 )
 from jobfinch.cover_letters.service import get_cover_letter
 from jobfinch.cv.service import build_cv, build_cv_snapshot, lock_cv
 from jobfinch.errors import ConflictError, ForbiddenError, NotFoundError
 from jobfinch.jobs.service import REFERENCE_OPTIONS, get_job
-from jobfinch.pagination import Page, PageRequest
+from jobfinch.pagination import Page, PageRequest, fetch_by_time
 
-ACTIVITY_CURSOR = TypeAdapter(tuple[UtcInstant, int])
+ACTIVITY_ORDER = (Application.last_activity_at, Application.id)
 JOB_OPTION = joinedload(Application.job).options(*REFERENCE_OPTIONS)
 
 
@@ -34,7 +32,7 @@ def submit_application(session: Session, user: User, body: ApplicationInput) -> 
         message = f"The user already applied to job {body.job_id}"
         raise ConflictError("already_applied", message, application=build_application_detail(session, existing))
 
-    job = get_job(session, body.job_id)
+    job = get_job(session, body.job_id, REFERENCE_OPTIONS)
     if not job.is_open:
         raise ForbiddenError("job_closed", f"Job {job.id} is closed or past its deadline")
 
@@ -86,16 +84,8 @@ def list_own_applications(session: Session, user: User, page: PageRequest) -> Pa
         select(Application)
         .filter_by(user_id=user.id)
         .options(JOB_OPTION, selectinload(Application.messages).load_only(HrMessage.id))
-        .order_by(Application.last_activity_at.desc(), Application.id.desc())
-        .limit(page.row_limit)
     )
-    if cursor := page.decode_cursor(ACTIVITY_CURSOR):
-        last_activity_at, last_id = cursor
-        statement = statement.where(
-            (Application.last_activity_at < last_activity_at)
-            | ((Application.last_activity_at == last_activity_at) & (Application.id < last_id))
-        )
-    rows, next_page = page.split_rows(session.scalars(statement).all(), lambda row: (row.last_activity_at, row.id))
+    rows, next_page = fetch_by_time(session, statement, ACTIVITY_ORDER, page, is_descending=True)
     return Page(items=[ApplicationSummary.model_validate(row) for row in rows], next_page=next_page)
 
 

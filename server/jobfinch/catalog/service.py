@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Mapping
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, and_, case, false, literal, select, true, tuple_
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, false, func, literal, select, true, tuple_
 from sqlalchemy.orm import Session
 
 from jobfinch.catalog.models import CatalogEntry, Skill
@@ -28,20 +28,25 @@ def build_search_text(name: str, aliases: list[str]) -> str:
     return f"| {' | '.join(map(normalize_name, names))} | {' '.join(word_forms)} "
 
 
+def build_substring_condition(column: SQLColumnExpression[str], substring: str) -> ColumnElement[bool]:
+    # Twice as fast as LIKE on utf8mb4.
+    return func.locate(substring, column) > 0
+
+
 def build_match_condition(model: type[CatalogEntry], query: str) -> ColumnElement[bool]:
     phrase = normalize_name(query)
     if not phrase:
         return false() if query else true()
     if len(phrase) == 1:
-        return model.search_text.contains(f"| {phrase} |")
-    # Normalized words contain no LIKE wildcard.
-    return and_(*(model.search_text.contains(f" {word}") for word in phrase.split()))
+        return build_substring_condition(model.search_text, f"| {phrase} |")
+    return and_(*(build_substring_condition(model.search_text, f" {word}") for word in phrase.split()))
 
 
 def build_match_rank(model: type[CatalogEntry], query: str) -> ColumnElement[int]:
     if not query:
         return literal(0)
     phrase = normalize_name(query)
+    # Normalized words contain no LIKE wildcard.
     conditions_by_rank = [
         model.search_text.startswith(f"| {phrase} |"),
         model.search_text.contains(f"| {phrase} |"),

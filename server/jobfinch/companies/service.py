@@ -6,7 +6,7 @@ from jobfinch.catalog.models import Industry
 from jobfinch.companies.models import Company
 from jobfinch.companies.schemas import CompanyProfileInput, NewCompany
 from jobfinch.companies.word_search import build_word_list
-from jobfinch.errors import NotFoundError
+from jobfinch.errors import NotFoundError, UnauthorizedError
 from jobfinch.images.service import delete_image, store_logo
 
 
@@ -29,6 +29,8 @@ def get_company(session: Session, company_id: int) -> Company:
 def lock_company(session: Session, company: Company) -> None:
     """Serialize the company's writes until the transaction ends, and reload the columns that they change."""
     session.refresh(company, ["logo_id", "is_suspended"], with_for_update=True)
+    if company.is_suspended:
+        raise UnauthorizedError(f"Company {company.id} is suspended")
 
 
 def replace_logo(session: Session, company: Company, file: BinaryIO) -> None:

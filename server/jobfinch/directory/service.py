@@ -1,7 +1,7 @@
 """Companies as job seekers see them, with figures from the features above `companies`."""
 
 from pydantic import TypeAdapter
-from sqlalchemy import Integer, cast, func, literal, select, tuple_
+from sqlalchemy import Integer, cast, literal, select, tuple_
 from sqlalchemy.orm import Session, joinedload, selectinload, undefer_group
 
 from jobfinch.accounts.models import User
@@ -12,7 +12,9 @@ from jobfinch.companies.search import build_name_condition, build_name_or_indust
 from jobfinch.directory.schemas import CompanyDetail, CompanySummary
 from jobfinch.errors import NotFoundError
 from jobfinch.hidden_items.conditions import build_hidden_company_condition
-from jobfinch.jobs.models import Job
+from jobfinch.index.reading import load_ids_by_value
+from jobfinch.jobs.index_keys import JobField
+from jobfinch.jobs.indexing import load_open_job_ids
 from jobfinch.pagination import Page, PageRequest
 from jobfinch.subscriptions.models import Subscription
 
@@ -20,14 +22,9 @@ COMPANY_CURSOR = TypeAdapter(tuple[int, str, int])
 
 
 def count_open_jobs(session: Session, company_ids: list[int]) -> dict[int, int]:
-    statement = (
-        select(Job.company_id, func.count())
-        # Without the hint, MySQL takes the index on `company_id` alone and reads every job row.
-        .with_hint(Job, "USE INDEX (ix_jobs_company_id_status_deadline)")
-        .where(Job.company_id.in_(company_ids), Job.is_open)
-        .group_by(Job.company_id)
-    )
-    return dict.fromkeys(company_ids, 0) | dict(session.execute(statement).all())
+    open_ids = load_open_job_ids(session)
+    job_ids_by_company_id = load_ids_by_value(session, JobField.COMPANY, company_ids)
+    return {company_id: len(job_ids & open_ids) for company_id, job_ids in job_ids_by_company_id.items()}
 
 
 def list_followed_company_ids(session: Session, user: User | None) -> list[int]:

@@ -15,12 +15,12 @@ from jobfinch.applications.schemas import (
     ApplicationMessageInput,
     ApplicationStatusInput,
     EmployerApplication,
-    UtcInstant,
 )
 from jobfinch.companies.api_keys import CurrentCompany
 from jobfinch.database import DatabaseSession
 from jobfinch.idempotency import IdempotencyKey
 from jobfinch.pagination import Page, PageQuery
+from jobfinch.schemas import UtcInstant
 
 router = APIRouter(prefix="/applications")
 

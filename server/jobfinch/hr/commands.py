@@ -3,7 +3,7 @@
 from typing import Annotated
 
 import typer
-from sqlalchemy import select, update
+from sqlalchemy import select
 
 from jobfinch.catalog.models import Industry
 from jobfinch.companies import service
@@ -12,7 +12,7 @@ from jobfinch.companies.models import Company
 from jobfinch.companies.schemas import NewCompany
 from jobfinch.database import begin_transaction
 from jobfinch.errors import ForbiddenError
-from jobfinch.jobs.models import Job, JobStatus
+from jobfinch.jobs.service import close_company_jobs
 
 commands = typer.Typer()
 
@@ -62,7 +62,7 @@ def suspend_company(company_id: CompanyId) -> None:
         company = service.get_company(session, company_id)
         company.is_suspended = True
         company.api_key_hash = None
-        session.execute(update(Job).where(Job.company_id == company.id).values(status=JobStatus.CLOSED))
+        close_company_jobs(session, company)
     typer.echo(f"Suspended company {company.id} ({company.name})")
 
 

@@ -1,31 +1,27 @@
-"""Keeps the search index equal to the terms of the open jobs."""
+"""Keeps the index equal to the keys of the open jobs."""
 
-from collections.abc import Iterable, Mapping
-from typing import NamedTuple
-
+from pyroaring import BitMap
 from sqlalchemy import delete, insert, select
 from sqlalchemy.orm import Session
 
 from jobfinch.catalog.models import Skill
-from jobfinch.jobs.models import IndexedJob, Job, JobTerm, MatchRank, TitleWord
-from jobfinch.jobs.terms import extract_job_terms
-
-TIERS = [rank.value for rank in MatchRank]
-
-
-class TermRow(NamedTuple):
-    tier: int
-    term: str
-    match_rank: int
+from jobfinch.clock import get_board_date
+from jobfinch.index.reading import load_ids, load_ids_before_date
+from jobfinch.index.writing import replace_keys
+from jobfinch.jobs.index_keys import JobField, build_job_keys
+from jobfinch.jobs.models import IndexedJob, Job, JobStatus, TitleWord
+from jobfinch.jobs.terms import MatchRank, extract_job_terms
 
 
-def build_term_rows(ranks: Mapping[str, MatchRank]) -> set[TermRow]:
-    return {TermRow(tier, term, rank.value) for term, rank in ranks.items() for tier in TIERS[rank:]}
+def load_open_job_ids(session: Session) -> BitMap:
+    """Return the jobs for which `Job.is_open` holds. An expired job stays indexed until a worker removes it."""
+    expired_ids = load_ids_before_date(session, JobField.DEADLINE, get_board_date())
+    return load_ids(session, JobField.STATUS, [JobStatus.OPEN]) - expired_ids
 
 
-def get_job_terms(session: Session, job_id: int) -> list[str]:
-    """Return the terms under which the job is indexed; a closed job has none."""
-    return (session.scalar(select(IndexedJob.terms).where(IndexedJob.job_id == job_id)) or "").split()
+def load_job_keys(session: Session, job_id: int) -> set[str]:
+    """Return the keys under which the job is indexed; a closed job has none."""
+    return set((session.scalar(select(IndexedJob.index_keys).filter_by(job_id=job_id)) or "").split())
 
 
 def compute_term_ranks(session: Session, job: Job) -> dict[str, MatchRank]:
@@ -35,36 +31,25 @@ def compute_term_ranks(session: Session, job: Job) -> dict[str, MatchRank]:
     return extract_job_terms(job.title, [job.company.name, *skill_labels], f"{job.description}\n{job.requirements}")
 
 
-def insert_title_words(session: Session, rows: Iterable[TermRow]) -> None:
+def insert_title_words(session: Session, term_ranks: dict[str, MatchRank]) -> None:
     # Sorted, so that concurrent postings lock shared words in the same order.
-    words = sorted({row.term for row in rows if row.tier == MatchRank.TITLE_WORD})
-    if words:
+    if words := sorted(term for term, rank in term_ranks.items() if rank is MatchRank.TITLE_WORD):
         values = [{"word": word, "reversed_word": word[::-1]} for word in words]
         session.execute(insert(TitleWord).prefix_with("IGNORE"), values)
 
 
-def replace_term_rows(session: Session, job_id: int, rows: set[TermRow]) -> None:
-    """Write only the difference, because employers' systems resend unchanged jobs."""
-    stored_rows = set()
-    is_own_row = JobTerm.tier.in_(TIERS) & (JobTerm.job_id == job_id)
-    if stored_terms := get_job_terms(session, job_id):
-        statement = select(JobTerm.tier, JobTerm.term, JobTerm.match_rank).where(is_own_row)
-        stored_rows = {TermRow(*row) for row in session.execute(statement.where(JobTerm.term.in_(stored_terms)))}
-
-    obsolete_terms = {row.term for row in stored_rows - rows}
-    if obsolete_terms:
-        session.execute(delete(JobTerm).where(is_own_row, JobTerm.term.in_(obsolete_terms)))
-    new_rows = sorted(row for row in rows if row not in stored_rows or row.term in obsolete_terms)
-    if new_rows:
-        session.connection().execute(insert(JobTerm), [{"job_id": job_id, **row._asdict()} for row in new_rows])
-        insert_title_words(session, new_rows)
+def remove_job_from_index(session: Session, job_id: int) -> None:
+    replace_keys(session, job_id, load_job_keys(session, job_id), set())
+    session.execute(delete(IndexedJob).filter_by(job_id=job_id))
 
 
 def index_job(session: Session, job: Job) -> None:
     """Index `job` if it is open, and otherwise remove it from the index. The caller holds the job's row lock."""
-    ranks = compute_term_ranks(session, job) if job.is_open else {}
-    replace_term_rows(session, job.id, build_term_rows(ranks))
-    if ranks:
-        session.merge(IndexedJob(job_id=job.id, is_stale=False, terms=" ".join(sorted(ranks))))
-    else:
-        session.execute(delete(IndexedJob).where(IndexedJob.job_id == job.id))
+    if not job.is_open:
+        remove_job_from_index(session, job.id)
+        return
+    term_ranks = compute_term_ranks(session, job)
+    keys = build_job_keys(job, term_ranks)
+    replace_keys(session, job.id, load_job_keys(session, job.id), keys)
+    insert_title_words(session, term_ranks)
+    session.merge(IndexedJob(job_id=job.id, is_stale=False, index_keys=" ".join(sorted(keys))))

@@ -1,8 +1,8 @@
 from datetime import date, datetime
-from enum import IntEnum, StrEnum, auto
+from enum import StrEnum, auto
 
 from sqlalchemy import Date, ForeignKey, Index, String, UniqueConstraint, and_, bindparam
-from sqlalchemy.dialects.mysql import MEDIUMTEXT, TINYINT
+from sqlalchemy.dialects.mysql import MEDIUMTEXT
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from jobfinch.catalog.models import Category, Industry, Region, Skill
@@ -32,22 +32,16 @@ class Job(Base):
     __tablename__ = "jobs"
     __table_args__ = (
         UniqueConstraint("company_id", "external_id"),
-        # Gives the closing-soon order, and covers every filter.
-        Index("ix_jobs_open", "status", "deadline", "id", "type", "region_id", "industry_id", "company_id"),
-        # Each gives the newest-first order within one filter value, and covers the other filters.
-        Index("ix_jobs_region", "region_id", "id", "industry_id", "type", "status", "deadline", "company_id"),
-        Index("ix_jobs_industry", "industry_id", "id", "region_id", "type", "status", "deadline", "company_id"),
-        Index("ix_jobs_type", "type", "id", "region_id", "industry_id", "status", "deadline", "company_id"),
-        # Covers a company's count of open jobs.
-        Index(None, "company_id", "status", "deadline"),
+        # Finds the jobs whose deadline is near or past.
+        Index(None, "status", "deadline"),
     )
 
     id: Mapped[int] = mapped_column(primary_key=True)
     company_id: Mapped[int] = mapped_column(ForeignKey(Company.id), index=True)
     external_id: Mapped[str] = mapped_column(create_exact_string_type(100))
     title: Mapped[str] = mapped_column(String(MAX_TITLE_LENGTH))
-    industry_id: Mapped[str] = mapped_column(ForeignKey(Industry.id))
-    region_id: Mapped[str] = mapped_column(ForeignKey(Region.id))
+    industry_id: Mapped[str] = mapped_column(ForeignKey(Industry.id), index=True)
+    region_id: Mapped[str] = mapped_column(ForeignKey(Region.id), index=True)
     category_id: Mapped[str | None] = mapped_column(ForeignKey(Category.id), index=True)
     type: Mapped[JobType]
     salary_text: Mapped[str | None] = mapped_column(String(300))
@@ -55,7 +49,7 @@ class Job(Base):
     deadline: Mapped[date] = mapped_column()
     status: Mapped[JobStatus] = mapped_column()
 
-    # The one definition of an open job, both as a query condition and as a loaded attribute.
+    # Both a query condition and a loaded attribute. `load_open_job_ids` evaluates it on the index.
     is_open: Mapped[bool] = column_property(
         and_(status == JobStatus.OPEN.value, deadline >= bindparam("board_date", callable_=get_board_date, type_=Date))
     )
@@ -97,40 +91,15 @@ class JobSkill(Base):
     job_id: Mapped[int] = mapped_column(ForeignKey(Job.id, ondelete="CASCADE"), primary_key=True, index=True)
 
 
-class MatchRank(IntEnum):
-    """Where a job has a term. A lower rank is a better match."""
-
-    TITLE_WORD = 0
-    TITLE_PREFIX = 1
-    SKILL_OR_COMPANY = 2
-    DESCRIPTION = 3
-
-
-class JobTerm(Base):
-    """The inverted index of open jobs.
-
-    A term has a row in the tier of its rank and in every worse tier. One key range therefore lists,
-    in posting order, the jobs that match a term at least as well as a given rank.
-    """
-
-    __tablename__ = "job_terms"
-
-    tier: Mapped[int] = mapped_column(TINYINT, primary_key=True)
-    term: Mapped[str] = mapped_column(TERM, primary_key=True)
-    # A foreign key would need a second index as large as the table. `IndexedJob` locates a job's rows instead.
-    job_id: Mapped[int] = mapped_column(primary_key=True)
-    match_rank: Mapped[int] = mapped_column(TINYINT)
-
-
 class IndexedJob(Base):
-    """Records which terms a job has in `job_terms`."""
+    """Records a job's keys, so that an edit can remove the job from the index entries that no longer apply."""
 
     __tablename__ = "indexed_jobs"
 
     job_id: Mapped[int] = mapped_column(ForeignKey(Job.id), primary_key=True)
     is_stale: Mapped[bool] = mapped_column(default=False, index=True)
     # Separated by spaces.
-    terms: Mapped[str] = mapped_column(MEDIUMTEXT)
+    index_keys: Mapped[str] = mapped_column(MEDIUMTEXT)
 
 
 class TitleWord(Base):

@@ -1,14 +1,18 @@
 """Reads one job, and stores an employer's postings."""
 
-from sqlalchemy import select
+from collections.abc import Sequence
+
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session, joinedload, selectinload
+from sqlalchemy.orm.interfaces import ORMOption
 
 from jobfinch.catalog.models import Category, Industry, Region, Skill
 from jobfinch.catalog.service import lock_skills, validate_catalog_ids
 from jobfinch.companies.models import Company
-from jobfinch.errors import NotFoundError, UnauthorizedError
-from jobfinch.jobs.indexing import index_job
-from jobfinch.jobs.models import Job, JobText
+from jobfinch.companies.service import lock_company
+from jobfinch.errors import NotFoundError
+from jobfinch.jobs.indexing import index_job, remove_job_from_index
+from jobfinch.jobs.models import IndexedJob, Job, JobStatus, JobText
 from jobfinch.jobs.schemas import EmployerJob, JobInput
 from jobfinch.pagination import Page, PageRequest, fetch_newest_first
 from jobfinch.settings import get_settings
@@ -30,8 +34,8 @@ def build_share_url(job_id: int) -> str:
     return f"{get_settings().public_url}{SHARE_PATH}/{job_id}"
 
 
-def get_job(session: Session, job_id: int, *, with_posting: bool = False) -> Job:
-    job = session.get(Job, job_id, options=POSTING_OPTIONS if with_posting else ())
+def get_job(session: Session, job_id: int, options: Sequence[ORMOption] = ()) -> Job:
+    job = session.get(Job, job_id, options=options)
     if job is None:
         raise NotFoundError("Job", job_id)
     return job
@@ -45,8 +49,7 @@ def list_employer_jobs(session: Session, company: Company, page: PageRequest) ->
 
 def lock_or_build_job(session: Session, company: Company, external_id: str) -> Job:
     # A job that does not exist yet has no row to lock, so concurrent postings queue on the company's.
-    if session.scalar(select(Company.is_suspended).where(Company.id == company.id).with_for_update()):
-        raise UnauthorizedError(f"Company {company.id} is suspended")
+    lock_company(session, company)
     job = session.scalar(select(Job).filter_by(company_id=company.id, external_id=external_id).with_for_update())
     return job or Job(company=company, external_id=external_id, text=JobText())
 
@@ -77,3 +80,9 @@ def upsert_job(session: Session, company: Company, external_id: str, fields: Job
     session.flush()
     index_job(session, job)
     return job
+
+
+def close_company_jobs(session: Session, company: Company) -> None:
+    session.execute(update(Job).filter_by(company_id=company.id).values(status=JobStatus.CLOSED))
+    for job_id in session.scalars(select(IndexedJob.job_id).join(Job).filter_by(company_id=company.id)).all():
+        remove_job_from_index(session, job_id)

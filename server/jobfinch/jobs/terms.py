@@ -1,17 +1,24 @@
 """The terms of a job and of a query. A job matches a query if it has all of the query's terms."""
 
 from collections.abc import Iterable
-
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, false
+from enum import IntEnum
 
 from jobfinch.catalog.words import extract_word_forms, get_joined_form, split_words
-from jobfinch.jobs.models import Job, JobTerm, MatchRank
 
 MIN_PREFIX_LENGTH = 2
-# Each word adds a table to the query, and MySQL joins at most 61.
+# Bounds the number of index entries that one request reads.
 MAX_QUERY_WORD_COUNT = 32
 # "d*" is the prefix "d". The plain term "d" is only the whole word, so that "C developer" does not find "Cloud".
 INITIAL_MARKER = "*"
+
+
+class MatchRank(IntEnum):
+    """Where a job has a term. A lower rank is a better match."""
+
+    TITLE_WORD = 0
+    TITLE_PREFIX = 1
+    SKILL_OR_COMPANY = 2
+    DESCRIPTION = 3
 
 
 def extract_prefixes(words: set[str]) -> set[str]:
@@ -41,19 +48,3 @@ def parse_query_terms(query: str) -> list[str]:
     if len(terms) > 1 and len(terms[-1]) == 1:
         terms[-1] += INITIAL_MARKER
     return list(dict.fromkeys(terms))[:MAX_QUERY_WORD_COUNT]
-
-
-def build_term_condition(
-    term: str | SQLColumnExpression[str], job_id: int | SQLColumnExpression[int] = Job.id
-) -> ColumnElement[bool]:
-    """Return the condition that the open job `job_id` has `term` at any rank."""
-    has_term = exists().where(
-        JobTerm.tier == MatchRank.DESCRIPTION.value, JobTerm.term == term, JobTerm.job_id == job_id
-    )
-    return has_term.correlate_except(JobTerm)
-
-
-def build_keyword_condition(query: str) -> ColumnElement[bool]:
-    """Return the condition on `Job` that a search for `query` finds it, without spelling correction."""
-    terms = parse_query_terms(query)
-    return and_(*map(build_term_condition, terms)) if terms else false()

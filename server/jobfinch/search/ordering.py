@@ -1,57 +1,61 @@
-"""Fetches the next matches of a search in each sort order."""
+"""Lists the next matches of a search in each sort order."""
 
 from datetime import date
+from itertools import islice
 from typing import NamedTuple
 
-from jobfinch.jobs.models import Job
-from jobfinch.search.planning import MatchLevel, SearchPlan
+from pyroaring import BitMap
+from sqlalchemy.orm import Session
+
+from jobfinch.index.ranking import RecordId, iterate_by_date, list_newest_ids
+from jobfinch.index.reading import load_ids_by_date
+from jobfinch.jobs.index_keys import JobField
+from jobfinch.search.matches import MatchLevel, QueryMatches
 from jobfinch.search.schemas import JobSort
 
 
-class Match(NamedTuple):
-    """A job's sort key. A field that the sort order does not use keeps its default."""
+class SortKey(NamedTuple):
+    """A job's position in the results. A field that the sort order does not use keeps its default."""
 
-    job_id: int
+    job_id: RecordId
     level: MatchLevel = MatchLevel.TITLE_WORDS
     deadline: date = date.min
 
 
-def fetch_best_matches(plan: SearchPlan, after: Match | None, limit: int) -> list[Match]:
-    matches: list[Match] = []
+def list_best_matches(matches: QueryMatches, after: SortKey | None, limit: int) -> list[SortKey]:
+    sort_keys: list[SortKey] = []
+    better_ids = BitMap()
     for level in MatchLevel:
-        is_empty_level = level is MatchLevel.TITLE_PREFIXES and len(plan.criteria.terms) == 1
-        if is_empty_level or (after and level < after.level):
+        level_ids = matches.filter_by_level(level) - better_ids
+        better_ids |= level_ids
+        if after and level < after.level:
             continue
         before_id = after.job_id if after and level == after.level else None
-        job_ids = plan.fetch_newest_ids(level, limit - len(matches), excludes_better=True, before_id=before_id)
-        matches += [Match(job_id, level) for job_id in job_ids]
-        if len(matches) == limit:
+        sort_keys += [
+            SortKey(job_id, level) for job_id in list_newest_ids(level_ids, limit - len(sort_keys), before_id)
+        ]
+        if len(sort_keys) == limit:
             break
-    return matches
+    return sort_keys
 
 
-def fetch_newest(plan: SearchPlan, after: Match | None, limit: int) -> list[Match]:
-    job_ids = plan.fetch_newest_ids(MatchLevel.DESCRIPTION, limit, before_id=after.job_id if after else None)
-    return [Match(job_id) for job_id in job_ids]
+def list_newest(job_ids: BitMap, after: SortKey | None, limit: int) -> list[SortKey]:
+    return [SortKey(job_id) for job_id in list_newest_ids(job_ids, limit, after.job_id if after else None)]
 
 
-def fetch_closing_soon(plan: SearchPlan, after: Match | None, limit: int) -> list[Match]:
-    if not plan.can_match:
-        return []
-    statement, parameters = plan.prepare_statement(MatchLevel.DESCRIPTION, is_sorted_by_deadline=True)
-    if after:
-        # MySQL would not use a row comparison as an index range here.
-        statement = statement.where(
-            (Job.deadline > after.deadline) | ((Job.deadline == after.deadline) & (Job.id > after.job_id))
-        )
-    statement = statement.order_by(Job.deadline, Job.id).limit(limit)
-    rows = plan.connection.execute(statement.with_only_columns(Job.id, Job.deadline), parameters)
-    return [Match(job_id, deadline=deadline) for job_id, deadline in rows]
+def list_closing_soon(session: Session, job_ids: BitMap, after: SortKey | None, limit: int) -> list[SortKey]:
+    position = (after.deadline, after.job_id) if after else None
+    pairs = iterate_by_date(job_ids, load_ids_by_date(session, JobField.DEADLINE), position)
+    return [SortKey(job_id, deadline=deadline) for deadline, job_id in islice(pairs, limit)]
 
 
-def fetch_matches(plan: SearchPlan, sort: JobSort, after: Match | None, limit: int) -> list[Match]:
-    if sort is JobSort.CLOSING_SOON:
-        return fetch_closing_soon(plan, after, limit)
-    if sort is JobSort.BEST_MATCH and plan.criteria.terms:
-        return fetch_best_matches(plan, after, limit)
-    return fetch_newest(plan, after, limit)
+def list_sort_keys(
+    session: Session, matches: QueryMatches, sort: JobSort, after: SortKey | None, limit: int
+) -> list[SortKey]:
+    match sort:
+        case JobSort.BEST_MATCH:
+            return list_best_matches(matches, after, limit)
+        case JobSort.NEWEST:
+            return list_newest(matches.job_ids, after, limit)
+        case JobSort.CLOSING_SOON:
+            return list_closing_soon(session, matches.job_ids, after, limit)

@@ -28,15 +28,17 @@ def list_jobs(
 
 
 @router.get("/jobs/count", tags=["search"])
-def count_jobs(criteria: SearchQuery, session: DatabaseSession) -> JobCount:
+def count_jobs(criteria: SearchQuery, user: OptionalUser, session: DatabaseSession) -> JobCount:
     """Count the jobs that `GET /jobs` lists for the same parameters."""
-    return service.count_jobs(session, criteria)
+    return service.count_jobs(session, criteria, user)
 
 
 @router.get("/jobs/suggestions", tags=["search"])
-def list_search_suggestions(criteria: SearchQuery, session: DatabaseSession) -> Page[SearchSuggestion]:
+def list_search_suggestions(
+    criteria: SearchQuery, user: OptionalUser, session: DatabaseSession
+) -> Page[SearchSuggestion]:
     """Complete `q`. Each suggestion finds at least one job under the same filters. There is only one page."""
-    return Page(items=suggest_queries(session, criteria), next_page=None)
+    return Page(items=suggest_queries(session, criteria, user), next_page=None)
 
 
 @router.get("/jobs/{jobId}", tags=["search"])

@@ -3,34 +3,30 @@
 from collections.abc import Iterator
 from itertools import islice
 
+from pyroaring import BitMap
 from rapidfuzz.distance import OSA
 from sqlalchemy import or_, select, union
 from sqlalchemy.orm import Session
 
 from jobfinch.catalog.words import get_joined_form, split_words
+from jobfinch.jobs.index_keys import build_term_group
+from jobfinch.jobs.indexing import load_open_job_ids
 from jobfinch.jobs.models import TitleWord
 from jobfinch.jobs.terms import MAX_QUERY_WORD_COUNT
-from jobfinch.search.criteria import SearchCriteria
-from jobfinch.search.planning import MatchLevel, SearchPlan
+from jobfinch.search.matches import MatchLevel, QueryMatches, find_matches, load_query_entries, match_query
 
 # Shorter words are mostly abbreviations, which are one edit away from many unrelated words.
 MIN_CORRECTED_WORD_LENGTH = 4
 MAX_CANDIDATE_COUNT = 12
-MAX_COMPARED_MATCH_COUNT = 50
 
 
-def count_matches(session: Session, query: str, level: MatchLevel, limit: int) -> int:
-    return len(SearchPlan(session, SearchCriteria(query)).fetch_newest_ids(level, limit))
-
-
-def find_suspect_terms(session: Session, plan: SearchPlan) -> list[str]:
+def list_suspect_terms(matches: QueryMatches, open_ids: BitMap) -> list[str]:
     """Return the terms whose correction alone could make the query match."""
-    if plan.unknown_terms:
-        return plan.unknown_terms if len(plan.unknown_terms) == 1 else []
+    job_ids_by_term = {term: matches.entries.get_ids(build_term_group(term)) & open_ids for term in matches.terms}
+    if unknown_terms := [term for term, job_ids in job_ids_by_term.items() if not job_ids]:
+        return unknown_terms if len(unknown_terms) == 1 else []
     # If only the filters or hidden items exclude the matches, the query is spelled correctly.
-    if plan.criteria.job_conditions and count_matches(session, plan.criteria.query, MatchLevel.DESCRIPTION, 1):
-        return []
-    return plan.criteria.terms
+    return [] if open_ids.intersection(*job_ids_by_term.values()) else matches.terms
 
 
 def load_nearby_title_words(session: Session, terms: list[str]) -> list[str]:
@@ -50,19 +46,27 @@ def generate_candidates(query: str, suspect_terms: list[str], title_words: list[
                 yield " ".join(title_word if get_joined_form(word) == term else word for word in words)
 
 
-def correct_query(session: Session, plan: SearchPlan) -> str | None:
-    """Return the correction that most titles match, or else that most jobs match. `plan` must match no job."""
-    terms = find_suspect_terms(session, plan)
-    terms = [term for term in terms if sum(map(str.isalpha, term)) >= MIN_CORRECTED_WORD_LENGTH]
+def list_corrections(session: Session, query: str, suspect_terms: list[str]) -> list[str]:
+    terms = [term for term in suspect_terms if sum(map(str.isalpha, term)) >= MIN_CORRECTED_WORD_LENGTH]
     if not terms:
-        return None
-    title_words = load_nearby_title_words(session, terms)
-    candidates = list(islice(generate_candidates(plan.criteria.query, terms, title_words), MAX_CANDIDATE_COUNT))
-    # The caller's own search shows whether a sole candidate matches.
-    if len(candidates) == 1:
-        return candidates[0]
-    for level in (MatchLevel.TITLE_WORDS, MatchLevel.DESCRIPTION):
-        match_counts = [count_matches(session, query, level, MAX_COMPARED_MATCH_COUNT) for query in candidates]
-        if any(match_counts):
-            return candidates[match_counts.index(max(match_counts))]
-    return None
+        return []
+    return list(islice(generate_candidates(query, terms, load_nearby_title_words(session, terms)), MAX_CANDIDATE_COUNT))
+
+
+def count_titles_and_jobs(matches: QueryMatches) -> tuple[int, int]:
+    return len(matches.filter_by_level(MatchLevel.TITLE_WORDS)), len(matches.job_ids)
+
+
+def find_corrected_matches(session: Session, query: str, job_ids: BitMap) -> tuple[QueryMatches, str | None]:
+    """Return the matches of `query` and None, or, if only a correction has matches, those and that correction."""
+    matches = find_matches(session, query, job_ids)
+    if matches.job_ids:
+        return matches, None
+    open_ids = load_open_job_ids(session)
+    corrections = list_corrections(session, query, list_suspect_terms(matches, open_ids))
+    if not corrections:
+        return matches, None
+    entries = load_query_entries(session, corrections)
+    correction = max(corrections, key=lambda text: count_titles_and_jobs(match_query(entries, text, open_ids)))
+    corrected_matches = match_query(entries, correction, job_ids)
+    return corrected_matches, correction if corrected_matches.job_ids else None

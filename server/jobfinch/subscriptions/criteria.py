@@ -1,28 +1,33 @@
 """The one matching rule: a job matches criteria if it has one value of each of their groups.
 
-`list_criterion_groups` defines the groups. `build_job_condition` finds the jobs of one subscription, and
+`list_criterion_groups` defines the groups. `list_matching_job_ids` finds the jobs of each subscription, and
 `find_matching_subscription_ids` the subscriptions of one job. Neither checks that the job is open or not hidden.
 """
 
 from collections.abc import Sequence
-from typing import Any, NamedTuple
+from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, and_, false, func, select, union_all
-from sqlalchemy.orm import InstrumentedAttribute, Session
+from pyroaring import BitMap
+from sqlalchemy import func, select, union_all
+from sqlalchemy.orm import Session
 
 from jobfinch.clock import get_now
-from jobfinch.jobs.indexing import get_job_terms
-from jobfinch.jobs.models import Job, JobSkill
-from jobfinch.jobs.terms import build_term_condition, parse_query_terms
+from jobfinch.index.keys import KeyGroup, build_key_group
+from jobfinch.index.reading import load_entries
+from jobfinch.jobs.index_keys import JobField, build_term_group, extract_key_terms, get_field_values
+from jobfinch.jobs.indexing import load_job_keys
+from jobfinch.jobs.models import Job
+from jobfinch.jobs.terms import parse_query_terms
 from jobfinch.subscriptions.models import CriterionKind, IndexedCriterion, Subscription
 from jobfinch.subscriptions.schemas import SubscriptionCriteria
 
-JOB_COLUMN_BY_KIND: dict[CriterionKind, InstrumentedAttribute[Any]] = {
-    CriterionKind.COMPANY: Job.company_id,
-    CriterionKind.CATEGORY: Job.category_id,
-    CriterionKind.INDUSTRY: Job.industry_id,
-    CriterionKind.REGION: Job.region_id,
-    CriterionKind.TYPE: Job.type,
+JOB_FIELD_BY_KIND = {
+    CriterionKind.COMPANY: JobField.COMPANY,
+    CriterionKind.SKILL: JobField.SKILL,
+    CriterionKind.CATEGORY: JobField.CATEGORY,
+    CriterionKind.INDUSTRY: JobField.INDUSTRY,
+    CriterionKind.REGION: JobField.REGION,
+    CriterionKind.TYPE: JobField.TYPE,
 }
 
 
@@ -45,18 +50,19 @@ def list_criterion_groups(criteria: Subscription | SubscriptionCriteria) -> list
     return [group for group in groups if group.values]
 
 
-def build_group_condition(group: CriterionGroup) -> ColumnElement[bool]:
+def convert_to_key_group(group: CriterionGroup) -> KeyGroup:
     if group.kind is CriterionKind.KEYWORD:
-        return build_term_condition(str(group.values[0]))
-    if group.kind is CriterionKind.SKILL:
-        return Job.id.in_(select(JobSkill.job_id).where(JobSkill.skill_id.in_(group.values)).correlate(None))
-    return JOB_COLUMN_BY_KIND[group.kind].in_(group.values)
+        return build_term_group(str(group.values[0]))
+    return build_key_group(JOB_FIELD_BY_KIND[group.kind], group.values)
 
 
-def build_job_condition(criteria: Subscription | SubscriptionCriteria) -> ColumnElement[bool]:
-    """Return the condition on `Job` that it matches `criteria`. Empty criteria match no job."""
-    groups = list_criterion_groups(criteria)
-    return and_(*map(build_group_condition, groups)) if groups else false()
+def list_matching_job_ids(
+    session: Session, subscriptions: Sequence[Subscription | SubscriptionCriteria], job_ids: BitMap
+) -> list[BitMap]:
+    """Return, for each of `subscriptions`, those of `job_ids` that match it. Empty criteria match no job."""
+    group_lists = [list(map(convert_to_key_group, list_criterion_groups(criteria))) for criteria in subscriptions]
+    entries = load_entries(session, [group for groups in group_lists for group in groups])
+    return [entries.filter_ids(job_ids, groups) if groups else BitMap() for groups in group_lists]
 
 
 def index_criteria(subscription: Subscription) -> None:
@@ -71,17 +77,16 @@ def index_criteria(subscription: Subscription) -> None:
 
 
 def find_matching_subscription_ids(session: Session, job: Job) -> list[int]:
-    value_conditions: dict[CriterionKind, ColumnElement[bool]] = {
-        CriterionKind.KEYWORD: IndexedCriterion.value.in_(get_job_terms(session, job.id)),
-        CriterionKind.SKILL: IndexedCriterion.value.in_(job.skill_ids),
-    }
-    for kind, column in JOB_COLUMN_BY_KIND.items():
-        if (value := getattr(job, column.key)) is not None:
-            value_conditions[kind] = IndexedCriterion.value == str(value)
+    field_values = get_field_values(job)
+    values_by_kind = {kind: list(map(str, field_values[field])) for kind, field in JOB_FIELD_BY_KIND.items()}
+    values_by_kind[CriterionKind.KEYWORD] = extract_key_terms(load_job_keys(session, job.id))
 
     entries = select(IndexedCriterion.subscription_id, IndexedCriterion.group_index, IndexedCriterion.group_count)
     matched_entries = union_all(
-        *(entries.where(IndexedCriterion.kind == kind, condition) for kind, condition in value_conditions.items())
+        *(
+            entries.where(IndexedCriterion.kind == kind, IndexedCriterion.value.in_(values))
+            for kind, values in values_by_kind.items()
+        )
     ).subquery()
     subscription_id, group_index, group_count = matched_entries.c
     has_all_groups = func.count(group_index.distinct()) == func.max(group_count)

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from jobfinch.catalog.models import Region, Skill
 from jobfinch.clock import get_board_date
-from jobfinch.companies.models import SEARCH_TEXT, Company
+from jobfinch.companies.models import Company
 from jobfinch.models import Base, create_exact_string_type
 
 BOARD_DATE = bindparam("training_board_date", callable_=get_board_date, type_=Date)
@@ -26,11 +26,12 @@ class Training(Base):
     external_id: Mapped[str] = mapped_column(create_exact_string_type(100))
     title: Mapped[str] = mapped_column(String(200))
     provider: Mapped[str] = mapped_column(String(150))
-    search_text: Mapped[str] = mapped_column(SEARCH_TEXT, deferred=True)
+    # Separated by spaces, and empty once a worker has removed the ended training from the index.
+    index_keys: Mapped[str] = mapped_column(Text, default="", deferred=True)
     format: Mapped[TrainingFormat]
     region_id: Mapped[str | None] = mapped_column(ForeignKey(Region.id), index=True)
-    start_date: Mapped[date] = mapped_column(index=True)
-    end_date: Mapped[date] = mapped_column(index=True)
+    start_date: Mapped[date] = mapped_column()
+    end_date: Mapped[date] = mapped_column()
     price_text: Mapped[str] = mapped_column(String(100))
     description: Mapped[str] = mapped_column(Text, deferred_group="detail")
     register_url: Mapped[str] = mapped_column(Text, deferred_group="detail")

@@ -7,8 +7,8 @@ from jobfinch.catalog.models import Region, Skill
 from jobfinch.catalog.service import lock_skills, validate_catalog_ids
 from jobfinch.companies.models import Company
 from jobfinch.companies.service import lock_company
-from jobfinch.companies.word_search import build_word_list
 from jobfinch.errors import NotFoundError
+from jobfinch.trainings.indexing import index_training, remove_training_from_index
 from jobfinch.trainings.models import Training
 from jobfinch.trainings.schemas import TrainingInput
 
@@ -16,7 +16,7 @@ from jobfinch.trainings.schemas import TrainingInput
 def find_training_for_update(session: Session, company: Company, external_id: str) -> Training | None:
     # A training that does not exist yet has no row to lock, so concurrent writes queue on the company's.
     lock_company(session, company)
-    return session.scalar(select(Training).filter_by(company_id=company.id, external_id=external_id))
+    return session.scalar(select(Training).filter_by(company_id=company.id, external_id=external_id).with_for_update())
 
 
 def upsert_training(session: Session, company: Company, external_id: str, fields: TrainingInput) -> Training:
@@ -28,10 +28,10 @@ def upsert_training(session: Session, company: Company, external_id: str, fields
     for field_name, value in fields.model_dump(exclude={"skill_ids", "register_url"}, by_alias=False).items():
         setattr(training, field_name, value)
     training.register_url = str(fields.register_url)
-    training.search_text = build_word_list(fields.title, fields.provider)
     training.skills = skills
     session.add(training)
     session.flush()
+    index_training(session, training)
     return training
 
 
@@ -39,4 +39,5 @@ def delete_training(session: Session, company: Company, external_id: str) -> Non
     training = find_training_for_update(session, company, external_id)
     if training is None:
         raise NotFoundError("Training", external_id)
+    remove_training_from_index(session, training)
     session.delete(training)

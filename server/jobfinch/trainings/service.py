@@ -1,75 +1,67 @@
 """Reads the trainings that job seekers see."""
 
-from collections.abc import Iterable
-from datetime import date
+from itertools import islice
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Row, Select, select, tuple_
+from pyroaring import BitMap
+from sqlalchemy import or_, select
 from sqlalchemy.orm import Session, joinedload, undefer_group
 
 from jobfinch.catalog.models import Skill
 from jobfinch.companies.models import Company
-from jobfinch.companies.word_search import build_search_condition
+from jobfinch.companies.word_search import parse_query_words
 from jobfinch.errors import NotFoundError
+from jobfinch.index.reading import load_field, load_ids, load_ids_by_value
 from jobfinch.pagination import Page, PageRequest
-from jobfinch.trainings.models import Training, TrainingFormat, TrainingSkill
+from jobfinch.trainings.indexing import TrainingField
+from jobfinch.trainings.listing import SortKey, load_listing
+from jobfinch.trainings.models import Training, TrainingFormat
 from jobfinch.trainings.schemas import TrainingSummary
 
-LIST_ORDER = (Training.has_started, Training.start_date, Training.id)
-TRAINING_CURSOR = TypeAdapter(tuple[bool, date, int])
-
-HAS_ACTIVE_PUBLISHER = Training.company_id.not_in(select(Company.id).where(Company.is_suspended))
-IS_LISTED = ~Training.has_ended & HAS_ACTIVE_PUBLISHER
-IS_UPCOMING = ~Training.has_started & HAS_ACTIVE_PUBLISHER
+TRAINING_CURSOR = TypeAdapter(SortKey)
 
 SELECT_SUMMARIES = select(Training).options(joinedload(Training.region))
 
 
-def build_word_condition(pattern: str) -> ColumnElement[bool]:
-    ids_with_skill = select(TrainingSkill.training_id).join(Skill).where(Skill.search_text.like(pattern))
-    return Training.search_text.like(pattern) | Training.id.in_(ids_with_skill)
-
-
-def fetch_upcoming_keys(
-    session: Session, statement: Select[bool, date, int], last_key: tuple[bool, date, int] | None, limit: int
-) -> list[Row[bool, date, int]]:
-    """Read only the upcoming trainings, whose order is that of an index. `LIST_ORDER` sorts every training."""
-    has_started, start_date, _id = last_key or (False, date.min, 0)
-    if has_started:
-        return []
-    statement = statement.where(~Training.has_started, Training.start_date >= start_date)
-    return list(session.execute(statement.order_by(Training.start_date, Training.id).limit(limit)))
+def filter_by_query(session: Session, training_ids: BitMap, query: str) -> BitMap:
+    """Keep the trainings that have each word of `query` in the title, the provider or a skill."""
+    words = parse_query_words(query)
+    if not words:
+        return BitMap() if query.strip() else training_ids
+    has_any_word = or_(*(word.build_condition(Skill.search_text) for word in words))
+    skill_texts = dict(session.execute(select(Skill.id, Skill.search_text).where(has_any_word)).all())
+    ids_by_skill = load_ids_by_value(session, TrainingField.SKILL, skill_texts)
+    for word in words:
+        ids_by_word = load_field(session, TrainingField.WORD, f"{word.text}%" if word.is_prefix else word.text)
+        skill_id_sets = [ids_by_skill[skill_id] for skill_id, text in skill_texts.items() if word.substring in text]
+        training_ids = training_ids & BitMap().union(*ids_by_word.values(), *skill_id_sets)
+    return training_ids
 
 
 def list_trainings(
     session: Session, query: str, formats: list[TrainingFormat], page: PageRequest
 ) -> Page[TrainingSummary]:
-    statement = select(*LIST_ORDER).where(IS_LISTED, build_search_condition(query, build_word_condition))
+    listing = load_listing(session)
+    training_ids = filter_by_query(session, listing.training_ids, query)
     if formats:
-        statement = statement.where(Training.format.in_(formats))
-    if last_key := page.decode_cursor(TRAINING_CURSOR):
-        statement = statement.where(tuple_(*LIST_ORDER) > last_key)
-    # A search is faster as a table scan, since a rare word would make the index lead to every row.
-    rows = [] if query.strip() else fetch_upcoming_keys(session, statement, last_key, page.row_limit)
-    if len(rows) < page.row_limit:
-        rows = list(session.execute(statement.order_by(*LIST_ORDER).limit(page.row_limit)))
-    rows, next_page = page.split_rows(rows, tuple)
-    summaries = load_training_summaries(session, [row.id for row in rows])
-    return Page(items=[summaries[row.id] for row in rows if row.id in summaries], next_page=next_page)
+        training_ids &= load_ids(session, TrainingField.FORMAT, formats)
+    sort_keys = listing.iterate_in_order(training_ids, page.decode_cursor(TRAINING_CURSOR))
+    page_keys, next_page = page.split_rows(list(islice(sort_keys, page.row_limit)), tuple)
+    summaries = load_training_summaries(session, [sort_key.training_id for sort_key in page_keys])
+    return Page(items=list(summaries.values()), next_page=next_page)
 
 
-def load_training_summaries(session: Session, training_ids: Iterable[int]) -> dict[int, TrainingSummary]:
-    """Return the summaries by id. A training that a concurrent request deleted is absent."""
+def load_training_summaries(session: Session, training_ids: list[int]) -> dict[int, TrainingSummary]:
+    """Return the summaries by id, in the same order. A training that a concurrent request deleted is absent."""
     trainings = session.scalars(SELECT_SUMMARIES.where(Training.id.in_(training_ids)))
-    return {training.id: TrainingSummary.model_validate(training) for training in trainings}
+    ordered_trainings = sorted(trainings, key=lambda training: training_ids.index(training.id))
+    return {training.id: TrainingSummary.model_validate(training) for training in ordered_trainings}
 
 
 def get_training(session: Session, training_id: int) -> Training:
     """Return an ended training too, so that an old link can say that it has ended."""
-    statement = SELECT_SUMMARIES.options(undefer_group("detail")).where(
-        Training.id == training_id, HAS_ACTIVE_PUBLISHER
-    )
-    training = session.scalar(statement)
+    statement = SELECT_SUMMARIES.options(undefer_group("detail")).join(Company)
+    training = session.scalar(statement.where(Training.id == training_id, ~Company.is_suspended))
     if training is None:
         raise NotFoundError("Training", training_id)
     return training

@@ -2,7 +2,6 @@ from itertools import product
 
 import pytest
 
-from jobfinch.search.statements import TERM_SAMPLE_SIZE
 from tests.companies.factories import create_employer
 from tests.jobs.factories import post_job
 from tests.search.factories import post_titles, read_all_ids, search_jobs, search_titles
@@ -49,9 +48,9 @@ def test_count_equals_the_number_of_listed_jobs(client, employer, params, expect
 
 
 @pytest.mark.parametrize("sort", ["best_match", "newest", "closing_soon"])
-def test_rare_filter_on_a_common_word_lists_every_match(client, employer, sort):
+def test_pages_of_a_filtered_search_hold_every_match(client, employer, sort):
     internships = post_titles(client, employer, "Nurse", "Nursery Assistant", "Night Nurse", type="internship")
-    post_titles(client, employer, *["Nurse"] * TERM_SAMPLE_SIZE)
+    post_titles(client, employer, *["Nurse"] * 3)
 
     job_ids = read_all_ids(client, q="nurse", type="internship", sort=sort, pageSize=1)
 

@@ -2,22 +2,15 @@ from datetime import timedelta
 
 import pytest
 import time_machine
-from sqlalchemy import select
 
 from jobfinch.catalog.models import Skill
 from jobfinch.clock import get_now
-from jobfinch.database import begin_transaction
-from jobfinch.jobs.models import JobTerm
 from jobfinch.search.tasks import refresh_search_index
 from tests.catalog.factories import get_catalog_id
 from tests.companies.factories import suspend_employer
+from tests.index.factories import read_indexed_ids
 from tests.jobs.factories import post_job
 from tests.search.factories import post_titles, search_titles
-
-
-def get_indexed_job_ids():
-    with begin_transaction() as session:
-        return set(session.scalars(select(JobTerm.job_id)))
 
 
 @pytest.mark.parametrize(("query", "expected_titles"), [("k8s", ["Data Analyst"]), ("helm", [])])
@@ -56,7 +49,7 @@ def test_expired_job_loses_its_terms(client, employer):
     with time_machine.travel(get_now() + timedelta(days=32)):
         refresh_search_index()
 
-    assert get_indexed_job_ids() == {open_job["id"]}
+    assert read_indexed_ids() == {open_job["id"]}
 
 
 def test_extended_deadline_makes_an_expired_job_searchable_again(client, employer):
@@ -79,11 +72,10 @@ def test_suspension_unlists_jobs_before_the_task_runs(client, employer):
 
 def test_suspended_companys_jobs_lose_their_terms(client, employer):
     post_job(client, employer)
+
     suspend_employer(employer)
 
-    refresh_search_index()
-
-    assert get_indexed_job_ids() == set()
+    assert read_indexed_ids() == set()
 
 
 def test_closing_a_job_removes_its_terms_at_once(client, employer):
@@ -91,4 +83,4 @@ def test_closing_a_job_removes_its_terms_at_once(client, employer):
 
     post_job(client, employer, "analyst", status="closed")
 
-    assert get_indexed_job_ids() == set()
+    assert read_indexed_ids() == set()

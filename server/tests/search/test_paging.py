@@ -1,3 +1,6 @@
+import base64
+import json
+
 import pytest
 import time_machine
 
@@ -47,6 +50,13 @@ def test_full_last_page_has_no_next_page(client, employer):
 
 def test_malformed_cursor_is_refused(client):
     assert client.get("/jobs", params={"page": "2"}).json()["code"] == "invalid_cursor"
+
+
+@pytest.mark.parametrize("job_id", [-1, 2**32])
+def test_cursor_with_an_impossible_id_is_refused(client, job_id):
+    cursor = base64.urlsafe_b64encode(json.dumps(["newest", [job_id], None]).encode()).decode()
+
+    assert client.get("/jobs", params={"page": cursor, "sort": "newest"}).json()["code"] == "invalid_cursor"
 
 
 def test_cursor_of_another_sort_order_is_refused(client, job_ids):

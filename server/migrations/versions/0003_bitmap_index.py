@@ -1,0 +1,142 @@
+"""Replace the term table with an index of bitmaps over jobs and trainings.
+
+MySQL cannot roll back a change of schema. The long steps therefore come first, leave the source of the
+index in place, and can run again after an interruption.
+"""
+
+import json
+from collections import defaultdict
+from collections.abc import Iterable, Mapping
+from itertools import islice
+
+import sqlalchemy as sa
+from alembic import op
+from pyroaring import BitMap
+from sqlalchemy.dialects import mysql
+
+revision = "0003"
+down_revision = "0002"
+
+BATCH_SIZE = 1000
+RANK_COUNT = 4
+INDEX_KEY = mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=64)
+
+# The table, id column and value column of each field.
+INDEXED_JOBS = "indexed_jobs JOIN jobs ON jobs.id = job_id"
+JOB_FIELDS = {
+    "company": (INDEXED_JOBS, "job_id", "company_id"),
+    "skill": ("indexed_jobs JOIN job_skills USING (job_id)", "job_id", "skill_id"),
+    "category": (INDEXED_JOBS, "job_id", "category_id"),
+    "industry": (INDEXED_JOBS, "job_id", "industry_id"),
+    "region": (INDEXED_JOBS, "job_id", "region_id"),
+    "type": (INDEXED_JOBS, "job_id", "type"),
+    "status": (INDEXED_JOBS, "job_id", "status"),
+    "deadline": (INDEXED_JOBS, "job_id", "deadline"),
+}
+TRAINING_FIELDS = {
+    "training.skill": ("training_skills", "training_id", "skill_id"),
+    "training.format": ("trainings", "id", "format"),
+    "training.start": ("trainings", "id", "start_date"),
+    "training.end": ("trainings", "id", "end_date"),
+}
+
+IdsByKey = dict[str, BitMap]
+
+
+def create_index_tables() -> None:
+    op.create_table(
+        "index_entries",
+        sa.Column("key", INDEX_KEY, primary_key=True),
+        sa.Column("record_ids", mysql.MEDIUMBLOB(), nullable=False),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+        if_not_exists=True,
+    )
+    op.create_table(
+        "index_changes",
+        sa.Column("key", INDEX_KEY, primary_key=True),
+        sa.Column("record_id", sa.Integer(), primary_key=True),
+        sa.Column("is_added", sa.Boolean(), nullable=False),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+        if_not_exists=True,
+    )
+
+
+def read_ids_by_value(table: str, id_column: str, value_column: str, condition: str = "TRUE") -> dict[str, BitMap]:
+    statement = sa.text(
+        f"SELECT {value_column}, JSON_ARRAYAGG({id_column}) FROM {table}"
+        f" WHERE {value_column} IS NOT NULL AND {condition} GROUP BY {value_column}"
+    )
+    rows = op.get_bind().execute(statement.execution_options(stream_results=True))
+    return {str(value): BitMap(json.loads(ids)) for value, ids in rows}
+
+
+def read_field_entries(fields: Mapping[str, tuple[str, str, str]]) -> IdsByKey:
+    return {
+        f"{field}={value}": ids for field, source in fields.items() for value, ids in read_ids_by_value(*source).items()
+    }
+
+
+def read_job_term_entries() -> IdsByKey:
+    entries = {}
+    for rank in range(RANK_COUNT):
+        ids_by_term = read_ids_by_value("job_terms", "job_id", "term", f"tier = {rank} AND match_rank = {rank}")
+        entries.update({f"{term}/{rank}": ids for term, ids in ids_by_term.items()})
+    return entries
+
+
+def read_training_word_entries() -> IdsByKey:
+    entries: IdsByKey = defaultdict(BitMap)
+    for training_id, words in op.get_bind().execute(sa.text("SELECT id, search_text FROM trainings")):
+        for word in words.split():
+            entries[f"training.word={word}"].add(training_id)
+    return entries
+
+
+def execute_in_batches(statement: str, rows: Iterable[Mapping[str, object]]) -> None:
+    row_iterator = iter(rows)
+    while batch := list(islice(row_iterator, BATCH_SIZE)):
+        op.get_bind().execute(sa.text(statement), batch)
+
+
+def write_entries(entries: IdsByKey) -> None:
+    rows = ({"key": key, "ids": entries[key].serialize()} for key in sorted(entries))
+    execute_in_batches("INSERT INTO index_entries (`key`, record_ids) VALUES (:key, :ids)", rows)
+
+
+def write_record_keys(update_statement: str, entries: IdsByKey) -> None:
+    keys_by_id = defaultdict(list)
+    for key in sorted(entries):
+        for record_id in entries[key]:
+            keys_by_id[record_id].append(key)
+    rows = ({"id": record_id, "keys": " ".join(keys_by_id[record_id])} for record_id in sorted(keys_by_id))
+    execute_in_batches(update_statement, rows)
+
+
+def replace_table_indexes() -> None:
+    # Each foreign key needs its new index before the old one can be dropped.
+    op.create_index("ix_jobs_industry_id", "jobs", ["industry_id"])
+    op.create_index("ix_jobs_region_id", "jobs", ["region_id"])
+    op.create_index("ix_jobs_status_deadline", "jobs", ["status", "deadline"])
+    for name in ("open", "region", "industry", "type", "company_id_status_deadline"):
+        op.drop_index(f"ix_jobs_{name}", "jobs")
+    op.drop_index("ix_trainings_start_date", "trainings")
+    op.drop_index("ix_trainings_end_date", "trainings")
+    op.create_index("ix_users_time_zone", "users", ["time_zone"])
+
+
+def upgrade() -> None:
+    # MariaDB would cut JSON_ARRAYAGG off at 1 MB.
+    op.execute("SET SESSION group_concat_max_len = 1 << 30")
+    create_index_tables()
+    job_entries = read_field_entries(JOB_FIELDS) | read_job_term_entries()
+    training_entries = read_field_entries(TRAINING_FIELDS) | read_training_word_entries()
+    write_entries(job_entries | training_entries)
+    write_record_keys("UPDATE indexed_jobs SET terms = :keys WHERE job_id = :id", job_entries)
+    write_record_keys("UPDATE trainings SET search_text = :keys WHERE id = :id", training_entries)
+
+    op.alter_column("indexed_jobs", "terms", new_column_name="index_keys", type_=mysql.MEDIUMTEXT(), nullable=False)
+    op.alter_column("trainings", "search_text", new_column_name="index_keys", type_=sa.Text(), nullable=False)
+    op.drop_table("job_terms")
+    replace_table_indexes()
