@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { countCodePoints, foldText, formatCount, getInitials, joinFacts, truncateText } from './text';
+import { countCodePoints, foldText, formatCount, getInitials, joinFacts, preventLineBreaks, truncateText } from './text';
 
 it('counts an emoji as one code point', () => {
   expect(countCodePoints('a🎉')).toBe(2);
@@ -16,6 +16,8 @@ it.each([
 it.each([
   ['Harbour Health Trust', 'HH'],
   ['Northwave', 'N'],
+  ['DEPARTMENT OF FINANCE', 'DF'],
+  ['The Nguyen', 'TN'],
   ['Moss & (Vale)', 'MV'],
   ['  élodie  Иванова', 'ÉИ'],
   ['🎉', ''],
@@ -37,4 +39,8 @@ it('omits empty parts when it joins facts', () => {
 
 it('folds case and accents', () => {
   expect(foldText('Ynys Môn')).toBe('ynys mon');
+});
+
+it('removes every break opportunity from a date range', () => {
+  expect(preventLineBreaks('1 – 3 May')).toBe('1\u00a0–\u2060\u00a03\u00a0May');
 });

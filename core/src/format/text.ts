@@ -11,9 +11,13 @@ export function truncateText(text: string, maxLength: number): string {
   return `${prefix.trimEnd()}…`;
 }
 
-/** "Harbour Health" → "HH", "Northwave" → "N". Words without a letter or digit, such as "&", are skipped. */
+const MINOR_WORD_PATTERN = /^(?:the|of|and|for)$/i;
+
+/** "Harbour Health" → "HH", "Northwave" → "N". Symbols are skipped, and so is "of" in a name of three or more words. */
 export function getInitials(name: string): string {
-  const initials = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
+  const words = name.trim().split(/\s+/);
+  const mainWords = words.length > 2 ? words.filter((word) => !MINOR_WORD_PATTERN.test(word)) : words;
+  const initials = mainWords.flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
   return initials.slice(0, 2).join('').toUpperCase();
 }
 
@@ -38,4 +42,9 @@ export function foldText(text: string): string {
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
+}
+
+/** Makes `text` wrap as a whole, with no-break spaces and a word joiner after each dash. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0').replace(/–/g, '–\u2060');
 }

@@ -9,6 +9,10 @@ function getTexts(text: string): string[] {
   return parseTextBlocks(text).map((block) => block.text);
 }
 
+function getItemTexts(text: string): string[] {
+  return parseTextBlocks(text).flatMap((block) => (block.kind === 'item' ? block.text : []));
+}
+
 describe('parseTextBlocks', () => {
   it('starts a paragraph at each kind of line break', () => {
     expect(getTexts('One\r\n\r\nTwo\u2028Three')).toEqual(['One', 'Two', 'Three']);
@@ -22,9 +26,12 @@ describe('parseTextBlocks', () => {
     expect(parseTextBlocks('2. A degree')).toEqual([{ kind: 'item', marker: '2.', text: 'A degree' }]);
   });
 
-  it.each(['What you will do:', 'RESPONSIBILITIES'])('reads %j as a heading', (text) => {
-    expect(parseTextBlocks(text)).toEqual([{ kind: 'heading', text }]);
-  });
+  it.each(['What you will do:', 'RESPONSIBILITIES', 'Key Responsibilities', 'About the team'])(
+    'reads %j as a heading',
+    (text) => {
+      expect(parseTextBlocks(text)).toEqual([{ kind: 'heading', text }]);
+    },
+  );
 
   it.each([
     '-18°C cold store',
@@ -43,8 +50,50 @@ describe('parseTextBlocks', () => {
       'Duties:Extend our JavaScript frameworkHelp the team',
       ['Duties:', 'Extend our JavaScript framework', 'Help the team'],
     ],
+    ['Plan routes    Load vans', ['Plan routes', 'Load vans']],
+    ['Plan routes;Load vans', ['Plan routes;', 'Load vans']],
+    [' ¿\tPlan routes ¿\tLoad vans', ['Plan routes', 'Load vans']],
+    ['Job DescriptionPlan routes', ['Job Description', 'Plan routes']],
+    ['RESPONSIBILITIESPlan routes', ['RESPONSIBILITIES', 'Plan routes']],
+    ['Use ExcelStrong writing', ['Use Excel', 'Strong writing']],
+    ['Plan routes- Load vans- Check tyres- Drive', ['Plan routes', 'Load vans', 'Check tyres', 'Drive']],
   ])('restores the lost line breaks of %j in a long line', (suffix, expected) => {
     expect(getTexts(LONG_INTRODUCTION + suffix)).toEqual([LONG_INTRODUCTION, ...expected]);
+  });
+
+  it.each(['ASP.Net', 'PeopleSoft', 'PHPUnit', 'CNAs', 'ServiceNow', 'an iPhone', 'non-English text', 'the depot - Leeds'])(
+    'does not break %j in a long line',
+    (phrase) => {
+      expect(getTexts(`${LONG_INTRODUCTION} We use ${phrase} daily.`)).toHaveLength(1);
+    },
+  );
+
+  it('restores no line break in text that has its own', () => {
+    const paragraph = `${LONG_INTRODUCTION} We use localStorage.`;
+
+    expect(getTexts(`${paragraph}\nApply today.`)).toEqual([paragraph, 'Apply today.']);
+  });
+
+  it('makes a list of three restored lines', () => {
+    const text = `${LONG_INTRODUCTION}Duties:Plan routesLoad vansCheck tyres`;
+
+    expect(getItemTexts(text)).toEqual(['Plan routes', 'Load vans', 'Check tyres']);
+  });
+
+  it('makes no list of lines that kept their breaks', () => {
+    expect(getItemTexts('Plan routes\nLoad vans\nCheck tyres')).toEqual([]);
+  });
+
+  it('makes a list of the clauses of an overlong sentence', () => {
+    const clauses = ['plan;', 'load (vans; trucks);', 'check;', `drive ${'very '.repeat(90)}far.`];
+
+    expect(getItemTexts(`You will: ${clauses.join(' ')}`)).toEqual(clauses);
+  });
+
+  it('continues an overlong item as a paragraph', () => {
+    const blocks = parseTextBlocks(`• ${LONG_INTRODUCTION} ${LONG_INTRODUCTION}`);
+
+    expect(blocks.map((block) => block.kind)).toEqual(['item', 'paragraph']);
   });
 
   it('splits a long paragraph between sentences', () => {
