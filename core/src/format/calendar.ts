@@ -2,7 +2,7 @@
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 
-export const MONTH_NAMES = [
+const MONTH_NAMES = [
   'January',
   'February',
   'March',

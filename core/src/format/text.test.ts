@@ -1,6 +1,14 @@
 import { expect, it } from 'vitest';
 
-import { countCodePoints, foldText, formatCount, getInitials, joinFacts, preventLineBreaks, truncateText } from './text';
+import {
+  countCodePoints,
+  foldText,
+  formatCount,
+  getInitials,
+  joinFacts,
+  preventLineBreaks,
+  truncateText,
+} from './text';
 
 it('counts an emoji as one code point', () => {
   expect(countCodePoints('a🎉')).toBe(2);

@@ -61,12 +61,18 @@ describe('parseTextBlocks', () => {
     expect(getTexts(LONG_INTRODUCTION + suffix)).toEqual([LONG_INTRODUCTION, ...expected]);
   });
 
-  it.each(['ASP.Net', 'PeopleSoft', 'PHPUnit', 'CNAs', 'ServiceNow', 'an iPhone', 'non-English text', 'the depot - Leeds'])(
-    'does not break %j in a long line',
-    (phrase) => {
-      expect(getTexts(`${LONG_INTRODUCTION} We use ${phrase} daily.`)).toHaveLength(1);
-    },
-  );
+  it.each([
+    'ASP.Net',
+    'PeopleSoft',
+    'PHPUnit',
+    'CNAs',
+    'ServiceNow',
+    'an iPhone',
+    'non-English text',
+    'the depot - Leeds',
+  ])('does not break %j in a long line', (phrase) => {
+    expect(getTexts(`${LONG_INTRODUCTION} We use ${phrase} daily.`)).toHaveLength(1);
+  });
 
   it('restores no line break in text that has its own', () => {
     const paragraph = `${LONG_INTRODUCTION} We use localStorage.`;

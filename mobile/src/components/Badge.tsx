@@ -22,8 +22,21 @@ export function BadgeGroup({ children }: { children: ReactNode }): ReactElement 
   return <View style={styles.group}>{children}</View>;
 }
 
+/** A `BadgeGroup` with `trailing` at the end of its last row, or below it if `trailing` is too wide. */
+export function BadgeRow({ children, trailing }: { children: ReactNode; trailing: ReactNode }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <View style={[styles.group, styles.rowBadges]}>{children}</View>
+      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: 6 },
+  rowBadges: { flexGrow: 1, flexBasis: '60%' },
+  trailing: { maxWidth: '100%', minHeight: 24, justifyContent: 'center' },
   badge: {
     flexDirection: 'row',
     flexShrink: 1,

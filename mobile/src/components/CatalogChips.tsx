@@ -30,6 +30,7 @@ export function CatalogChips({
   titleVariant?: 'cardTitle' | 'label';
   selectedIds: readonly string[];
   onChange: (selectedIds: string[]) => void;
+  /** Lists every entry at once, without the "Show fewer" action. */
   isInitiallyExpanded?: boolean;
   /** Jobs by entry id. The collapsed list shows the entries with the most. */
   jobCounts?: Record<string, number>;
@@ -47,6 +48,7 @@ export function CatalogChips({
         .sort((first, second) => (jobCounts[second.id] ?? 0) - (jobCounts[first.id] ?? 0))
         .slice(0, COLLAPSED_ITEM_COUNT);
   const otherSelectedItems = items.filter((item) => selectedIds.includes(item.id) && !listedItems.includes(item));
+  const unlistedCount = matches.length - listedItems.length;
   const toggleLabel = isExpanded ? 'Show fewer' : `All ${formatNumber(items.length)}`;
   const toggleAction = {
     label: toggleLabel,
@@ -59,7 +61,7 @@ export function CatalogChips({
       <SectionHeader
         title={title}
         variant={titleVariant}
-        action={items.length > COLLAPSED_ITEM_COUNT ? toggleAction : undefined}
+        action={!isInitiallyExpanded && items.length > COLLAPSED_ITEM_COUNT ? toggleAction : undefined}
       />
       {isPending && isPaused && (
         <Banner tone="amber" icon="cloud-offline-outline" message={`Connect to see ${catalog}.`} />
@@ -78,12 +80,14 @@ export function CatalogChips({
         />
       )}
       {isSearchable && (
-        <SearchField
-          label={`Search ${catalog}`}
-          placeholder={`Search ${catalog}`}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <View style={styles.search}>
+          <SearchField
+            label={`Search ${catalog}`}
+            placeholder={`Search ${catalog}`}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </View>
       )}
       <ChoiceChips
         label={title}
@@ -94,14 +98,11 @@ export function CatalogChips({
       {isSearchable && matches.length === 0 && (
         <Text variant="caption" color="muted">{`No ${catalog} match “${searchText.trim()}”.`}</Text>
       )}
-      {isSearchable && matches.length > listedItems.length && (
-        <Text
-          variant="caption"
-          color="muted"
-        >{`Search to find the other ${formatNumber(matches.length - listedItems.length)}.`}</Text>
+      {isSearchable && unlistedCount > 0 && (
+        <Text variant="caption" color="muted">{`Search to find the other ${formatNumber(unlistedCount)}.`}</Text>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: spacing.xs } });
+const styles = StyleSheet.create({ section: { gap: spacing.xs }, search: { marginTop: spacing.xs } });

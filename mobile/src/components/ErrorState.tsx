@@ -2,6 +2,7 @@ import { getErrorMessage, getErrorStatus } from '@jobfinch/core/api';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from './EmptyState';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 export function ErrorState({
   subject,
@@ -12,9 +13,19 @@ export function ErrorState({
   error: unknown;
   onRetry: () => void;
 }): ReactElement {
+  const navigation = useAppNavigation();
   const message = getErrorMessage(error);
   if (getErrorStatus(error) === 404) {
-    return <EmptyState icon="help-circle" tone="gray" title={`Couldn’t find ${subject}`} message={message} />;
+    const backAction = navigation.canGoBack() ? { label: 'Go back', onPress: navigation.goBack } : undefined;
+    return (
+      <EmptyState
+        icon="help-circle"
+        tone="gray"
+        title={`Couldn’t find ${subject}`}
+        message={message}
+        action={backAction}
+      />
+    );
   }
   return (
     <EmptyState

@@ -7,7 +7,8 @@ import { Text } from './Text';
 import { spacing } from '../theme';
 
 /** A longer value takes a whole row, in place of three or more lines in one column. */
-const MAX_COLUMN_VALUE_LENGTH = 28;
+const MAX_COLUMN_VALUE_LENGTH = { narrow: 18, regular: 28 };
+const MIN_REGULAR_WINDOW_WIDTH = 375;
 const MAX_COLUMN_FONT_SCALE = 1.3;
 
 export function Fact({
@@ -21,11 +22,14 @@ export function Fact({
   value: string;
   warning?: string;
 }): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const isWide = value.length > MAX_COLUMN_VALUE_LENGTH || fontScale > MAX_COLUMN_FONT_SCALE;
+  const { fontScale, width } = useWindowDimensions();
+  const maxValueLength = MAX_COLUMN_VALUE_LENGTH[width < MIN_REGULAR_WINDOW_WIDTH ? 'narrow' : 'regular'];
+  const isWide = value.length > maxValueLength || fontScale > MAX_COLUMN_FONT_SCALE;
   return (
     <View accessible style={[styles.fact, isWide && styles.wide]}>
-      <Icon name={icon} color="muted" />
+      <View style={styles.icon}>
+        <Icon name={icon} color="muted" />
+      </View>
       <View style={styles.text}>
         <Text variant="caption" color="muted">
           {label}
@@ -48,7 +52,8 @@ export function FactCard({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
-  fact: { flexGrow: 1, flexBasis: '45%', flexDirection: 'row', alignItems: 'center', gap: 10 },
+  fact: { flexGrow: 1, flexBasis: '45%', flexDirection: 'row', gap: 10 },
+  icon: { paddingTop: 10 },
   wide: { flexBasis: '100%' },
   text: { flex: 1 },
 });

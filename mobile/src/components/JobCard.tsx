@@ -1,11 +1,12 @@
 import type { JobSummary } from '@jobfinch/core/api';
-import { describeDeadline, JOB_TYPE_LABELS, joinFacts } from '@jobfinch/core/format';
+import { describeDeadline, JOB_TYPE_LABELS, joinFacts, preventLineBreaks } from '@jobfinch/core/format';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CompanyLogo } from './Avatar';
-import { Badge, BadgeGroup } from './Badge';
+import { Badge, BadgeRow } from './Badge';
 import { Card } from './Card';
+import { CardHeading } from './CardHeading';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useSaveToggle } from '../hooks/useSaveToggle';
@@ -22,37 +23,23 @@ export const JobCard = memo(function JobCard({
 }): ReactElement {
   const navigation = useAppNavigation();
   const { isSaved, toggleSaved } = useSaveToggle(job);
-  const deadline = describeDeadline(job.deadline);
   return (
     <View>
       <Card onPress={() => navigation.push('JobDetail', { jobId: job.id })}>
-        <View style={styles.heading}>
-          <CompanyLogo company={job.company} />
-          <View style={styles.titles}>
-            <Text variant="cardTitle" color={job.isOpen ? 'text' : 'muted'} numberOfLines={2} style={styles.title}>
-              {job.title}
-            </Text>
-            <Text variant="caption" color="muted" numberOfLines={2}>
-              {joinFacts(job.company.name, job.region.name)}
-            </Text>
-          </View>
-        </View>
-        <BadgeGroup>
+        <CardHeading leading={<CompanyLogo company={job.company} />}>
+          <Text variant="cardTitle" color={job.isOpen ? 'text' : 'muted'} numberOfLines={3} style={styles.title}>
+            {job.title}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {joinFacts(job.company.name, preventLineBreaks(job.region.name))}
+          </Text>
+        </CardHeading>
+        <BadgeRow trailing={job.isOpen && <Deadline date={job.deadline} />}>
           {!job.isOpen && <Badge tone="red" icon="lock-closed" label="Closed" />}
-          {job.applicationId !== null && <Badge tone="green" icon="checkmark-circle" label="Applied" />}
+          {job.applicationId !== null && <Badge tone="blue" icon="paper-plane" label="Applied" />}
           <Badge label={JOB_TYPE_LABELS[job.type]} />
           {!!job.salaryText && <Badge label={job.salaryText} />}
-          {job.isOpen && (
-            <Text
-              variant="caption"
-              color={deadline.isUrgent ? 'amber' : 'muted'}
-              weight={deadline.isUrgent ? 'semibold' : 'regular'}
-              style={styles.deadline}
-            >
-              {deadline.text}
-            </Text>
-          )}
-        </BadgeGroup>
+        </BadgeRow>
         {children}
       </Card>
       <IconButton
@@ -67,10 +54,17 @@ export const JobCard = memo(function JobCard({
   );
 });
 
+function Deadline({ date }: { date: string }): ReactElement {
+  const { text, isUrgent } = describeDeadline(date);
+  return (
+    <Text variant="caption" color={isUrgent ? 'amber' : 'muted'} weight={isUrgent ? 'semibold' : 'regular'}>
+      {text}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', gap: spacing.gap },
-  title: { paddingRight: spacing.lg },
-  titles: { flex: 1, justifyContent: 'center' },
-  deadline: { marginLeft: 'auto' },
+  // Keeps the title clear of the bookmark.
+  title: { paddingRight: 28 },
   save: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });

@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { Text } from './Text';
 
+const ITEM_GAP = 6;
+
 /** An employer's plain text, laid out as paragraphs, subheadings and list items. */
 export function LongText({ text }: { text: string }): ReactElement {
   const blocks = useMemo(() => parseTextBlocks(text), [text]);
@@ -21,13 +23,15 @@ export function LongText({ text }: { text: string }): ReactElement {
 
 function getTopMargin(block: TextBlock, previousBlock: TextBlock | undefined): number {
   if (!previousBlock) return 0;
-  return block.kind === 'item' || previousBlock.kind === 'heading' ? spacing.xs : spacing.gap;
+  if (block.kind === 'heading') return spacing.page;
+  return block.kind === 'item' || previousBlock.kind === 'heading' ? ITEM_GAP : spacing.gap;
 }
 
 function Block({ block }: { block: TextBlock }): ReactElement {
   if (block.kind !== 'item') {
+    const isHeading = block.kind === 'heading';
     return (
-      <Text selectable weight={block.kind === 'heading' ? 'semibold' : 'regular'}>
+      <Text role={isHeading ? 'heading' : undefined} selectable weight={isHeading ? 'semibold' : 'regular'}>
         {block.text}
       </Text>
     );

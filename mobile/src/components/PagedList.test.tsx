@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { PagedList } from './PagedList';
@@ -18,7 +18,6 @@ function TitleList({ titles }: { titles: string[] }): ReactElement {
         error: null,
         fetchStatus: 'idle',
         hasNextPage: false,
-        isFetchingNextPage: false,
         isFetchNextPageError: false,
         isRefetchError: false,
         fetchNextPage: jest.fn(),
@@ -26,11 +25,54 @@ function TitleList({ titles }: { titles: string[] }): ReactElement {
       }}
       subject="jobs"
       renderItem={({ item }) => <Text>{item}</Text>}
-      getKey={(title) => title}
       empty={<Text>No jobs</Text>}
     />
   );
 }
+
+/** The sizes that the test set-up reports to FlashList. */
+const ROW_HEIGHT = 100;
+const VIEWPORT_HEIGHT = 900;
+
+function buildTitles(rowCount: number): string[] {
+  return Array.from({ length: rowCount }, (_, index) => `Job ${index}`);
+}
+
+function getMountedTitles(): string[] {
+  return screen.getAllByText(/^Job/).map((row) => row.props.children);
+}
+
+function scrollToOffset(offset: number): void {
+  fireEvent.scroll(screen.getByText('That’s everything.'), { nativeEvent: { contentOffset: { x: 0, y: offset } } });
+  act(() => jest.runOnlyPendingTimers());
+}
+
+// FlashList derives the scroll velocity, and from it the rows to mount, from the clock.
+jest.useFakeTimers();
+
+it('keeps fewer than 30 rows mounted while scrolling through 2,000', () => {
+  const titles = buildTitles(2000);
+  render(<TitleList titles={titles} />);
+  const mountedTitlesByStep: string[][] = [];
+
+  for (let offset = 0; offset < titles.length * ROW_HEIGHT; offset += VIEWPORT_HEIGHT) {
+    scrollToOffset(offset);
+    mountedTitlesByStep.push(getMountedTitles());
+  }
+
+  expect(new Set(mountedTitlesByStep.flat()).size).toBe(titles.length);
+  expect(Math.max(...mountedTitlesByStep.map((mountedTitles) => mountedTitles.length))).toBeLessThan(30);
+});
+
+it('shows the remaining rows when a scrolled list shrinks', () => {
+  const titles = buildTitles(40);
+  render(<TitleList titles={titles} />);
+  scrollToOffset(26 * ROW_HEIGHT);
+
+  screen.rerender(<TitleList titles={titles.filter((_, index) => index % 2 === 0)} />);
+
+  expect(screen.getByText('Job 38')).toBeOnTheScreen();
+});
 
 it('ignores a layout event that arrives after its row was removed', async () => {
   render(<TitleList titles={['Analyst', 'Nurse']} />);

@@ -7,6 +7,7 @@ import { useBottomInset } from '../hooks/useBottomInset';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { spacing } from '../theme';
 import { Banner } from './Banner';
+import { FloatingSpinner } from './FloatingSpinner';
 import { ListCell, ListRefContext } from './ListCell';
 import { QueryPlaceholder, StaleDataBanner, type QueryState } from './QueryView';
 import { SkeletonCards } from './Skeleton';
@@ -16,7 +17,6 @@ type PagedQuery<Item> = QueryState<{ pages: { items: Item[] }[] }> & {
   hasNextPage: boolean;
   isFetchNextPageError: boolean;
   fetchNextPage: () => Promise<unknown>;
-  isFetchingNextPage: boolean;
   isPlaceholderData?: boolean;
 };
 
@@ -25,7 +25,6 @@ export function PagedList<Item>({
   query,
   subject,
   renderItem,
-  getKey,
   empty,
   header,
   skeleton = <SkeletonCards />,
@@ -39,7 +38,8 @@ export function PagedList<Item>({
   subject: string;
   /** Rows are recycled and re-render when this function changes, so define it outside the component. */
   renderItem: ListRenderItem<Item>;
-  getKey: (item: Item) => string | number;
+  /** @deprecated Unused. */
+  getKey?: (item: Item) => string | number;
   empty: ReactElement;
   /** Scrolls with the list. Its children are spaced like rows. */
   header?: ReactNode;
@@ -81,7 +81,7 @@ export function PagedList<Item>({
           ref={listRef}
           data={items}
           renderItem={renderItem}
-          keyExtractor={(item) => String(getKey(item))}
+          // No `keyExtractor`: FlashList can throw when keyed rows move as the data shrinks (Shopify/flash-list#2440).
           CellRendererComponent={ListCell}
           ItemSeparatorComponent={hasItemGap ? ItemGap : undefined}
           ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
@@ -107,6 +107,7 @@ export function PagedList<Item>({
           }}
         />
       </ListRefContext>
+      {query.isPlaceholderData && pages && <FloatingSpinner label={`Loading ${subject}`} />}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
 import { Button, type Action } from './Button';
+import type { IconName } from './Icon';
 import { Text } from './Text';
 
 export function SectionHeader({
@@ -12,7 +13,7 @@ export function SectionHeader({
 }: {
   title: string;
   variant?: 'section' | 'cardTitle' | 'label';
-  action?: Action & { accessibilityLabel?: string };
+  action?: Action & { accessibilityLabel?: string; icon?: IconName };
 }): ReactElement {
   return (
     <View style={styles.header}>

@@ -15,4 +15,4 @@ export function TextSection({ title, text }: { title: string; text: string }): R
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: spacing.sm, marginTop: spacing.xs } });
+const styles = StyleSheet.create({ section: { gap: spacing.sm, marginTop: spacing.sm } });

@@ -38,16 +38,14 @@ export function useJobs(
 }
 
 export function useJobCount(criteria: JobCriteria): UseQueryResult<number> {
-  return useQuery({
-    ...countJobsOptions({ query: criteria }),
-    select: ({ count }) => count,
-    placeholderData: keepPreviousData,
-  });
+  return useQuery({ ...countJobsOptions({ query: criteria }), select: ({ count }) => count });
 }
 
-/** Counts the distinct jobs of all cached lists by their value of `field`. */
-export function countCachedJobs(field: 'regionId' | 'industryId'): Record<string, number> {
-  const lists = queryClient.getQueriesData<InfiniteData<JobPage>>({ queryKey: listJobsInfiniteQueryKey() });
+/** Counts the distinct jobs in the cached results of `searchQuery`, under any filters, by their value of `field`. */
+export function countCachedJobs(searchQuery: string, field: 'regionId' | 'industryId'): Record<string, number> {
+  // In a partial key, `undefined` matches only a list without that parameter.
+  const queryKey = listJobsInfiniteQueryKey({ query: { q: searchQuery || undefined, companyId: undefined } });
+  const lists = queryClient.getQueriesData<InfiniteData<JobPage>>({ queryKey });
   const jobs = lists.flatMap(([, list]) => list?.pages ?? []).flatMap((page) => page.items);
   const valuesByJobId = new Map(jobs.map((job) => [job.id, job[field]]));
   const jobCounts: Record<string, number> = {};

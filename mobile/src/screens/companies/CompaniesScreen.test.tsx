@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildCompany } from '../../testing/companyFactories';
-import { pressControl } from '../../testing/interactions';
+import { enterText, pressControl } from '../../testing/interactions';
 import { api, renderApp } from '../../testing/renderApp';
 
 const COMPANIES = [
@@ -34,7 +34,7 @@ it('shows each company’s industry, open jobs and follow state', async () => {
 
 it('returns to every company from a search without results', async () => {
   await renderCompanies();
-  fireEvent.changeText(screen.getByLabelText('Search companies'), 'glassworks');
+  await enterText('Search companies', 'glassworks');
   await screen.findByText('Nothing matches “glassworks”.');
 
   await pressControl('Clear filters');

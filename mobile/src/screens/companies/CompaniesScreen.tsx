@@ -36,7 +36,7 @@ export function CompaniesScreen(): ReactElement {
         query={query}
         subject="companies"
         renderItem={renderCompany}
-        getKey={(company) => company.id}
+        endText={searchQuery ? 'That’s every company for this search.' : 'That’s every company.'}
         empty={
           searchQuery ? (
             <EmptyState

@@ -17,7 +17,7 @@ export function CompanyCard({ company }: { company: CompanySummary }): ReactElem
     <Card onPress={() => navigation.navigate('CompanyDetail', { companyId: company.id })} style={styles.card}>
       <CompanyLogo company={company} size={56} />
       <View style={styles.text}>
-        <Text variant="cardTitle" numberOfLines={2}>
+        <Text variant="cardTitle" numberOfLines={3}>
           {company.name}
         </Text>
         <Text variant="caption" color="muted" numberOfLines={1} style={styles.industry}>

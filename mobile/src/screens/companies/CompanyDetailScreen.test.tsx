@@ -59,6 +59,16 @@ it('suggests following a company without open jobs', async () => {
   expect(await screen.findByText('Follow to hear about the next one.')).toBeOnTheScreen();
 });
 
+it('leads to the hidden items when the user hid every open job', async () => {
+  api.onGet('/companies/7').reply(200, buildCompany({ openJobsCount: 1 }));
+  api.onGet('/jobs').reply(200, { items: [], nextPage: null });
+  await renderApp({ route: { name: 'CompanyDetail', params: { companyId: 7 } } });
+
+  await pressControl(/You hid every open job here/);
+
+  expect(navigationRef.getCurrentRoute()?.name).toBe('HiddenItems');
+});
+
 it('shows further testimonials on request', async () => {
   await renderCompany({
     testimonials: ['Nurse', 'Porter', 'Midwife'].map((authorRole) => ({ quote: 'Good.', authorRole })),

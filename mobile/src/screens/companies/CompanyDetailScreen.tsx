@@ -1,10 +1,10 @@
-import type { CompanyDetail, Testimonial } from '@jobfinch/core/api';
-import { useLayoutEffect, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { CompanyDetail } from '@jobfinch/core/api';
+import { useLayoutEffect, type ReactElement } from 'react';
 
 import { CompanyHeading } from './CompanyHeading';
 import { CompanyJobs } from './CompanyJobs';
 import { CompanyStats } from './CompanyStats';
+import { Testimonials } from './Testimonials';
 import { Card } from '../../components/Card';
 import { HiddenBanner } from '../../components/HiddenBanner';
 import { IconButton } from '../../components/IconButton';
@@ -12,15 +12,11 @@ import { IconLine } from '../../components/IconLine';
 import { QueryView } from '../../components/QueryView';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Text } from '../../components/Text';
 import { TextSection } from '../../components/TextSection';
 import { useCompany } from '../../data/companies';
 import { invalidateTags } from '../../data/queryClient';
 import { useHideToggle } from '../../hooks/useHideToggle';
 import type { RootScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme';
-
-const COLLAPSED_TESTIMONIAL_COUNT = 2;
 
 export function CompanyDetailScreen({ navigation, route }: RootScreenProps<'CompanyDetail'>): ReactElement {
   const query = useCompany(route.params.companyId);
@@ -63,27 +59,3 @@ function HideButton({ company }: { company: CompanyDetail }): ReactElement | nul
   if (company.isHidden) return null;
   return <IconButton icon="eye-off-outline" label="Hide this company" isDisabled={isPending} onPress={hideItem} />;
 }
-
-function Testimonials({ testimonials }: { testimonials: Testimonial[] }): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(false);
-  const visibleTestimonials = isExpanded ? testimonials : testimonials.slice(0, COLLAPSED_TESTIMONIAL_COUNT);
-  const expandAction = { label: `Read all ${testimonials.length}`, onPress: () => setIsExpanded(true) };
-  return (
-    <>
-      <SectionHeader
-        title="What people say"
-        action={visibleTestimonials.length < testimonials.length ? expandAction : undefined}
-      />
-      {visibleTestimonials.map(({ quote, authorRole }, index) => (
-        <Card key={index} style={styles.testimonial}>
-          <Text>“{quote}”</Text>
-          <Text variant="caption" color="muted">
-            {authorRole}
-          </Text>
-        </Card>
-      ))}
-    </>
-  );
-}
-
-const styles = StyleSheet.create({ testimonial: { gap: spacing.xs } });

@@ -20,18 +20,13 @@ export function CompanyJobs({ company }: { company: CompanyDetail }): ReactEleme
     label: `See all ${formatNumber(company.openJobsCount)}`,
     onPress: () => navigation.navigate('CompanyJobs', { companyId: company.id }),
   };
-  const followHint = company.isFollowed ? 'We’ll tell you about the next one.' : 'Follow to hear about the next one.';
   return (
     <>
       <SectionHeader title="Open jobs" action={company.openJobsCount > PREVIEW_JOB_COUNT ? seeAllAction : undefined} />
       {!jobs && <QueryPlaceholder query={query} subject="these jobs" skeleton={<SkeletonCards count={1} />} />}
       {jobs?.length === 0 && (
         <RowGroup>
-          <ListRow
-            icon="notifications"
-            title="No open jobs right now"
-            subtitle={company.isHidden ? null : followHint}
-          />
+          <NoJobsRow company={company} />
         </RowGroup>
       )}
       {jobs?.map((job) => (
@@ -39,4 +34,21 @@ export function CompanyJobs({ company }: { company: CompanyDetail }): ReactEleme
       ))}
     </>
   );
+}
+
+function NoJobsRow({ company }: { company: CompanyDetail }): ReactElement {
+  const navigation = useAppNavigation();
+  // `openJobsCount` includes the jobs that the user hid.
+  if (company.openJobsCount > 0) {
+    return (
+      <ListRow
+        icon="eye-off"
+        tone="gray"
+        title="You hid every open job here"
+        onPress={() => navigation.navigate('HiddenItems')}
+      />
+    );
+  }
+  const followHint = company.isFollowed ? 'We’ll tell you about the next one.' : 'Follow to hear about the next one.';
+  return <ListRow icon="briefcase" title="No open jobs right now" subtitle={company.isHidden ? null : followHint} />;
 }

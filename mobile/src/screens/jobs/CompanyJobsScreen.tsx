@@ -1,7 +1,7 @@
 import { formatCount } from '@jobfinch/core/format';
 import type { ReactElement } from 'react';
 
-import { getJobKey, renderJobCard } from './jobRows';
+import { renderJobCard } from './jobRows';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -18,7 +18,6 @@ export function CompanyJobsScreen({ navigation, route }: RootScreenProps<'Compan
       query={jobs}
       subject="jobs"
       renderItem={renderJobCard}
-      getKey={getJobKey}
       header={
         company && (
           <SectionHeader

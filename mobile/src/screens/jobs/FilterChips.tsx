@@ -1,5 +1,5 @@
 import type { CatalogItem } from '@jobfinch/core/api';
-import { joinFacts, truncateText } from '@jobfinch/core/format';
+import { joinFacts } from '@jobfinch/core/format';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -8,8 +8,6 @@ import { JOB_TYPE_CHOICES } from '../../components/ChoiceChips';
 import { useCatalog } from '../../data/catalog';
 import type { JobFilters } from '../../stores/jobSearch';
 import { spacing } from '../../theme';
-
-const MAX_LABEL_LENGTH = 22;
 
 function FilterChip({
   title,
@@ -26,9 +24,7 @@ function FilterChip({
   const onlyName = selectedIds.length === 1 ? choices.find(({ id }) => id === selectedIds[0])?.name : undefined;
   return (
     <Chip
-      label={
-        onlyName ? truncateText(onlyName, MAX_LABEL_LENGTH) : joinFacts(title, isSelected && `${selectedIds.length}`)
-      }
+      label={onlyName ?? joinFacts(title, isSelected && `${selectedIds.length}`)}
       accessibilityLabel={isSelected ? `${title}: ${onlyName ?? `${selectedIds.length} selected`}` : title}
       isSelected={isSelected}
       trailingIcon="chevron-down"

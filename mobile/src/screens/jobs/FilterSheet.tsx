@@ -32,9 +32,9 @@ export function FilterSheet({
 }): ReactElement {
   const [draft, setDraft] = useState(filters);
   // Counted once, so that no chip moves while the sheet is open.
-  const [regionCounts] = useState(() => countCachedJobs('regionId'));
-  const [industryCounts] = useState(() => countCachedJobs('industryId'));
-  const { data: jobCount, isPlaceholderData } = useJobCount(buildCriteria(query, draft));
+  const [regionCounts] = useState(() => countCachedJobs(query, 'regionId'));
+  const [industryCounts] = useState(() => countCachedJobs(query, 'industryId'));
+  const { data: jobCount } = useJobCount(buildCriteria(query, draft));
   const groupOrder = scope === 'all' ? GROUP_ORDER : [scope, ...GROUP_ORDER.filter((group) => group !== scope)];
 
   const groups: Record<keyof JobFilters, ReactElement> = {
@@ -87,7 +87,7 @@ export function FilterSheet({
         <ButtonRow>
           <Button variant="secondary" label="Clear" onPress={() => applyFilters(EMPTY_FILTERS)} />
           <Button
-            label={joinFacts('Apply', jobCount !== undefined && !isPlaceholderData && formatCount(jobCount, 'job'))}
+            label={joinFacts('Apply', jobCount !== undefined && formatCount(jobCount, 'job'))}
             onPress={() => applyFilters(draft)}
           />
         </ButtonRow>

@@ -58,7 +58,6 @@ export function HiddenItemsScreen({ navigation }: RootScreenProps<'HiddenItems'>
         query={hiddenItems}
         subject="what you hid"
         renderItem={renderHiddenItem}
-        getKey={(item) => item.id}
         endText="These stay out of your lists, matches and alerts."
         empty={
           <EmptyState

@@ -51,6 +51,30 @@ it('offers no Retry for an unknown job', async () => {
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
+it('leads back from an unknown job', async () => {
+  api.onGet('/jobs/1').reply(404, { code: 'not_found' });
+  await renderApp({ route: ROUTE });
+  await screen.findByText('Couldn’t find this job');
+
+  await pressControl('Go back');
+
+  expect(navigationRef.getCurrentRoute()?.name).toBe('Jobs');
+});
+
+it('shows a long title in full', async () => {
+  const title = 'Deputy Director of Regional Infrastructure Planning and Capital Programme Delivery';
+  api.onGet('/jobs/1').reply(200, buildJobDetail({ title }));
+  await renderApp({ route: ROUTE });
+
+  expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
+});
+
+it('exposes a subheading of the description to screen readers', async () => {
+  await renderJob({ description: 'What you will do:\n- Build reports' });
+
+  expect(screen.getByRole('heading', { name: 'What you will do:' })).toBeOnTheScreen();
+});
+
 it('shares the public link', async () => {
   const services = await renderJob({ shareUrl: 'https://jobs.example.com/1' });
 

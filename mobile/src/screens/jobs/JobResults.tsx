@@ -1,25 +1,18 @@
-import { formatCount, truncateText } from '@jobfinch/core/format';
 import { memo, type ReactElement } from 'react';
 
 import { buildCriteria } from './criteria';
-import { getJobKey, renderJobCard } from './jobRows';
+import { renderJobCard } from './jobRows';
+import { NoResults } from './NoResults';
 import { ResultsHeader } from './ResultsHeader';
 import { Banner } from '../../components/Banner';
 import type { Action } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { Text } from '../../components/Text';
 import { useJobs } from '../../data/jobs';
 import { invalidateTags } from '../../data/queryClient';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import {
-  countFilters,
-  EMPTY_FILTERS,
-  updateJobSearch,
-  useJobSearchStore,
-  type JobFilters,
-} from '../../stores/jobSearch';
+import { countFilters, useJobSearchStore, type JobFilters } from '../../stores/jobSearch';
 import { JobMatchStrip } from '../matches/JobMatchStrip';
 
 // The list header re-renders on every keystroke.
@@ -63,7 +56,6 @@ export function JobResults({
       query={jobs}
       subject="jobs"
       renderItem={renderJobCard}
-      getKey={getJobKey}
       scrollResetKey={JSON.stringify([criteria, sort, focusCount])}
       onRefresh={() => invalidateTags('search', 'matching', 'catalog')}
       endText={isNarrowed ? 'That’s every job for this search.' : 'That’s every open job.'}
@@ -74,7 +66,7 @@ export function JobResults({
           {hasResults && !isNarrowed && <MemoizedMatchStrip />}
           {hasResults && <ResultsHeader criteria={criteria} sort={sort} />}
           {!!correctedQuery && (
-            <Text color="muted" accessibilityLiveRegion="polite">
+            <Text color="muted" aria-live="polite">
               Showing results for <Text weight="semibold">{correctedQuery}</Text>
             </Text>
           )}
@@ -83,44 +75,6 @@ export function JobResults({
           )}
         </>
       }
-    />
-  );
-}
-
-function NoResults({
-  query,
-  filterCount,
-  alertAction,
-}: {
-  query: string;
-  filterCount: number;
-  alertAction: Action;
-}): ReactElement {
-  if (!query && filterCount === 0) {
-    return (
-      <EmptyState
-        icon="briefcase"
-        title="No open jobs right now"
-        message="We can tell you as soon as one is posted."
-        action={alertAction}
-      />
-    );
-  }
-  const filterText = filterCount === 1 ? 'this filter' : `these ${formatCount(filterCount, 'filter')}`;
-  const searchText = [query && `“${truncateText(query, 40)}”`, filterCount > 0 && filterText]
-    .filter(Boolean)
-    .join(' with ');
-  return (
-    <EmptyState
-      icon="search"
-      title="No jobs found"
-      message={`Nothing matches ${searchText}.`}
-      // The search text is kept while removing the other filters could still find it.
-      action={{
-        label: 'Clear filters',
-        onPress: () => updateJobSearch(filterCount > 0 ? { filters: EMPTY_FILTERS } : { text: '' }),
-      }}
-      secondaryAction={alertAction}
     />
   );
 }

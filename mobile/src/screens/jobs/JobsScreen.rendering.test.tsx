@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '../../data/queryClient';
 import { useSaveToggle } from '../../hooks/useSaveToggle';
+import { enterText } from '../../testing/interactions';
 import { buildJobSummary } from '../../testing/jobFactories';
 import { api, renderApp } from '../../testing/renderApp';
 
@@ -27,7 +28,7 @@ async function renderJobs(jobCount: number): Promise<void> {
 it('re-renders no card on a keystroke', async () => {
   await renderJobs(3);
 
-  fireEvent.changeText(screen.getByLabelText('Search jobs'), 'nurse');
+  await enterText('Search jobs', 'nurse');
 
   expect(getRenderedJobIds()).toEqual([]);
 });

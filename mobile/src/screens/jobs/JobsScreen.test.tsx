@@ -1,9 +1,9 @@
 import type { JobPage } from '@jobfinch/core/api';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { navigationRef } from '../../navigation/navigationRef';
 import { EMPTY_FILTERS, updateJobSearch } from '../../stores/jobSearch';
-import { pressControl } from '../../testing/interactions';
+import { enterText, pressControl } from '../../testing/interactions';
 import { buildJobSummary } from '../../testing/jobFactories';
 import { setNetworkConnected } from '../../testing/networkMock';
 import { api, renderApp } from '../../testing/renderApp';
@@ -15,10 +15,6 @@ function buildPage(titles: string[], overrides: Partial<JobPage> = {}): JobPage 
 
 function getLastListParams(): URLSearchParams {
   return api.history.get.findLast((request) => request.url === '/jobs')?.params;
-}
-
-function typeSearch(text: string): void {
-  fireEvent.changeText(screen.getByLabelText('Search jobs'), text);
 }
 
 async function renderJobs(): Promise<void> {
@@ -80,7 +76,7 @@ describe('the list', () => {
     await renderJobs();
 
     await pressControl('Sort: Newest first');
-    fireEvent.press(screen.getByRole('radio', { name: 'Closing soon' }));
+    await pressControl('Closing soon', 'radio');
 
     await waitFor(() => expect(getLastListParams().get('sort')).toBe('closing_soon'));
   });
@@ -90,7 +86,7 @@ describe('search', () => {
   it.each(['C++', 'C#', '100%', 'R&D café'])('sends %s unchanged', async (text) => {
     await renderJobs();
 
-    typeSearch(text);
+    await enterText('Search jobs', text);
 
     await waitFor(() => expect(getLastListParams().get('q')).toBe(text));
   });
@@ -105,9 +101,9 @@ describe('search', () => {
           ? [200, buildPage(['Welder'])]
           : new Promise((resolve) => (sendSlowResponse = () => resolve([200, buildPage(['Nurse'])]))),
       );
-    typeSearch('nurse');
+    await enterText('Search jobs', 'nurse');
     await waitFor(() => expect(sendSlowResponse).toBeDefined());
-    typeSearch('welder');
+    await enterText('Search jobs', 'welder');
     await screen.findByText('Welder');
 
     await act(async () => sendSlowResponse?.());
@@ -115,11 +111,32 @@ describe('search', () => {
     expect(screen.queryByText('Nurse')).toBeNull();
   });
 
+  it('shows a spinner over the earlier results while a search loads', async () => {
+    await renderJobs();
+    api.onGet('/jobs').reply(() => new Promise(() => undefined));
+
+    await enterText('Search jobs', 'welder');
+
+    expect(await screen.findByRole('progressbar', { name: 'Loading jobs' })).toBeOnTheScreen();
+  });
+
+  it('does not present the earlier count above new results', async () => {
+    await renderJobs();
+    await screen.findByText('1,284 open jobs');
+    api.onGet('/jobs').reply(200, buildPage(['Welder']));
+    api.onGet('/jobs/count').reply(() => new Promise(() => undefined));
+
+    await enterText('Search jobs', 'welder');
+    await screen.findByText('Welder');
+
+    expect(screen.queryByText('1,284 open jobs')).toBeNull();
+  });
+
   it('does not present earlier results as the answer to an offline search', async () => {
     await renderJobs();
     act(() => setNetworkConnected(false));
 
-    typeSearch('welder');
+    await enterText('Search jobs', 'welder');
 
     expect(await screen.findByText('No connection')).toBeOnTheScreen();
     expect(screen.queryByText('Data Analyst')).toBeNull();
@@ -129,8 +146,8 @@ describe('search', () => {
     api.onGet('/jobs/suggestions').reply(200, { items: [{ text: 'Power BI', kind: 'skill' }], nextPage: null });
     await renderJobs();
 
-    typeSearch('pow');
-    await pressControl('Power BI', 'menuitem');
+    await enterText('Search jobs', 'pow');
+    await pressControl('Power BI, Skill', 'menuitem');
 
     await waitFor(() => expect(getLastListParams().get('q')).toBe('Power BI'));
   });
@@ -138,7 +155,7 @@ describe('search', () => {
   it('lists each recent search once, the latest first', async () => {
     await renderJobs();
     for (const text of ['nurse', 'welder', 'Nurse']) {
-      typeSearch(text);
+      await enterText('Search jobs', text);
       fireEvent(screen.getByLabelText('Search jobs'), 'submitEditing');
     }
 
@@ -163,22 +180,58 @@ describe('search', () => {
 });
 
 describe('filters', () => {
-  it('lists the region of the loaded jobs while the group is collapsed', async () => {
-    const names = ['Belfast', 'Bristol', 'Cardiff', 'Edinburgh', 'Glasgow', 'Leeds', 'Manchester'];
-    const items = names.map((name) => ({ id: name.toLowerCase(), name }));
-    api.onGet('/catalog/regions').reply(200, { items, nextPage: null });
+  describe('a collapsed group', () => {
+    function getListedRegions(): string[] {
+      const group = screen.getAllByLabelText('Region').find((element) => element.props.role === 'group')!;
+      return within(group)
+        .getAllByRole('checkbox')
+        .map((chip) => chip.props.accessibilityLabel);
+    }
+
+    beforeEach(() => {
+      const names = ['Belfast', 'Bristol', 'Cardiff', 'Edinburgh', 'Glasgow', 'Leeds', 'Manchester', 'York'];
+      const items = names.map((name) => ({ id: name.toLowerCase(), name }));
+      api.onGet('/catalog/regions').reply(200, { items, nextPage: null });
+    });
+
+    it('starts with the region of the loaded jobs', async () => {
+      await renderJobs();
+
+      await pressControl('Filters');
+
+      await waitFor(() => expect(getListedRegions()[0]).toBe('Manchester'));
+    });
+
+    it('ignores the jobs of another search', async () => {
+      await renderJobs();
+      api
+        .onGet('/jobs')
+        .reply(200, buildPage([], { items: [buildJobSummary({ id: 2, title: 'Welder', regionId: 'york' })] }));
+      await enterText('Search jobs', 'welder');
+      await screen.findByText('Welder');
+
+      await pressControl('Filters');
+
+      expect(getListedRegions()).toEqual(['York', 'Belfast', 'Bristol', 'Cardiff', 'Edinburgh', 'Glasgow']);
+    });
+  });
+
+  it('does not offer to collapse the group whose chip opened the sheet', async () => {
+    const towns = Array.from({ length: 8 }, (_, index) => ({ id: `town-${index}`, name: `Town ${index}` }));
+    api.onGet('/catalog/regions').reply(200, { items: towns, nextPage: null });
     await renderJobs();
 
-    await pressControl('Filters');
+    await pressControl('Region');
+    await screen.findByRole('checkbox', { name: 'Town 7' });
 
-    expect(await screen.findByRole('checkbox', { name: 'Manchester' })).toBeOnTheScreen();
+    expect(screen.queryByText('Show fewer')).toBeNull();
   });
 
   it('shows the count of a selection before it is applied', async () => {
     await renderJobs();
 
     await pressControl('Filters');
-    fireEvent.press(screen.getByRole('checkbox', { name: 'Remote' }));
+    await pressControl('Remote', 'checkbox');
 
     expect(await screen.findByRole('button', { name: 'Apply · 86 jobs' })).toBeOnTheScreen();
     expect(getLastListParams().has('type')).toBe(false);
@@ -193,7 +246,7 @@ describe('filters', () => {
     await renderJobs();
 
     await pressControl('Region');
-    fireEvent.changeText(await screen.findByLabelText('Search regions'), 'mon');
+    await enterText('Search regions', 'mon');
 
     expect(screen.getByRole('checkbox', { name: 'Ynys Môn' })).toBeOnTheScreen();
   });

@@ -30,6 +30,7 @@ export function ResultsHeader({ criteria, sort }: { criteria: JobCriteria; sort:
       <SectionHeader
         title={jobCount === undefined ? 'Open jobs' : formatCount(jobCount, 'open job')}
         action={{
+          icon: 'swap-vertical',
           label: SORT_LABELS[sort],
           accessibilityLabel: `Sort: ${SORT_LABELS[sort]}`,
           onPress: () => setIsSheetOpen(true),

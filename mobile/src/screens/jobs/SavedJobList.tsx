@@ -1,7 +1,6 @@
 import type { JobSummary } from '@jobfinch/core/api';
 import type { ReactElement } from 'react';
 
-import { getJobKey } from './jobRows';
 import { EmptyState } from '../../components/EmptyState';
 import { JobCard } from '../../components/JobCard';
 import { PagedList } from '../../components/PagedList';
@@ -32,7 +31,6 @@ export function SavedJobList(): ReactElement {
       query={savedJobs}
       subject="saved jobs"
       renderItem={renderSavedJob}
-      getKey={getJobKey}
       endText="Swipe left on a job to remove it."
       empty={
         <EmptyState

@@ -1,17 +1,12 @@
 import type { SearchSuggestion } from '@jobfinch/core/api';
 import { foldText } from '@jobfinch/core/format';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { buildCriteria } from './criteria';
-import { Icon, type IconName } from '../../components/Icon';
-import { RowGroup } from '../../components/ListRow';
-import { SectionHeader } from '../../components/SectionHeader';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { SearchMenu } from './SearchMenu';
+import type { IconName } from '../../components/Icon';
 import { useSearchSuggestions } from '../../data/jobs';
-import { updateJobSearch, useJobSearchStore, type JobFilters } from '../../stores/jobSearch';
-import { sizes, spacing } from '../../theme';
+import type { JobFilters } from '../../stores/jobSearch';
 
 /** All of them fit above the keyboard of a small phone. */
 const MAX_SUGGESTION_COUNT = 4;
@@ -21,42 +16,6 @@ const SUGGESTION_KINDS: Record<SearchSuggestion['kind'], { icon: IconName; note?
   skill: { icon: 'sparkles-outline', note: 'Skill' },
   company: { icon: 'business-outline', note: 'Company' },
 };
-
-function SearchMenu({
-  label,
-  entries,
-  onSelect,
-}: {
-  label: string;
-  entries: { text: string; icon: IconName; note?: string }[];
-  onSelect: (text: string) => void;
-}): ReactElement {
-  return (
-    <View role="menu" aria-label={label}>
-      <RowGroup>
-        {entries.map(({ text, icon, note }) => (
-          <Touchable
-            key={`${icon} ${text}`}
-            role="menuitem"
-            aria-label={text}
-            onPress={() => onSelect(text)}
-            style={styles.row}
-          >
-            <Icon name={icon} size={18} color="muted" />
-            <Text numberOfLines={1} style={styles.text}>
-              {text}
-            </Text>
-            {!!note && (
-              <Text variant="caption" color="muted">
-                {note}
-              </Text>
-            )}
-          </Touchable>
-        ))}
-      </RowGroup>
-    </View>
-  );
-}
 
 export function SearchSuggestions({
   query,
@@ -76,30 +35,3 @@ export function SearchSuggestions({
     <SearchMenu label="Suggestions" entries={entries} onSelect={onSelect} />
   ) : null;
 }
-
-export function RecentSearches({ onSelect }: { onSelect: (text: string) => void }): ReactElement | null {
-  const recentSearches = useJobSearchStore((state) => state.recentSearches);
-  if (recentSearches.length === 0) return null;
-  return (
-    <>
-      <SectionHeader
-        title="Recent searches"
-        action={{
-          label: 'Clear',
-          accessibilityLabel: 'Clear recent searches',
-          onPress: () => updateJobSearch({ recentSearches: [] }),
-        }}
-      />
-      <SearchMenu
-        label="Recent searches"
-        entries={recentSearches.map((text) => ({ text, icon: 'time-outline' }))}
-        onSelect={onSelect}
-      />
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-  text: { flex: 1 },
-});

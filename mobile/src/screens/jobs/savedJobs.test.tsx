@@ -1,5 +1,5 @@
 import type { JobSummary } from '@jobfinch/core/api';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { pressControl } from '../../testing/interactions';
 import { buildJobDetail, buildJobSummary } from '../../testing/jobFactories';
@@ -46,7 +46,7 @@ describe('saving', () => {
     api.onGet('/jobs/1').reply(200, buildJobDetail());
     api.onPut('/saved/1').reply(204);
     await renderApp();
-    fireEvent.press(await screen.findByText('Data Analyst'));
+    await pressControl(/Data Analyst/);
 
     await pressControl('Save');
     await waitFor(() => expect(api.history.put).toHaveLength(1));

@@ -75,7 +75,7 @@ it('opens the training for a missing skill', async () => {
 it('collapses a long list of missing skills', async () => {
   await renderJob({ skills: Array.from({ length: 12 }, (_, index) => ({ id: `${index}`, name: `Skill ${index}` })) });
 
-  await pressControl('4 more');
+  await pressControl('8 more');
 
   expect(screen.getAllByRole('button', { name: /^Add Skill/ })).toHaveLength(12);
 });

@@ -4,14 +4,12 @@ import { describeSkillCoverage, describeTrainingStart, groupSkillsByTraining } f
 import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SkillBadges } from './SkillBadges';
-import { Card } from '../../components/Card';
+import { SkillsCard } from './SkillsCard';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { Divider } from '../../components/Divider';
 import { playSelectionHaptic } from '../../components/haptics';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { editCv, useAddCvSkill, useCv } from '../../data/cv';
@@ -19,43 +17,36 @@ import { useSkillGap } from '../../data/matches';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../theme';
 
-const COLLAPSED_SKILL_COUNT = 8;
+const COLLAPSED_SKILL_COUNT = 4;
 const MAX_TRAINING_COUNT = 2;
 
 /** Compares a job's skills with the CV draft, so that an added skill shows at once and offline. */
 export function SkillGapCard({ job }: { job: JobDetail }): ReactElement | null {
   const { data: cv } = useCv();
   if (job.skills.length === 0) return null;
-  if (!cv) {
-    return (
-      <Card>
-        <SectionHeader variant="cardTitle" title="Skills" />
-        <SkillBadges skills={job.skills} />
-      </Card>
-    );
-  }
+  if (!cv) return <SkillsCard title="Skills" skills={job.skills} />;
 
   const cvSkillIds = new Set(cv.skills.map((skill) => skill.id));
   const sharedSkills = job.skills.filter((skill) => cvSkillIds.has(skill.id));
   const missingSkills = job.skills.filter((skill) => !cvSkillIds.has(skill.id));
   return (
-    <Card>
-      <SectionHeader variant="cardTitle" title={describeSkillCoverage(sharedSkills.length, job.skills.length)} />
-      {sharedSkills.length > 0 && <SkillBadges skills={sharedSkills} />}
+    <SkillsCard title={describeSkillCoverage(sharedSkills.length, job.skills.length)} skills={sharedSkills}>
       {missingSkills.length > 0 && (
         <>
           <MissingSkills skills={missingSkills} />
           <TrainingLinks jobId={job.id} cvSkillIds={cvSkillIds} />
         </>
       )}
-    </Card>
+    </SkillsCard>
   );
 }
 
 function MissingSkills({ skills }: { skills: CatalogItem[] }): ReactElement {
   const addCvSkill = useAddCvSkill();
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleSkills = isExpanded ? skills : skills.slice(0, COLLAPSED_SKILL_COUNT);
+  // A "1 more" chip would take as much space as the skill that it hides.
+  const isCollapsed = !isExpanded && skills.length > COLLAPSED_SKILL_COUNT + 1;
+  const visibleSkills = isCollapsed ? skills.slice(0, COLLAPSED_SKILL_COUNT) : skills;
   const hiddenCount = skills.length - visibleSkills.length;
 
   function addSkill(skill: CatalogItem): void {
@@ -71,7 +62,7 @@ function MissingSkills({ skills }: { skills: CatalogItem[] }): ReactElement {
   return (
     <View style={styles.missingSkills}>
       <Text variant="caption" color="muted">
-        {skills.length === 1 ? 'Have this one?' : 'Have one of these?'} Tap to add it to your CV.
+        {skills.length === 1 ? 'Have this one?' : 'Have one?'} Tap to add it to your CV.
       </Text>
       <ChipGroup label="Skills not on your CV">
         {visibleSkills.map((skill) => (

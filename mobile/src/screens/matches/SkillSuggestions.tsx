@@ -6,13 +6,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { CardStrip, STRIP_CARD_WIDTH } from './CardStrip';
 import { Card } from '../../components/Card';
+import { CardHeading } from '../../components/CardHeading';
 import { Divider } from '../../components/Divider';
 import { IconTile } from '../../components/IconTile';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { useSkillSuggestions } from '../../data/matches';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { spacing } from '../../theme';
 
 /** An optional section: it renders nothing until there is a skill to suggest. */
 export function SkillSuggestions(): ReactElement | null {
@@ -34,17 +34,14 @@ function SuggestionCard({ skill, jobCount, training }: SkillSuggestion): ReactEl
   const navigation = useAppNavigation();
   return (
     <Card onPress={() => navigation.navigate('TrainingDetail', { trainingId: training.id })} style={styles.card}>
-      <View style={styles.heading}>
-        <IconTile icon="trending-up" tone="violet" size={40} />
-        <View style={styles.text}>
-          <Text variant="cardTitle" numberOfLines={1}>
-            {skill.name}
-          </Text>
-          <Text variant="caption" weight="semibold" color="violet">
-            In {formatCount(jobCount, 'job')} in your field
-          </Text>
-        </View>
-      </View>
+      <CardHeading leading={<IconTile icon="trending-up" tone="violet" size={44} />}>
+        <Text variant="cardTitle" numberOfLines={1}>
+          {skill.name}
+        </Text>
+        <Text variant="caption" weight="semibold" color="violet">
+          In {formatCount(jobCount, 'job')} in your field
+        </Text>
+      </CardHeading>
       <Divider />
       <View>
         <Text variant="label" numberOfLines={1}>
@@ -58,8 +55,4 @@ function SuggestionCard({ skill, jobCount, training }: SkillSuggestion): ReactEl
   );
 }
 
-const styles = StyleSheet.create({
-  card: { width: STRIP_CARD_WIDTH },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-  text: { flex: 1 },
-});
+const styles = StyleSheet.create({ card: { width: STRIP_CARD_WIDTH } });

@@ -1,6 +1,7 @@
 import type { TrainingDetail } from '@jobfinch/core/api';
 import { act, screen } from '@testing-library/react-native';
 
+import { navigationRef } from '../../navigation/navigationRef';
 import { pressControl } from '../../testing/interactions';
 import { setNetworkConnected } from '../../testing/networkMock';
 import { api, renderApp } from '../../testing/renderApp';
@@ -48,4 +49,12 @@ it('offers no registration for an ended training', async () => {
 
   expect(screen.getByText('This training has ended.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Register' })).toBeNull();
+});
+
+it('leads from an ended training to the other trainings', async () => {
+  await renderTraining({ hasStarted: true, hasEnded: true });
+
+  await pressControl('Find other trainings');
+
+  expect(navigationRef.getCurrentRoute()?.name).toBe('Trainings');
 });

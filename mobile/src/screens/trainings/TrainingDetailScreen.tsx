@@ -1,27 +1,22 @@
 import type { TrainingDetail } from '@jobfinch/core/api';
 import { formatDate, TRAINING_FORMAT_LABELS } from '@jobfinch/core/format';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { DateTile } from './DateTile';
 import { TRAINING_FORMAT_ICONS } from './TrainingCard';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { DetailHeading } from '../../components/DetailHeading';
 import { Fact, FactCard } from '../../components/FactCard';
 import { QueryView } from '../../components/QueryView';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { TextSection } from '../../components/TextSection';
 import { useTraining } from '../../data/trainings';
 import { requireConnection } from '../../data/useWriteMutation';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { spacing } from '../../theme';
-import { SkillBadges } from '../matches/SkillBadges';
-
-const LONG_TITLE_LENGTH = 60;
+import { SkillsCard } from '../matches/SkillsCard';
 
 export function TrainingDetailScreen({ route }: RootScreenProps<'TrainingDetail'>): ReactElement {
   const query = useTraining(route.params.trainingId);
@@ -30,29 +25,16 @@ export function TrainingDetailScreen({ route }: RootScreenProps<'TrainingDetail'
       {(training) => (
         <ScrollScreen
           onRefresh={query.refetch}
-          footer={!training.hasEnded && <RegisterButton url={training.registerUrl} />}
+          footer={training.hasEnded ? <BrowseButton /> : <RegisterButton url={training.registerUrl} />}
         >
-          <View style={styles.heading}>
-            <DateTile date={training.startDate} size={56} />
-            <View style={styles.titles}>
-              <Text
-                role="heading"
-                selectable
-                variant={training.title.length > LONG_TITLE_LENGTH ? 'section' : 'heading'}
-              >
-                {training.title}
-              </Text>
-              <Text color="muted">{training.provider}</Text>
-            </View>
-          </View>
+          <DetailHeading
+            leading={<DateTile date={training.startDate} size={56} />}
+            title={training.title}
+            byline={<Text color="muted">{training.provider}</Text>}
+          />
           <ScheduleBanner training={training} />
           <TrainingFacts training={training} />
-          {training.skills.length > 0 && (
-            <Card>
-              <SectionHeader variant="cardTitle" title="Skills covered" />
-              <SkillBadges skills={training.skills} />
-            </Card>
-          )}
+          {training.skills.length > 0 && <SkillsCard title="Skills covered" skills={training.skills} />}
           <TextSection title="About the training" text={training.description} />
         </ScrollScreen>
       )}
@@ -98,7 +80,13 @@ function RegisterButton({ url }: { url: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', gap: spacing.gap },
-  titles: { flex: 1, justifyContent: 'center' },
-});
+function BrowseButton(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      variant="tonal"
+      label="Find other trainings"
+      onPress={() => navigation.popTo('Tabs', { screen: 'Trainings' })}
+    />
+  );
+}

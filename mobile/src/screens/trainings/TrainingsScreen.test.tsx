@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '../../navigation/navigationRef';
 import { CV_SKILLS } from '../../testing/cvFactories';
-import { pressControl } from '../../testing/interactions';
+import { enterText, pressControl } from '../../testing/interactions';
 import { api, renderApp, TEST_ACCOUNT } from '../../testing/renderApp';
 import { buildTraining } from '../../testing/trainingFactories';
 
@@ -47,8 +47,8 @@ it('requests no matches for a guest', async () => {
 it('sends the search together with the format', async () => {
   await renderTrainings({ isGuest: true });
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Online' }));
-  fireEvent.changeText(screen.getByLabelText('Search trainings'), 'C++');
+  await pressControl('Online', 'tab');
+  await enterText('Search trainings', 'C++');
 
   await screen.findByText('No online training matches “C++”.');
   expect(Object.fromEntries(api.history.get.at(-1)?.params)).toEqual({ q: 'C++', format: 'online' });
@@ -58,7 +58,7 @@ it('omits the matches while a format is selected, because they ignore it', async
   await renderTrainings();
   await screen.findByText('Advanced SQL');
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Classroom' }));
+  await pressControl('Classroom', 'tab');
 
   await waitFor(() => expect(screen.queryByText('Advanced SQL')).toBeNull());
 });

@@ -73,9 +73,9 @@ export function TrainingsScreen(): ReactElement {
         query={query}
         subject="trainings"
         renderItem={renderTraining}
-        getKey={(training) => training.id}
         header={hasTrainings && !isFiltered && personalSections}
         onRefresh={() => invalidateTags('trainings', 'matching')}
+        endText={isFiltered ? 'That’s every training for this search.' : 'That’s every training.'}
         empty={
           isFiltered ? (
             <EmptyState
