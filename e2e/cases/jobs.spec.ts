@@ -43,7 +43,7 @@ test('acceptance 6: a region and two types list only those jobs, and the badge s
 
 test('a query with symbols or two letters finds only its own job', async ({ page }) => {
   const employer = await createEmployer();
-  const terms = ['C++', 'C#', '.NET', 'QA', 'IT'];
+  const terms = ['C++', 'C#', '.NET', 'QA', 'IT', 'Go'];
   for (const term of terms) await employer.postJob({ title: `${term} Specialist` });
   await openApp(page);
 

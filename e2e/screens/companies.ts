@@ -1,3 +1,4 @@
+import { serveEmptyList } from '../fixtures/emptyList';
 import {
   createEmployer,
   createSeeker,
@@ -28,6 +29,20 @@ scene('list error', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
 });
 
+scene('list empty', async ({ page }) => {
+  await serveEmptyList(page, '/companies');
+  await openApp(page, { path: '/companies' });
+  await expect(page.getByRole('heading', { name: 'No companies yet' })).toBeVisible();
+});
+
+scene('list end offline', async ({ page }) => {
+  await openApp(page, { path: '/companies' });
+  await page.getByRole('searchbox').fill('education');
+  await expect(page.getByText('That’s every company for this search.')).toBeInViewport();
+  await goOffline(page);
+  await expect(page.getByText(/^Offline\. Showing companies/)).toBeVisible();
+});
+
 scene('no results', async ({ page }) => {
   await openApp(page, { path: '/companies' });
   await page.getByRole('searchbox').fill('glassworks');
@@ -44,6 +59,12 @@ scene('detail of a hidden company without a profile', async ({ page }) => {
   await openApp(page, { seeker: await createSeeker(), path: `/companies/${employer.id}` });
   await page.getByRole('button', { name: 'Hide this company' }).tap();
   await expect(page.getByRole('button', { name: 'Show again' })).toBeVisible();
+});
+
+scene('detail without its jobs', { tag: '@tall' }, async ({ page }) => {
+  await failRequests(page, '/jobs');
+  await openApp(page, { path: `/companies/${getSampleEmployer('Copperleaf Bakery').id}` });
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
 });
 
 scene('detail offline', async ({ page }) => {

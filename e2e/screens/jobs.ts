@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { serveEmptyList } from '../fixtures/emptyList';
 import {
   createEmployer,
   createSeeker,
@@ -14,6 +15,7 @@ import {
   openApp,
   scene,
   type JobFields,
+  type Seeker,
 } from '../harness';
 
 const SAVED_PATH = '/activity?segment=saved';
@@ -41,6 +43,12 @@ async function selectFilters(page: Page): Promise<void> {
   await expect(page.getByRole('button', { name: /^Apply · / })).toBeVisible();
 }
 
+async function openHiddenItems(page: Page, seeker: Seeker): Promise<void> {
+  await openApp(page, { seeker, path: '/profile' });
+  await page.getByRole('button', { name: 'Settings' }).tap();
+  await page.getByRole('button', { name: /^Hidden/ }).tap();
+}
+
 scene('list', async ({ page }) => {
   await openJobs(page, { seeker: getSampleSeeker() });
   await expect(page.getByText(/skills? match/).first()).toBeVisible();
@@ -64,6 +72,33 @@ scene('list offline', async ({ page }) => {
   await expect(page.getByText(/^Offline/)).toBeVisible();
   await page.getByRole('button', { name: 'Save job' }).first().tap();
   await expect(page.getByRole('alert')).toBeVisible();
+});
+
+scene('list empty', async ({ page }) => {
+  await serveEmptyList(page, '/jobs');
+  await openApp(page);
+  await expect(page.getByRole('heading', { name: 'No open jobs right now' })).toBeVisible();
+});
+
+scene('list end with long text', async ({ page }) => {
+  await openJobs(page);
+  await page.getByRole('searchbox').fill('senior programme manager');
+  await page.getByRole('searchbox').press('Enter');
+  await expect(page.getByText('That’s every job for this search.')).toBeInViewport();
+});
+
+scene('search loading', async ({ page }) => {
+  await openJobs(page);
+  await holdRequests(page, '/jobs');
+  await page.getByRole('searchbox').fill('nurse');
+  await expect(page.getByRole('progressbar', { name: 'Loading jobs' })).toBeVisible();
+});
+
+scene('search offline', async ({ page }) => {
+  await openJobs(page);
+  await goOffline(page);
+  await page.getByRole('searchbox').fill('nurse');
+  await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
 });
 
 scene('suggestions', async ({ page }) => {
@@ -106,6 +141,13 @@ scene('filter sheet for industries', async ({ page }) => {
   await expect(page.getByRole('checkbox', { name: 'Technology' })).toBeVisible();
 });
 
+scene('filter sheet error', async ({ page }) => {
+  await failRequests(page, '/catalog');
+  await openJobs(page);
+  await page.getByRole('button', { name: 'Filters' }).tap();
+  await expect(page.getByText('Couldn’t load industries.')).toBeInViewport();
+});
+
 scene('sort sheet', async ({ page }) => {
   await openJobs(page);
   await page.getByRole('button', { name: /^Sort/ }).tap();
@@ -123,13 +165,26 @@ scene('detail loading', async ({ page }) => {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
 });
 
+scene('detail error', async ({ page }) => {
+  await failRequests(page, '/jobs');
+  await openApp(page, { path: `/jobs/${getSampleJob('Insight Analyst').id}` });
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
+scene('detail offline', async ({ page }) => {
+  await openApp(page, { path: `/jobs/${getSampleJob('Insight Analyst').id}` });
+  await expect(page.getByRole('heading', { name: 'Similar jobs' })).toBeVisible();
+  await goOffline(page);
+  await expect(page.getByText(/^Offline\. Showing this job/)).toBeVisible();
+});
+
 scene('detail menu for a guest', async ({ page }) => {
   await openApp(page, { path: `/jobs/${getSampleJob('Data Analyst').id}` });
   await page.getByRole('button', { name: 'More options' }).tap();
   await expect(page.getByRole('button', { name: 'Report this job' })).toBeInViewport();
 });
 
-scene('detail closed and hidden with long text', { tag: '@tall' }, async ({ page }) => {
+scene('detail closed and hidden with long text', async ({ page }) => {
   const [employer, seeker] = await Promise.all([createEmployer(), createSeeker()]);
   const job = await employer.updateJob(await employer.postJob(LONG_JOB), { status: 'closed' });
   await seeker.saveJob(job.id);
@@ -152,14 +207,36 @@ scene('saved empty', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'No saved jobs' })).toBeVisible();
 });
 
+scene('saved loading', async ({ page }) => {
+  await holdRequests(page, '/saved');
+  await openApp(page, { seeker: getSampleSeeker(), path: SAVED_PATH });
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
+scene('saved error', async ({ page }) => {
+  await failRequests(page, '/saved');
+  await openApp(page, { seeker: getSampleSeeker(), path: SAVED_PATH });
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
+scene('saved offline', async ({ page }) => {
+  await openApp(page, { seeker: getSampleSeeker(), path: SAVED_PATH });
+  await expect(page.getByText('Swipe left on a job to remove it.')).toBeVisible();
+  await goOffline(page);
+  await expect(page.getByText(/^Offline\. Showing saved jobs/)).toBeVisible();
+});
+
 scene('hidden items', async ({ page }) => {
   const seeker = await createSeeker();
   await seeker.api.put(`/hidden/jobs/${getSampleJob('Insight Analyst').id}`);
   await seeker.api.put(`/hidden/companies/${getSampleEmployer('Northwave').id}`);
-  await openApp(page, { seeker, path: '/profile' });
-  await page.getByRole('button', { name: 'Settings' }).tap();
-  await page.getByRole('button', { name: /^Hidden/ }).tap();
+  await openHiddenItems(page, seeker);
   await expect(page.getByText('All its jobs')).toBeVisible();
+});
+
+scene('hidden items empty', async ({ page }) => {
+  await openHiddenItems(page, await createSeeker());
+  await expect(page.getByRole('heading', { name: 'Nothing hidden' })).toBeVisible();
 });
 
 scene('company jobs', async ({ page }) => {

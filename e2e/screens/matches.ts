@@ -1,8 +1,19 @@
-import { createSeeker, expect, failRequests, getSampleJob, getSampleSeeker, openApp, scene } from '../harness';
+import {
+  createSeeker,
+  expect,
+  failRequests,
+  getSampleJob,
+  getSampleSeeker,
+  goOffline,
+  holdRequests,
+  openApp,
+  scene,
+} from '../harness';
 
-scene('strip', async ({ page }) => {
+scene('strip loading', async ({ page }) => {
+  await holdRequests(page, '/matches');
   await openApp(page, { seeker: getSampleSeeker() });
-  await expect(page.getByRole('group', { name: 'Matching jobs' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Matching for you' })).toBeVisible();
 });
 
 scene('strip of a new user', async ({ page }) => {
@@ -20,6 +31,13 @@ scene('jobs', async ({ page }) => {
   await openApp(page, { seeker: getSampleSeeker() });
   await page.getByRole('button', { name: 'See all matching jobs' }).tap();
   await expect(page.getByText(/^Best first/)).toBeVisible();
+});
+
+scene('jobs offline', async ({ page }) => {
+  await openApp(page, { seeker: getSampleSeeker() });
+  await page.getByRole('button', { name: 'See all matching jobs' }).tap();
+  await goOffline(page);
+  await expect(page.getByText(/^Offline\. Showing your matches/)).toBeVisible();
 });
 
 scene('trainings', async ({ page }) => {

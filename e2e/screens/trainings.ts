@@ -1,12 +1,16 @@
 import type { Page, Route } from '@playwright/test';
 
+import { serveEmptyList } from '../fixtures/emptyList';
 import {
   createEmployer,
   createSeeker,
   expect,
+  failRequests,
   getRelativeDate,
   getSampleSeeker,
   getSampleTraining,
+  goOffline,
+  holdRequests,
   openApp,
   scene,
 } from '../harness';
@@ -39,6 +43,31 @@ scene('list of a new user', async ({ page }) => {
   await expect(page.getByText('See trainings that fit you')).toBeVisible();
 });
 
+scene('list loading', async ({ page }) => {
+  await holdRequests(page, '/trainings');
+  await openApp(page, { path: '/trainings' });
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
+scene('list error', async ({ page }) => {
+  await failRequests(page, '/trainings');
+  await openApp(page, { path: '/trainings' });
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
+scene('list empty', async ({ page }) => {
+  await serveEmptyList(page, '/trainings');
+  await openApp(page, { path: '/trainings' });
+  await expect(page.getByRole('heading', { name: 'No trainings yet' })).toBeVisible();
+});
+
+scene('list offline for a guest', async ({ page }) => {
+  await openApp(page, { path: '/trainings' });
+  await expect(page.getByRole('heading', { name: 'Starting soon' })).toBeVisible();
+  await goOffline(page);
+  await expect(page.getByText(/^Offline\. Showing trainings/)).toBeVisible();
+});
+
 scene('no results', async ({ page }) => {
   await openApp(page, { path: '/trainings' });
   await page.getByRole('tab', { name: 'Classroom' }).tap();
@@ -60,6 +89,13 @@ scene('detail', async ({ page }) => {
     path: `/trainings/${getSampleTraining('Power BI for Analysts').id}`,
   });
   await expect(page.getByLabel(/on your CV/).first()).toBeVisible();
+});
+
+scene('detail of a started training offline', async ({ page }) => {
+  await openApp(page, { path: `/trainings/${getSampleTraining('Excel Beyond the Basics').id}` });
+  await expect(page.getByText(/^Already started\./)).toBeVisible();
+  await goOffline(page);
+  await expect(page.getByText(/^Offline\. Showing this training/)).toBeVisible();
 });
 
 scene('detail of an ended training with long text', async ({ page }) => {
