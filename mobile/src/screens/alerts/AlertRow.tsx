@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Divider } from '../../components/Divider';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
+import { LabelledView } from '../../components/LabelledView';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { markReadSilently } from '../../data/notifications';
@@ -47,9 +48,9 @@ export function AlertRow({
       {!isFirst && <Divider />}
       <Touchable onPress={openNotification} style={styles.row}>
         {/* The row's name comes from its content, in order, so "Unread" is announced here and not by the dot. */}
-        <View aria-label={read ? undefined : 'Unread'}>
+        <LabelledView label={read ? undefined : 'Unread'}>
           <IconTile {...EVENT_TILES[event]} />
-        </View>
+        </LabelledView>
         <View style={styles.lines}>
           <View style={styles.line}>
             <Text weight={read ? 'medium' : 'semibold'} numberOfLines={3} style={styles.text}>

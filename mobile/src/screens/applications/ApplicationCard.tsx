@@ -2,12 +2,13 @@ import type { ApplicationSummary } from '@jobfinch/core/api';
 import { describeLastActivity } from '@jobfinch/core/applications';
 import { APPLICATION_STATUS_LABELS, formatCount } from '@jobfinch/core/format';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { JobHeading } from './JobHeading';
 import { STATUS_TONES } from './statusTones';
 import { Badge, BadgeGroup } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { LabelledView } from '../../components/LabelledView';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
@@ -20,9 +21,9 @@ export function ApplicationCard({ application }: { application: ApplicationSumma
       <BadgeGroup>
         <Badge label={APPLICATION_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
         {messageCount > 0 && (
-          <View aria-label={formatCount(messageCount, 'message')}>
+          <LabelledView label={formatCount(messageCount, 'message')}>
             <Badge icon="chatbubble-ellipses" label={String(messageCount)} />
-          </View>
+          </LabelledView>
         )}
         {!job.isOpen && <Badge label="Job closed" />}
         <Text variant="caption" color="muted" style={styles.lastActivity}>
