@@ -2,6 +2,8 @@ import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@reac
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TabLabel } from './TabLabel';
+import type { TabParamList } from './types';
 import { Icon } from '../components/Icon';
 import { useUnreadCount } from '../data/notifications';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
@@ -9,8 +11,6 @@ import { ActivityScreen } from '../screens/activity/ActivityScreen';
 import { CompaniesScreen } from '../screens/companies/CompaniesScreen';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
 import { TrainingsScreen } from '../screens/trainings/TrainingsScreen';
-import { TabLabel } from './TabLabel';
-import type { TabParamList } from './types';
 
 const TAB_BAR_HEIGHT = 56;
 const MAX_BADGE_COUNT = 99;

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Introduction } from './Introduction';
 import { Card } from '../../components/Card';
+import { CardHeading } from '../../components/CardHeading';
 import { IconTile } from '../../components/IconTile';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Text } from '../../components/Text';
-import { spacing } from '../../theme';
 
 const SECTIONS = [
   {
@@ -39,20 +38,14 @@ export function StoredDataScreen(): ReactElement {
       />
       {SECTIONS.map(({ icon, tone, title, text }) => (
         <Card key={title}>
-          <View style={styles.header}>
-            <IconTile icon={icon} tone={tone} />
-            <Text role="heading" variant="cardTitle" style={styles.title}>
+          <CardHeading leading={<IconTile icon={icon} tone={tone} />}>
+            <Text role="heading" variant="cardTitle">
               {title}
             </Text>
-          </View>
+          </CardHeading>
           <Text color="muted">{text}</Text>
         </Card>
       ))}
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-  title: { flex: 1 },
-});

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CompanyLogo } from '../../components/Avatar';
+import { CardHeading } from '../../components/CardHeading';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
@@ -12,16 +13,15 @@ import { spacing } from '../../theme';
 export function JobHeading({ job }: { job: JobReference }): ReactElement {
   return (
     <View style={styles.row}>
-      <View style={styles.logo}>
-        <CompanyLogo company={job.company} />
-      </View>
-      <View style={styles.text}>
-        <Text variant="cardTitle" numberOfLines={3}>
-          {job.title}
-        </Text>
-        <Text variant="caption" color="muted" numberOfLines={2}>
-          {joinFacts(job.company.name, job.region.name)}
-        </Text>
+      <View style={styles.heading}>
+        <CardHeading leading={<CompanyLogo company={job.company} />}>
+          <Text variant="cardTitle" numberOfLines={3}>
+            {job.title}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {joinFacts(job.company.name, job.region.name)}
+          </Text>
+        </CardHeading>
       </View>
       <Icon name="chevron-forward" size={18} color="muted" />
     </View>
@@ -30,6 +30,5 @@ export function JobHeading({ job }: { job: JobReference }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-  logo: { alignSelf: 'flex-start' },
-  text: { flex: 1 },
+  heading: { flex: 1 },
 });

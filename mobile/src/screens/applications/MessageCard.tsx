@@ -2,14 +2,14 @@ import type { ApplicationMessage, JobReference } from '@jobfinch/core/api';
 import { buildReplyUrl } from '@jobfinch/core/applications';
 import { formatDateTime } from '@jobfinch/core/format';
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { Linking } from 'react-native';
 
 import { CompanyLogo } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CardHeading } from '../../components/CardHeading';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
-import { spacing } from '../../theme';
 
 function openReply(address: string, jobTitle: string): void {
   Linking.openURL(buildReplyUrl(address, jobTitle)).catch(() =>
@@ -21,15 +21,12 @@ export function MessageCard({ message, job }: { message: ApplicationMessage; job
   const { body, createdAt, replyToEmail } = message;
   return (
     <Card>
-      <View style={styles.header}>
-        <CompanyLogo company={job.company} size={34} />
-        <View style={styles.sender}>
-          <Text variant="label" numberOfLines={2}>{`${job.company.name} hiring team`}</Text>
-          <Text variant="caption" color="muted">
-            {formatDateTime(createdAt)}
-          </Text>
-        </View>
-      </View>
+      <CardHeading leading={<CompanyLogo company={job.company} size={34} />}>
+        <Text variant="label" numberOfLines={2}>{`${job.company.name} hiring team`}</Text>
+        <Text variant="caption" color="muted">
+          {formatDateTime(createdAt)}
+        </Text>
+      </CardHeading>
       <Text selectable>{body}</Text>
       {!!replyToEmail && (
         <>
@@ -48,8 +45,3 @@ export function MessageCard({ message, job }: { message: ApplicationMessage; job
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-  sender: { flex: 1 },
-});
