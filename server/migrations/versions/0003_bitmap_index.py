@@ -1,7 +1,6 @@
-"""Replace the term table with an index of bitmaps over jobs and trainings.
+"""Build an index of bitmaps over jobs and trainings.
 
-MySQL cannot roll back a change of schema. The long steps therefore come first, leave the source of the
-index in place, and can run again after an interruption.
+This only adds data, so it can run again after an interruption. The next revision drops its sources.
 """
 
 import json
@@ -63,6 +62,11 @@ def create_index_tables() -> None:
     )
 
 
+def add_keys_column(table_name: str, column_type: sa.String) -> None:
+    if all(column["name"] != "index_keys" for column in sa.inspect(op.get_bind()).get_columns(table_name)):
+        op.add_column(table_name, sa.Column("index_keys", column_type, nullable=False))
+
+
 def read_ids_by_value(table: str, id_column: str, value_column: str, condition: str = "TRUE") -> dict[str, BitMap]:
     statement = sa.text(
         f"SELECT {value_column}, JSON_ARRAYAGG({id_column}) FROM {table}"
@@ -101,6 +105,7 @@ def execute_in_batches(statement: str, rows: Iterable[Mapping[str, object]]) -> 
 
 
 def write_entries(entries: IdsByKey) -> None:
+    op.execute("DELETE FROM index_entries")
     rows = ({"key": key, "ids": entries[key].serialize()} for key in sorted(entries))
     execute_in_batches("INSERT INTO index_entries (`key`, record_ids) VALUES (:key, :ids)", rows)
 
@@ -114,29 +119,15 @@ def write_record_keys(update_statement: str, entries: IdsByKey) -> None:
     execute_in_batches(update_statement, rows)
 
 
-def replace_table_indexes() -> None:
-    # Each foreign key needs its new index before the old one can be dropped.
-    op.create_index("ix_jobs_industry_id", "jobs", ["industry_id"])
-    op.create_index("ix_jobs_region_id", "jobs", ["region_id"])
-    op.create_index("ix_jobs_status_deadline", "jobs", ["status", "deadline"])
-    for name in ("open", "region", "industry", "type", "company_id_status_deadline"):
-        op.drop_index(f"ix_jobs_{name}", "jobs")
-    op.drop_index("ix_trainings_start_date", "trainings")
-    op.drop_index("ix_trainings_end_date", "trainings")
-    op.create_index("ix_users_time_zone", "users", ["time_zone"])
-
-
 def upgrade() -> None:
     # MariaDB would cut JSON_ARRAYAGG off at 1 MB.
     op.execute("SET SESSION group_concat_max_len = 1 << 30")
     create_index_tables()
+    add_keys_column("indexed_jobs", mysql.MEDIUMTEXT())
+    add_keys_column("trainings", sa.Text())
+
     job_entries = read_field_entries(JOB_FIELDS) | read_job_term_entries()
     training_entries = read_field_entries(TRAINING_FIELDS) | read_training_word_entries()
     write_entries(job_entries | training_entries)
-    write_record_keys("UPDATE indexed_jobs SET terms = :keys WHERE job_id = :id", job_entries)
-    write_record_keys("UPDATE trainings SET search_text = :keys WHERE id = :id", training_entries)
-
-    op.alter_column("indexed_jobs", "terms", new_column_name="index_keys", type_=mysql.MEDIUMTEXT(), nullable=False)
-    op.alter_column("trainings", "search_text", new_column_name="index_keys", type_=sa.Text(), nullable=False)
-    op.drop_table("job_terms")
-    replace_table_indexes()
+    write_record_keys("UPDATE indexed_jobs SET index_keys = :keys WHERE job_id = :id", job_entries)
+    write_record_keys("UPDATE trainings SET index_keys = :keys WHERE id = :id", training_entries)

@@ -1,6 +1,6 @@
 import pytest
 import time_machine
-from sqlalchemy import MetaData, delete, select, update
+from sqlalchemy import MetaData, delete, select, text, update
 from sqlalchemy.orm import Session
 
 from jobfinch.index.models import IndexEntry
@@ -64,6 +64,18 @@ def test_upgraded_index_equals_the_one_that_posting_builds(served_database):
         session.commit()
 
         assert upgraded_data == read_index_data(session)
+
+
+@pytest.mark.parametrize(("previous_revision", "revision"), [("0002", "0003"), ("0003", "0004")])
+def test_upgrade_resumes_after_an_interruption(client, served_database, previous_revision, revision):
+    upgrade_database(served_database, revision)
+    # Alembic records a revision only after its last step.
+    with served_database.begin() as connection:
+        connection.execute(text("UPDATE alembic_version SET version_num = :value"), {"value": previous_revision})
+
+    upgrade_database(served_database)
+
+    assert search_titles(client, q="analyst") == ["Data Analyst"] * 3
 
 
 def test_search_lists_only_the_open_jobs_right_after_the_upgrade(client, served_database):
