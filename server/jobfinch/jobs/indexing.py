@@ -1,11 +1,12 @@
 """Keeps the index equal to the keys of the open jobs."""
 
 from pyroaring import BitMap
-from sqlalchemy import delete, insert, select
+from sqlalchemy import delete, func, insert, select, update
 from sqlalchemy.orm import Session
 
 from jobfinch.catalog.models import Skill
 from jobfinch.clock import get_board_date
+from jobfinch.index.keys import build_key
 from jobfinch.index.reading import load_ids, load_ids_before_date
 from jobfinch.index.writing import replace_keys
 from jobfinch.jobs.index_keys import JobField, build_job_keys
@@ -53,3 +54,13 @@ def index_job(session: Session, job: Job) -> None:
     replace_keys(session, job.id, load_job_keys(session, job.id), keys)
     insert_title_words(session, term_ranks)
     session.merge(IndexedJob(job_id=job.id, is_stale=False, index_keys=" ".join(sorted(keys))))
+
+
+def unlist_company_jobs(session: Session, company_id: int) -> None:
+    """Remove only the key that lists each closed job, which is quick. `refresh_search_index` removes the others."""
+    open_key = build_key(JobField.STATUS, JobStatus.OPEN)
+    job_ids = session.scalars(select(IndexedJob.job_id).join(Job).filter_by(company_id=company_id)).all()
+    for job_id in job_ids:
+        replace_keys(session, job_id, {open_key}, set())
+    other_keys = func.replace(IndexedJob.index_keys, open_key, "")
+    session.execute(update(IndexedJob).where(IndexedJob.job_id.in_(job_ids)).values(index_keys=other_keys))

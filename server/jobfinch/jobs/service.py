@@ -11,8 +11,8 @@ from jobfinch.catalog.service import lock_skills, validate_catalog_ids
 from jobfinch.companies.models import Company
 from jobfinch.companies.service import lock_company
 from jobfinch.errors import NotFoundError
-from jobfinch.jobs.indexing import index_job, remove_job_from_index
-from jobfinch.jobs.models import IndexedJob, Job, JobStatus, JobText
+from jobfinch.jobs.indexing import index_job, unlist_company_jobs
+from jobfinch.jobs.models import Job, JobStatus, JobText
 from jobfinch.jobs.schemas import EmployerJob, JobInput
 from jobfinch.pagination import Page, PageRequest, fetch_newest_first
 from jobfinch.settings import get_settings
@@ -84,5 +84,4 @@ def upsert_job(session: Session, company: Company, external_id: str, fields: Job
 
 def close_company_jobs(session: Session, company: Company) -> None:
     session.execute(update(Job).filter_by(company_id=company.id).values(status=JobStatus.CLOSED))
-    for job_id in session.scalars(select(IndexedJob.job_id).join(Job).filter_by(company_id=company.id)).all():
-        remove_job_from_index(session, job_id)
+    unlist_company_jobs(session, company.id)

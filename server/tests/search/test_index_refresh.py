@@ -7,7 +7,7 @@ from jobfinch.catalog.models import Skill
 from jobfinch.clock import get_now
 from jobfinch.search.tasks import refresh_search_index
 from tests.catalog.factories import get_catalog_id
-from tests.companies.factories import suspend_employer
+from tests.companies.factories import run_command, suspend_employer
 from tests.index.factories import read_indexed_ids
 from tests.jobs.factories import post_job
 from tests.search.factories import post_titles, search_titles
@@ -72,10 +72,21 @@ def test_suspension_unlists_jobs_before_the_task_runs(client, employer):
 
 def test_suspended_companys_jobs_lose_their_terms(client, employer):
     post_job(client, employer)
-
     suspend_employer(employer)
 
+    refresh_search_index()
+
     assert read_indexed_ids() == set()
+
+
+def test_job_that_is_resent_after_a_short_suspension_is_listed(client, employer):
+    post_job(client, employer, "nurse", title="Nurse")
+    suspend_employer(employer)
+    employer.headers["X-API-Key"] = run_command("unsuspend-company", employer.id).output.split()[-1]
+
+    post_job(client, employer, "nurse", title="Nurse")
+
+    assert search_titles(client, q="nurse") == ["Nurse"]
 
 
 def test_closing_a_job_removes_its_terms_at_once(client, employer):
