@@ -4,6 +4,8 @@ import re
 import unicodedata
 
 MAX_WORD_LENGTH = 30
+# Bounds the work of one search.
+MAX_QUERY_WORD_COUNT = 32
 
 # Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and invisible formatting characters.
 IGNORED_CHARACTERS = re.compile(r"[\u0300-\u036f\u05b0-\u05bd\u064b-\u0652\u00ad\u200c\u200d]")

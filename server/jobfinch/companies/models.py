@@ -5,7 +5,7 @@ from jobfinch.catalog.models import Industry
 from jobfinch.images.models import Image, build_image_path
 from jobfinch.models import SHA256_HEX, Base
 
-# A value of `word_search.build_word_list`. Normalization can make it longer than its source text.
+# A value of `search.build_word_list`. Normalization can make it longer than its source text.
 SEARCH_TEXT = Text(collation="utf8mb4_bin")
 
 

@@ -1,8 +1,28 @@
-from sqlalchemy import ColumnElement, select
+"""Word search over companies, which are few enough to scan."""
+
+from collections.abc import Callable
+
+from sqlalchemy import ColumnElement, and_, false, select, true
 
 from jobfinch.catalog.models import Industry
+from jobfinch.catalog.query_words import QueryWord, parse_query_words
+from jobfinch.catalog.words import extract_word_forms
 from jobfinch.companies.models import Company
-from jobfinch.companies.word_search import QueryWord, build_search_condition
+
+
+def build_word_list(text: str) -> str:
+    """Return a `search_text` value: the normalized words of `text`, each between two spaces."""
+    return f" {' '.join(sorted(extract_word_forms(text)))} "
+
+
+def build_search_condition(
+    query: str, build_word_condition: Callable[[QueryWord], ColumnElement[bool]]
+) -> ColumnElement[bool]:
+    """Return the condition that `build_word_condition` holds for every word of `query`."""
+    if not query.strip():
+        return true()
+    words = parse_query_words(query)
+    return and_(*map(build_word_condition, words)) if words else false()
 
 
 def build_name_condition(query: str) -> ColumnElement[bool]:

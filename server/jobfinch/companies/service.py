@@ -5,7 +5,7 @@ from sqlalchemy.orm import Session
 from jobfinch.catalog.models import Industry
 from jobfinch.companies.models import Company
 from jobfinch.companies.schemas import CompanyProfileInput, NewCompany
-from jobfinch.companies.word_search import build_word_list
+from jobfinch.companies.search import build_word_list
 from jobfinch.errors import NotFoundError, UnauthorizedError
 from jobfinch.images.service import delete_image, store_logo
 

@@ -1,4 +1,4 @@
-"""A key names a field and one of its values, as in "type=remote". Each field belongs to one kind of record."""
+"""The keys of fields, as in "type=remote". Each field belongs to one kind of record, so ids do not mix."""
 
 from collections.abc import Iterable, Sequence
 

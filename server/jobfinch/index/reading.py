@@ -1,5 +1,6 @@
 """Reads sets of ids from the index."""
 
+import sys
 from collections import defaultdict
 from collections.abc import Callable, Iterable, Mapping
 from dataclasses import dataclass
@@ -12,6 +13,8 @@ from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from jobfinch.index.keys import KeyGroup, build_key
 from jobfinch.index.models import IndexChange, IndexEntry
+
+LAST_CHARACTER = chr(sys.maxunicode)
 
 ValueT = TypeVar("ValueT")
 
@@ -41,7 +44,6 @@ def build_statement(build_key_condition: Callable[[InstrumentedAttribute[str]], 
 
 
 SELECT_KEYS = build_statement(lambda key: key.in_(bindparam("keys")))
-SELECT_PATTERN = build_statement(lambda key: key.like(bindparam("pattern")))
 SELECT_RANGE = build_statement(lambda key: (key >= bindparam("start_key")) & (key < bindparam("end_key")))
 
 
@@ -79,9 +81,11 @@ def load_ids(session: Session, field: str, values: Iterable[object]) -> BitMap:
     return BitMap().union(*load_ids_by_value(session, field, values).values())
 
 
-def load_field(session: Session, field: str, value_pattern: str = "%") -> dict[str, BitMap]:
-    """Return the ids of each value of `field` that is LIKE `value_pattern`."""
-    ids_by_key = fetch_ids_by_key(session, SELECT_PATTERN, pattern=build_key(field, value_pattern))
+def load_field(session: Session, field: str, value_prefix: str = "") -> dict[str, BitMap]:
+    """Return the ids of each value of `field` that starts with `value_prefix`."""
+    start_key = build_key(field, value_prefix)
+    # An indexed LIKE would miss the values that continue with a character above U+FFFF.
+    ids_by_key = fetch_ids_by_key(session, SELECT_RANGE, start_key=start_key, end_key=start_key + LAST_CHARACTER)
     prefix = build_key(field, "")
     return {key.removeprefix(prefix): ids for key, ids in ids_by_key.items()}
 

@@ -3,11 +3,9 @@
 from collections.abc import Iterable
 from enum import IntEnum
 
-from jobfinch.catalog.words import extract_word_forms, get_joined_form, split_words
+from jobfinch.catalog.words import MAX_QUERY_WORD_COUNT, extract_word_forms, get_joined_form, split_words
 
 MIN_PREFIX_LENGTH = 2
-# Bounds the number of index entries that one request reads.
-MAX_QUERY_WORD_COUNT = 32
 # "d*" is the prefix "d". The plain term "d" is only the whole word, so that "C developer" does not find "Cloud".
 INITIAL_MARKER = "*"
 

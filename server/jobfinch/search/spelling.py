@@ -8,11 +8,10 @@ from rapidfuzz.distance import OSA
 from sqlalchemy import or_, select, union
 from sqlalchemy.orm import Session
 
-from jobfinch.catalog.words import get_joined_form, split_words
+from jobfinch.catalog.words import MAX_QUERY_WORD_COUNT, get_joined_form, split_words
 from jobfinch.jobs.index_keys import build_term_group
 from jobfinch.jobs.indexing import load_open_job_ids
 from jobfinch.jobs.models import TitleWord
-from jobfinch.jobs.terms import MAX_QUERY_WORD_COUNT
 from jobfinch.search.matches import MatchLevel, QueryMatches, find_matches, load_query_entries, match_query
 
 # Shorter words are mostly abbreviations, which are one edit away from many unrelated words.

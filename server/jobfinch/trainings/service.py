@@ -8,8 +8,8 @@ from sqlalchemy import or_, select
 from sqlalchemy.orm import Session, joinedload, undefer_group
 
 from jobfinch.catalog.models import Skill
+from jobfinch.catalog.query_words import QueryWord, parse_query_words
 from jobfinch.companies.models import Company
-from jobfinch.companies.word_search import parse_query_words
 from jobfinch.errors import NotFoundError
 from jobfinch.index.reading import load_field, load_ids, load_ids_by_value
 from jobfinch.pagination import Page, PageRequest
@@ -23,6 +23,12 @@ TRAINING_CURSOR = TypeAdapter(SortKey)
 SELECT_SUMMARIES = select(Training).options(joinedload(Training.region))
 
 
+def load_ids_with_word(session: Session, word: QueryWord) -> BitMap:
+    if word.is_prefix:
+        return BitMap().union(*load_field(session, TrainingField.WORD, word.text).values())
+    return load_ids(session, TrainingField.WORD, [word.text])
+
+
 def filter_by_query(session: Session, training_ids: BitMap, query: str) -> BitMap:
     """Keep the trainings that have each word of `query` in the title, the provider or a skill."""
     words = parse_query_words(query)
@@ -32,9 +38,8 @@ def filter_by_query(session: Session, training_ids: BitMap, query: str) -> BitMa
     skill_texts = dict(session.execute(select(Skill.id, Skill.search_text).where(has_any_word)).all())
     ids_by_skill = load_ids_by_value(session, TrainingField.SKILL, skill_texts)
     for word in words:
-        ids_by_word = load_field(session, TrainingField.WORD, f"{word.text}%" if word.is_prefix else word.text)
         skill_id_sets = [ids_by_skill[skill_id] for skill_id, text in skill_texts.items() if word.substring in text]
-        training_ids = training_ids & BitMap().union(*ids_by_word.values(), *skill_id_sets)
+        training_ids = training_ids & load_ids_with_word(session, word).union(*skill_id_sets)
     return training_ids
 
 

@@ -42,3 +42,9 @@ def test_deleted_training_leaves_the_index(client, employer):
     client.delete("/hr/trainings/course", headers=employer.headers).raise_for_status()
 
     assert read_indexed_ids() == set()
+
+
+def test_prefix_finds_a_word_of_characters_above_u_ffff(client, employer):
+    post_training(client, employer, title="𞤀𞤣𞤤𞤢𞤥")
+
+    assert search_titles(client, path="/trainings", q="𞤀𞤣𞤤") == ["𞤀𞤣𞤤𞤢𞤥"]
