@@ -1,3 +1,4 @@
+from operator import itemgetter
 from typing import Any
 
 from sqlalchemy import delete
@@ -19,6 +20,8 @@ from jobfinch.cv.schemas import Cv, CvInput, CvSection, CvSnapshot
 from jobfinch.errors import ConflictError
 from jobfinch.images.models import build_image_path
 
+Columns = dict[str, Any]
+
 
 def get_cv(session: Session, user: User) -> Cv:
     """Return the CV of `user`, which is empty and has version 0 before the first write."""
@@ -36,11 +39,11 @@ def save_cv(session: Session, user: User, body: CvInput) -> Cv:
         raise ConflictError("cv_version_conflict", message, cv=build_cv(record, user))
     validate_new_references(session, record, body)
 
-    replace_list(
-        session, record, CvRecord.skills, [{"skill_id": skill_id} for skill_id in dict.fromkeys(body.skill_ids)]
-    )
-    replace_list(session, record, CvRecord.experiences, [dict(entry) for entry in body.experiences])
-    replace_list(session, record, CvRecord.educations, [dict(entry) for entry in body.educations])
+    skill_rows = add_positions([{"skill_id": skill_id} for skill_id in dict.fromkeys(body.skill_ids)])
+    # Each insert locks its skill. A catalog import locks skills in id order too, so the two cannot deadlock.
+    replace_list(session, record, CvRecord.skills, sorted(skill_rows, key=itemgetter("skill_id")))
+    replace_list(session, record, CvRecord.experiences, add_positions([dict(entry) for entry in body.experiences]))
+    replace_list(session, record, CvRecord.educations, add_positions([dict(entry) for entry in body.educations]))
     record.full_name = body.full_name
     record.headline = body.headline
     record.phone = body.phone
@@ -52,19 +55,22 @@ def save_cv(session: Session, user: User, body: CvInput) -> Cv:
     return build_cv(record, user)
 
 
+def add_positions(rows: list[Columns]) -> list[Columns]:
+    return [{**row, "position": index} for index, row in enumerate(rows)]
+
+
 def replace_list(
-    session: Session, record: CvRecord, relationship: InstrumentedAttribute[Any], items: list[dict[str, Any]]
+    session: Session, record: CvRecord, relationship: InstrumentedAttribute[Any], rows: list[Columns]
 ) -> None:
-    """Store `items` with two statements, where assigning to `relationship` would use one for each row."""
-    stored_items = getattr(record, relationship.key)
-    column_names = items[0].keys() if items else []
-    if items == [{name: getattr(item, name) for name in column_names} for item in stored_items]:
+    """Store changed `rows` with two statements, where assigning to `relationship` would use one for each row."""
+    column_names = rows[0].keys() if rows else []
+    stored_rows = [{name: getattr(item, name) for name in column_names} for item in getattr(record, relationship.key)]
+    if stored_rows == sorted(rows, key=itemgetter("position")):
         return
     model = relationship.property.mapper.class_
     session.execute(delete(model).filter_by(user_id=record.user_id))
-    if rows := [{"user_id": record.user_id, "position": index, **item} for index, item in enumerate(items)]:
-        # Each insert locks its skill. A catalog import locks skills in id order too, so the two cannot deadlock.
-        session.connection().execute(insert(model), sorted(rows, key=lambda row: row.get("skill_id", "")))
+    if rows:
+        session.connection().execute(insert(model), [{"user_id": record.user_id, **row} for row in rows])
     session.expire(record, [relationship.key])
 
 
@@ -124,7 +130,7 @@ def build_cv(record: CvRecord, user: User) -> Cv:
     )
 
 
-def build_empty_columns(user: User) -> dict[str, Any]:
+def build_empty_columns(user: User) -> Columns:
     return {
         "user_id": user.id,
         "version": 0,

@@ -20,7 +20,7 @@ ValueT = TypeVar("ValueT")
 
 
 @dataclass(frozen=True)
-class IndexEntries:
+class IndexView:
     """The part of the index that `load_entries` has read."""
 
     ids_by_key: Mapping[str, BitMap]
@@ -62,12 +62,12 @@ def fetch_ids_by_key(session: Session, statement: Executable, **parameters: obje
     return ids_by_key
 
 
-def load_entries(session: Session, groups: Iterable[KeyGroup]) -> IndexEntries:
+def load_entries(session: Session, groups: Iterable[KeyGroup]) -> IndexView:
     keys = list({key for group in groups for key in group})
     if not keys:
-        return IndexEntries({})
+        return IndexView({})
     ids_by_key = fetch_ids_by_key(session, SELECT_KEYS, keys=keys)
-    return IndexEntries({key: ids_by_key[key] for key in keys})
+    return IndexView({key: ids_by_key[key] for key in keys})
 
 
 def load_ids_by_value(session: Session, field: str, values: Iterable[ValueT]) -> dict[ValueT, BitMap]:

@@ -60,7 +60,7 @@ class Notification(Base):
     user: Mapped[User] = relationship()
 
 
-class PendingEmail(StoredEmail):
+class PendingNotificationEmail(StoredEmail):
     """The email of a notification. The user's address and settings are read when it is sent."""
 
     __tablename__ = "pending_notification_emails"

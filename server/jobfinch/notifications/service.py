@@ -15,7 +15,7 @@ from jobfinch.notifications.models import (
     NotificationEvent,
     NotificationKind,
     NotificationRefType,
-    PendingEmail,
+    PendingNotificationEmail,
 )
 from jobfinch.notifications.schemas import NotificationItem
 from jobfinch.notifications.tasks import deliver_notification_email
@@ -86,7 +86,7 @@ def create_notification(
     run_after_commit(session, lambda: publish_notifications([notification]))
     if notification.ref_type is NotificationRefType.APPLICATION and event is not NotificationEvent.VIEWED:
         session.add(
-            PendingEmail(
+            PendingNotificationEmail(
                 notification=notification,
                 paragraphs=email_paragraphs or [body],
                 reply_to=reply_to,

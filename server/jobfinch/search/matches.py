@@ -6,7 +6,7 @@ from enum import IntEnum
 from pyroaring import BitMap
 from sqlalchemy.orm import Session
 
-from jobfinch.index.reading import IndexEntries, load_entries
+from jobfinch.index.reading import IndexView, load_entries
 from jobfinch.jobs.index_keys import build_term_group
 from jobfinch.jobs.terms import MatchRank, parse_query_terms
 
@@ -35,7 +35,7 @@ MAX_RANKS_BY_LEVEL = {
 @dataclass(frozen=True)
 class QueryMatches:
     terms: list[str]
-    entries: IndexEntries
+    entries: IndexView
     job_ids: BitMap
 
     def filter_by_level(self, level: MatchLevel) -> BitMap:
@@ -45,11 +45,11 @@ class QueryMatches:
         return self.entries.filter_ids(self.job_ids, groups)
 
 
-def load_query_entries(session: Session, queries: list[str]) -> IndexEntries:
+def load_query_entries(session: Session, queries: list[str]) -> IndexView:
     return load_entries(session, [build_term_group(term) for query in queries for term in parse_query_terms(query)])
 
 
-def match_query(entries: IndexEntries, query: str, job_ids: BitMap) -> QueryMatches:
+def match_query(entries: IndexView, query: str, job_ids: BitMap) -> QueryMatches:
     """Search among `job_ids`. An empty query matches all of them, and one with only punctuation matches none."""
     terms = parse_query_terms(query)
     matching_ids = BitMap() if query and not terms else entries.filter_ids(job_ids, map(build_term_group, terms))

@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from jobfinch.alerts.new_jobs import list_unalerted_job_ids
 from jobfinch.database import begin_transaction
-from jobfinch.notifications.models import PendingEmail
+from jobfinch.notifications.models import PendingNotificationEmail
 from jobfinch.support.service import UNMAILED_MESSAGE_IDS
 from tests.faults.workload import SEEKER_COUNT
 from tests.waiting import wait_until
@@ -66,7 +66,7 @@ def send_probes(client, fault_name, job):
 
 def has_pending_work():
     with begin_transaction() as session:
-        pending_email_ids = session.scalars(select(PendingEmail.notification_id)).all()
+        pending_email_ids = session.scalars(select(PendingNotificationEmail.notification_id)).all()
         return bool(pending_email_ids or list_unalerted_job_ids(session) or session.scalar(UNMAILED_MESSAGE_IDS))
 
 

@@ -44,12 +44,18 @@ def test_following_a_company_matches_its_jobs(client, employer, seeker):
     assert match["reasons"]["subscriptions"][0]["isFollowList"] is True
 
 
-def test_the_twenty_newest_open_jobs_win_a_tie(client, employer, seeker):
+def test_the_twenty_newest_jobs_win_a_tie(client, employer, seeker):
     job_ids = [post_job(client, employer, skills=["SQL"])["id"] for _ in range(22)]
-    post_job(client, employer, skills=["SQL", "Excel"], status="closed")
-    save_cv(client, seeker, skills=["SQL", "Excel"])
+    save_cv(client, seeker, skills=["SQL"])
 
     assert [match["id"] for match in get_matches(client, seeker)["items"]] == job_ids[::-1][:20]
+
+
+def test_closed_job_is_not_a_match(client, employer, seeker):
+    post_job(client, employer, skills=["SQL"], status="closed")
+    save_cv(client, seeker, skills=["SQL"])
+
+    assert get_matches(client, seeker)["items"] == []
 
 
 def test_matches_follow_a_cv_edit(client, employer, seeker):
