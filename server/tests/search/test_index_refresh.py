@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import timedelta
 
 import pytest
@@ -82,9 +83,9 @@ def test_suspended_companys_jobs_lose_their_terms(client, employer):
 def test_job_that_is_resent_after_a_short_suspension_is_listed(client, employer):
     post_job(client, employer, "nurse", title="Nurse")
     suspend_employer(employer)
-    employer.headers["X-API-Key"] = run_command("unsuspend-company", employer.id).output.split()[-1]
+    api_key = run_command("unsuspend-company", employer.id).output.split()[-1]
 
-    post_job(client, employer, "nurse", title="Nurse")
+    post_job(client, replace(employer, api_key=api_key), "nurse", title="Nurse")
 
     assert search_titles(client, q="nurse") == ["Nurse"]
 
