@@ -53,7 +53,6 @@ export function AlertList(): ReactElement {
       query={query}
       subject="your alerts"
       renderItem={renderAlert}
-      getKey={(notification) => notification.id}
       hasItemGap={false}
       skeleton={
         <SkeletonGroup>

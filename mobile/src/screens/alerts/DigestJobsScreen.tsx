@@ -10,7 +10,7 @@ import { useDigestJobs } from '../../data/notifications';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { SignInGate } from '../account/SignInGate';
-import { getJobKey, renderJobCard } from '../jobs/jobRows';
+import { renderJobCard } from '../jobs/jobRows';
 
 function DigestHeading({ digest: { title, createdAt, subscriptionId } }: { digest: DigestPage }): ReactElement {
   const navigation = useAppNavigation();
@@ -37,7 +37,6 @@ export function DigestJobsScreen({ navigation, route }: RootScreenProps<'DigestJ
         query={query}
         subject="these jobs"
         renderItem={renderJobCard}
-        getKey={getJobKey}
         header={digest && <DigestHeading digest={digest} />}
         endText="That’s every job in this digest."
         empty={

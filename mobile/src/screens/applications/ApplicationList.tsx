@@ -24,7 +24,6 @@ export function ApplicationList(): ReactElement {
       query={query}
       subject="your applications"
       renderItem={renderApplication}
-      getKey={(application) => application.id}
       onRefresh={refreshApplications}
       endText="That’s all your applications."
       header={
