@@ -38,8 +38,6 @@ export function PagedList<Item>({
   subject: string;
   /** Rows are recycled and re-render when this function changes, so define it outside the component. */
   renderItem: ListRenderItem<Item>;
-  /** @deprecated Unused. */
-  getKey?: (item: Item) => string | number;
   empty: ReactElement;
   /** Scrolls with the list. Its children are spaced like rows. */
   header?: ReactNode;

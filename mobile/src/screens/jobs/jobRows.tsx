@@ -6,7 +6,3 @@ import { JobCard } from '../../components/JobCard';
 export function renderJobCard({ item }: { item: JobSummary }): ReactElement {
   return <JobCard job={item} />;
 }
-
-export function getJobKey(job: JobSummary): number {
-  return job.id;
-}
