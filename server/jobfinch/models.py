@@ -20,6 +20,8 @@ def create_exact_string_type(length: int) -> VARCHAR:
 STRING_ID = create_exact_string_type(36)
 EMAIL_ADDRESS = create_exact_string_type(254)
 SHA256_HEX = create_exact_string_type(64)
+# Ends the range of the exact strings that have a prefix. An indexed LIKE misses those that continue above U+FFFF.
+LAST_CHARACTER = "\U0010ffff"
 
 
 class UtcDateTime(TypeDecorator[datetime]):

@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session, undefer
 from jobfinch.catalog.csv_reader import CatalogFileError, CatalogRow, read_catalog_rows
 from jobfinch.catalog.models import CATALOG_MODELS, CatalogEntry, CatalogName, Skill
 from jobfinch.catalog.service import build_search_text
+from jobfinch.catalog.word_search import store_words
 from jobfinch.database import run_after_commit
 from jobfinch.task_queue import celery_app
 
@@ -55,6 +56,7 @@ def import_catalog_rows(session: Session, model: type[CatalogEntry], rows: Itera
         get_name_key(entry.name): entry for entry in session.scalars(select(model).options(undefer(model.aliases)))
     }
     result = ImportResult()
+    changed_texts = {}
     for row in merge_duplicate_rows(rows):
         entry = entries.get(get_name_key(row.name))
         if entry is None:
@@ -71,7 +73,9 @@ def import_catalog_rows(session: Session, model: type[CatalogEntry], rows: Itera
         entry.name = row.name
         entry.aliases = entry.aliases if row.aliases is None else row.aliases
         entry.search_text = build_search_text(entry.name, entry.aliases)
+        changed_texts[entry.id] = " ".join([entry.name, *entry.aliases])
     session.flush()
+    store_words(session, model, changed_texts)
     if model is Skill and result.updated_count:
         run_after_commit(session, celery_app.signature(REINDEX_TASK_NAME).delay)
     return result

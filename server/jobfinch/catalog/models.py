@@ -4,9 +4,11 @@ from sqlalchemy import JSON, String
 from sqlalchemy.dialects.mysql import TEXT
 from sqlalchemy.orm import Mapped, mapped_column
 
-from jobfinch.models import STRING_ID, Base
+from jobfinch.catalog.words import MAX_WORD_LENGTH
+from jobfinch.models import STRING_ID, Base, create_exact_string_type
 
 MAX_NAME_LENGTH = 150
+WORD = create_exact_string_type(MAX_WORD_LENGTH)
 
 
 class CatalogEntry(Base):
@@ -38,6 +40,16 @@ class Skill(CatalogEntry):
 
     # True from a change of the aliases until the worker has queued the skill's jobs for reindexing.
     needs_reindex: Mapped[bool] = mapped_column(default=False)
+
+
+class SearchWord(Base):
+    """A word of a catalog entry or a company. Unlike a bitmap, these rows can be joined and so sorted by name."""
+
+    __tablename__ = "search_words"
+
+    table_name: Mapped[str] = mapped_column(create_exact_string_type(32), primary_key=True)
+    word: Mapped[str] = mapped_column(WORD, primary_key=True)
+    record_id: Mapped[str] = mapped_column(STRING_ID, primary_key=True, index=True)
 
 
 class CatalogName(StrEnum):

@@ -3,12 +3,13 @@
 from collections.abc import Iterable, Mapping
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, false, func, literal, select, true, tuple_
+from sqlalchemy import ColumnElement, case, literal, select, true, tuple_
 from sqlalchemy.orm import Session
 
 from jobfinch.catalog.models import CatalogEntry, Skill
 from jobfinch.catalog.schemas import CatalogItem
-from jobfinch.catalog.words import extract_word_forms, get_joined_form, split_words
+from jobfinch.catalog.word_search import QueryWord, parse_query_words, select_matching_ids
+from jobfinch.catalog.words import get_joined_form, split_words
 from jobfinch.errors import InvalidInputError
 from jobfinch.pagination import Page, PageRequest
 
@@ -22,24 +23,18 @@ def normalize_name(name: str) -> str:
 
 
 def build_search_text(name: str, aliases: list[str]) -> str:
-    """Return "| name | alias | word forms ", in which LIKE can tell a whole name from the start of a word."""
-    names = [name, *aliases]
-    word_forms = sorted(extract_word_forms(" ".join(names)))
-    return f"| {' | '.join(map(normalize_name, names))} | {' '.join(word_forms)} "
-
-
-def build_substring_condition(column: SQLColumnExpression[str], substring: str) -> ColumnElement[bool]:
-    # Twice as fast as LIKE on utf8mb4.
-    return func.locate(substring, column) > 0
+    """Return "| name | alias | ", in which LIKE can tell a whole name from a part of one."""
+    return f"| {' | '.join(map(normalize_name, [name, *aliases]))} | "
 
 
 def build_match_condition(model: type[CatalogEntry], query: str) -> ColumnElement[bool]:
+    if not query:
+        return true()
     phrase = normalize_name(query)
-    if not phrase:
-        return false() if query else true()
     if len(phrase) == 1:
-        return build_substring_condition(model.search_text, f"| {phrase} |")
-    return and_(*(build_substring_condition(model.search_text, f" {word}") for word in phrase.split()))
+        has_word = model.id.in_(select_matching_ids(model, [QueryWord(phrase, is_prefix=False)]))
+        return has_word & model.search_text.contains(f"| {phrase} |")
+    return model.id.in_(select_matching_ids(model, [QueryWord(word.text, True) for word in parse_query_words(query)]))
 
 
 def build_match_rank(model: type[CatalogEntry], query: str) -> ColumnElement[int]:

@@ -5,9 +5,6 @@ from jobfinch.catalog.models import Industry
 from jobfinch.images.models import Image, build_image_path
 from jobfinch.models import SHA256_HEX, Base
 
-# A value of `search.build_word_list`. Normalization can make it longer than its source text.
-SEARCH_TEXT = Text(collation="utf8mb4_bin")
-
 
 class Company(Base):
     __tablename__ = "companies"
@@ -16,7 +13,6 @@ class Company(Base):
 
     id: Mapped[int] = mapped_column(primary_key=True)
     name: Mapped[str] = mapped_column(String(150))
-    search_text: Mapped[str] = mapped_column(SEARCH_TEXT, deferred=True)
     industry_id: Mapped[str] = mapped_column(ForeignKey(Industry.id), index=True)
     logo_id: Mapped[str | None] = mapped_column(ForeignKey(Image.id), index=True)
     about: Mapped[str] = mapped_column(Text, default="", deferred_group="profile")

@@ -3,9 +3,9 @@ from typing import BinaryIO
 from sqlalchemy.orm import Session
 
 from jobfinch.catalog.models import Industry
+from jobfinch.catalog.word_search import store_words
 from jobfinch.companies.models import Company
 from jobfinch.companies.schemas import CompanyProfileInput, NewCompany
-from jobfinch.companies.search import build_word_list
 from jobfinch.errors import NotFoundError, UnauthorizedError
 from jobfinch.images.service import delete_image, store_logo
 
@@ -14,8 +14,10 @@ def create_company(session: Session, fields: NewCompany) -> Company:
     industry = session.get(Industry, fields.industry_id)
     if industry is None:
         raise NotFoundError("Industry", fields.industry_id)
-    company = Company(name=fields.name, search_text=build_word_list(fields.name), industry=industry)
+    company = Company(name=fields.name, industry=industry)
     session.add(company)
+    session.flush()
+    store_words(session, Company, {str(company.id): company.name})
     return company
 
 

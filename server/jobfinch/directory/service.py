@@ -8,7 +8,7 @@ from jobfinch.accounts.models import User
 from jobfinch.applications.response_stats import get_response_stats
 from jobfinch.companies.models import Company
 from jobfinch.companies.schemas import CompanyProfile, CompanyWithIndustry
-from jobfinch.companies.search import build_name_condition, build_name_or_industry_condition
+from jobfinch.companies.search import build_search_condition
 from jobfinch.directory.schemas import CompanyDetail, CompanySummary
 from jobfinch.errors import NotFoundError
 from jobfinch.hidden_items.conditions import build_hidden_company_condition
@@ -35,9 +35,11 @@ def list_followed_company_ids(session: Session, user: User | None) -> list[int]:
 
 def list_companies(session: Session, user: User | None, query: str, page: PageRequest) -> Page[CompanySummary]:
     # A company whose name has every word comes before one that needs its industry to match.
-    rank = (cast(~build_name_condition(query), Integer) if query.strip() else literal(0)).label("match_rank")
+    rank = (cast(~build_search_condition(query), Integer) if query.strip() else literal(0)).label("match_rank")
     sort_key = (rank, Company.name, Company.id)
-    statement = select(rank, Company).where(~Company.is_suspended, build_name_or_industry_condition(query))
+    statement = select(rank, Company).where(
+        ~Company.is_suspended, build_search_condition(query, includes_industry=True)
+    )
     if user:
         statement = statement.where(~build_hidden_company_condition(user.id, Company.id))
     if last_key := page.decode_cursor(COMPANY_CURSOR):

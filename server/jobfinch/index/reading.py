@@ -1,6 +1,5 @@
 """Reads sets of ids from the index."""
 
-import sys
 from collections import defaultdict
 from collections.abc import Callable, Iterable, Mapping
 from dataclasses import dataclass
@@ -13,8 +12,7 @@ from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from jobfinch.index.keys import KeyGroup, build_key
 from jobfinch.index.models import IndexChange, IndexEntry
-
-LAST_CHARACTER = chr(sys.maxunicode)
+from jobfinch.models import LAST_CHARACTER
 
 ValueT = TypeVar("ValueT")
 
@@ -84,7 +82,6 @@ def load_ids(session: Session, field: str, values: Iterable[object]) -> BitMap:
 def load_field(session: Session, field: str, value_prefix: str = "") -> dict[str, BitMap]:
     """Return the ids of each value of `field` that starts with `value_prefix`."""
     start_key = build_key(field, value_prefix)
-    # An indexed LIKE would miss the values that continue with a character above U+FFFF.
     ids_by_key = fetch_ids_by_key(session, SELECT_RANGE, start_key=start_key, end_key=start_key + LAST_CHARACTER)
     prefix = build_key(field, "")
     return {key.removeprefix(prefix): ids for key, ids in ids_by_key.items()}

@@ -5,14 +5,12 @@ from sqlalchemy import Date, ForeignKey, Index, String, UniqueConstraint, and_, 
 from sqlalchemy.dialects.mysql import MEDIUMTEXT
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
-from jobfinch.catalog.models import Category, Industry, Region, Skill
-from jobfinch.catalog.words import MAX_WORD_LENGTH
+from jobfinch.catalog.models import WORD, Category, Industry, Region, Skill
 from jobfinch.clock import get_board_date, get_now
 from jobfinch.companies.models import Company
 from jobfinch.models import Base, create_exact_string_type
 
 MAX_TITLE_LENGTH = 200
-TERM = create_exact_string_type(MAX_WORD_LENGTH)
 
 
 class JobType(StrEnum):
@@ -107,5 +105,5 @@ class TitleWord(Base):
 
     __tablename__ = "title_words"
 
-    word: Mapped[str] = mapped_column(TERM, primary_key=True)
-    reversed_word: Mapped[str] = mapped_column(TERM, index=True)
+    word: Mapped[str] = mapped_column(WORD, primary_key=True)
+    reversed_word: Mapped[str] = mapped_column(WORD, index=True)

@@ -7,7 +7,7 @@ from jobfinch.catalog.models import Category, Skill
 from jobfinch.catalog.service import search_catalog
 from jobfinch.companies.models import Company
 from jobfinch.companies.schemas import CompanyReference
-from jobfinch.companies.search import build_name_condition
+from jobfinch.companies.search import build_search_condition
 from jobfinch.pagination import PageRequest
 from jobfinch.subscriptions.schemas import SubscriptionTopics
 
@@ -18,9 +18,7 @@ def find_topics(session: Session, query: str) -> SubscriptionTopics:
     page = PageRequest(size=RESULTS_PER_KIND)
     companies = session.scalars(
         select(Company)
-        # Most queries match no company, and reading every row through the index is slower than a table scan.
-        .with_hint(Company, "IGNORE INDEX (ix_companies_is_suspended_name)")
-        .where(~Company.is_suspended, build_name_condition(query))
+        .where(~Company.is_suspended, build_search_condition(query))
         .order_by(Company.name)
         .limit(page.size)
     )

@@ -4,11 +4,11 @@ from itertools import islice
 
 from pydantic import TypeAdapter
 from pyroaring import BitMap
-from sqlalchemy import or_, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session, joinedload, undefer_group
 
-from jobfinch.catalog.models import Skill
-from jobfinch.catalog.query_words import QueryWord, parse_query_words
+from jobfinch.catalog.models import SearchWord, Skill
+from jobfinch.catalog.word_search import QueryWord, parse_query_words, select_word_rows
 from jobfinch.companies.models import Company
 from jobfinch.errors import NotFoundError
 from jobfinch.index.reading import load_field, load_ids, load_ids_by_value
@@ -34,11 +34,13 @@ def filter_by_query(session: Session, training_ids: BitMap, query: str) -> BitMa
     words = parse_query_words(query)
     if not words:
         return BitMap() if query.strip() else training_ids
-    has_any_word = or_(*(word.build_condition(Skill.search_text) for word in words))
-    skill_texts = dict(session.execute(select(Skill.id, Skill.search_text).where(has_any_word)).all())
-    ids_by_skill = load_ids_by_value(session, TrainingField.SKILL, skill_texts)
-    for word in words:
-        skill_id_sets = [ids_by_skill[skill_id] for skill_id, text in skill_texts.items() if word.substring in text]
+    word_flags = [word.build_condition(SearchWord.word).label(None) for word in words]
+    skill_rows = session.execute(
+        select_word_rows(Skill, words).with_only_columns(SearchWord.record_id, *word_flags)
+    ).all()
+    ids_by_skill = load_ids_by_value(session, TrainingField.SKILL, [row.record_id for row in skill_rows])
+    for word_index, word in enumerate(words):
+        skill_id_sets = [ids_by_skill[skill_id] for skill_id, *flags in skill_rows if flags[word_index]]
         training_ids = training_ids & load_ids_with_word(session, word).union(*skill_id_sets)
     return training_ids
 

@@ -1,4 +1,4 @@
-"""Build an index of bitmaps over jobs and trainings.
+"""Build an index of bitmaps over jobs and trainings, and a table of the words of catalogs and companies.
 
 This only adds data, so it can run again after an interruption. The next revision drops its sources.
 """
@@ -18,7 +18,6 @@ down_revision = "0002"
 
 BATCH_SIZE = 1000
 RANK_COUNT = 4
-INDEX_KEY = mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=64)
 
 # The table, id column and value column of each field.
 INDEXED_JOBS = "indexed_jobs JOIN jobs ON jobs.id = job_id"
@@ -42,10 +41,23 @@ TRAINING_FIELDS = {
 IdsByKey = dict[str, BitMap]
 
 
+def create_exact_string_type(length: int) -> mysql.VARCHAR:
+    return mysql.VARCHAR(length, charset="utf8mb4", collation="utf8mb4_bin")
+
+
 def create_index_tables() -> None:
     op.create_table(
+        "search_words",
+        sa.Column("table_name", create_exact_string_type(32), primary_key=True),
+        sa.Column("word", create_exact_string_type(30), primary_key=True),
+        sa.Column("record_id", create_exact_string_type(36), primary_key=True),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+        if_not_exists=True,
+    )
+    op.create_table(
         "index_entries",
-        sa.Column("key", INDEX_KEY, primary_key=True),
+        sa.Column("key", create_exact_string_type(64), primary_key=True),
         sa.Column("record_ids", mysql.MEDIUMBLOB(), nullable=False),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
@@ -53,7 +65,7 @@ def create_index_tables() -> None:
     )
     op.create_table(
         "index_changes",
-        sa.Column("key", INDEX_KEY, primary_key=True),
+        sa.Column("key", create_exact_string_type(64), primary_key=True),
         sa.Column("record_id", sa.Integer(), primary_key=True),
         sa.Column("is_added", sa.Boolean(), nullable=False),
         mysql_charset="utf8mb4",
@@ -119,6 +131,20 @@ def write_record_keys(update_statement: str, entries: IdsByKey) -> None:
     execute_in_batches(update_statement, rows)
 
 
+def write_search_words() -> None:
+    op.execute("DELETE FROM search_words")
+    for table_name in ("categories", "companies", "industries", "regions", "skills"):
+        records = op.get_bind().execute(sa.text(f"SELECT id, search_text FROM {table_name}")).all()
+        rows = (
+            {"table_name": table_name, "word": word, "id": str(record_id)}
+            for record_id, search_text in records
+            for word in set(search_text.split()) - {"|"}
+        )
+        execute_in_batches(
+            "INSERT INTO search_words (table_name, word, record_id) VALUES (:table_name, :word, :id)", rows
+        )
+
+
 def upgrade() -> None:
     # MariaDB would cut JSON_ARRAYAGG off at 1 MB.
     op.execute("SET SESSION group_concat_max_len = 1 << 30")
@@ -126,6 +152,7 @@ def upgrade() -> None:
     add_keys_column("indexed_jobs", mysql.MEDIUMTEXT())
     add_keys_column("trainings", sa.Text())
 
+    write_search_words()
     job_entries = read_field_entries(JOB_FIELDS) | read_job_term_entries()
     training_entries = read_field_entries(TRAINING_FIELDS) | read_training_word_entries()
     write_entries(job_entries | training_entries)

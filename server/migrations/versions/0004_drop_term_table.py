@@ -1,4 +1,4 @@
-"""Drop what the bitmap index replaces.
+"""Drop what the previous revision has converted.
 
 MySQL cannot roll back a change of schema, so each step is skipped if an interrupted run has done it.
 """
@@ -33,12 +33,14 @@ def drop_column(table_name: str, column_name: str) -> None:
 def upgrade() -> None:
     op.drop_table("job_terms", if_exists=True)
     drop_column("indexed_jobs", "terms")
+    drop_column("companies", "search_text")
     drop_column("trainings", "search_text")
 
     # Each foreign key needs its new index before the old one can be dropped.
     create_index("jobs", "industry_id")
     create_index("jobs", "region_id")
     create_index("jobs", "status", "deadline")
+    create_index("search_words", "record_id")
     create_index("users", "time_zone")
     for suffix in ("open", "region", "industry", "type", "company_id_status_deadline"):
         drop_index("jobs", f"ix_jobs_{suffix}")

@@ -1,5 +1,6 @@
 from jobfinch.database import begin_transaction
-from jobfinch.index.reading import LAST_CHARACTER, SELECT_RANGE, fetch_ids_by_key
+from jobfinch.index.reading import SELECT_RANGE, fetch_ids_by_key
+from jobfinch.models import LAST_CHARACTER
 
 
 def read_index():

@@ -13,7 +13,7 @@ from tests.index.factories import read_index
 from tests.search.factories import search_titles
 
 # Revision 0003 converts these to the new index.
-INDEX_SOURCES = {"job_terms", "indexed_jobs.terms", "trainings.search_text"}
+INDEX_SOURCES = {"job_terms", "indexed_jobs.terms", "trainings.search_text", "companies.search_text"}
 
 
 @pytest.fixture
@@ -86,3 +86,12 @@ def test_search_lists_only_the_open_jobs_right_after_the_upgrade(client, served_
     upgrade_database(served_database)
 
     assert search_titles(client, q="analyst") == ["Data Analyst"] * 2
+
+
+@pytest.mark.parametrize(
+    ("path", "query", "expected_name"), [("/companies", "north tech", "Northwave"), ("/catalog/skills", "exc", "Excel")]
+)
+def test_name_is_searchable_right_after_the_upgrade(client, served_database, path, query, expected_name):
+    upgrade_database(served_database)
+
+    assert [item["name"] for item in client.get(path, params={"q": query}).json()["items"]] == [expected_name]

@@ -32,6 +32,7 @@ NON_PERSONAL_TABLES = {
     "jobs",
     "rate_limit_counters",
     "regions",
+    "search_words",
     "skills",
     "title_words",
     "training_skills",
