@@ -21,7 +21,7 @@ export function Banner({
 }): ReactElement {
   const { fills } = useTheme();
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: fills[tone] }]}>
+    <View collapsable={false} aria-live="polite" style={[styles.banner, { backgroundColor: fills[tone] }]}>
       <Icon name={icon} size={18} color={tone} />
       <Text variant="caption" weight="semibold" color={tone} style={styles.message}>
         {message}

@@ -22,7 +22,8 @@ export function CatalogChips({
   titleVariant = 'cardTitle',
   selectedIds,
   onChange,
-  isInitiallyExpanded = false,
+  isExpanded,
+  onToggleExpanded,
   jobCounts = {},
 }: {
   catalog: ListedCatalog;
@@ -30,13 +31,13 @@ export function CatalogChips({
   titleVariant?: 'cardTitle' | 'label';
   selectedIds: readonly string[];
   onChange: (selectedIds: string[]) => void;
-  /** Lists every entry at once, without the "Show fewer" action. */
-  isInitiallyExpanded?: boolean;
+  isExpanded: boolean;
+  /** Adds the "All N" or "Show fewer" action. */
+  onToggleExpanded?: () => void;
   /** Jobs by entry id. The collapsed list shows the entries with the most. */
   jobCounts?: Record<string, number>;
 }): ReactElement {
   const { data: items = [], isPending, isLoadingError, isPaused, refetch } = useCatalog(catalog);
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const [searchText, setSearchText] = useState('');
 
   const isSearchable = isExpanded && items.length >= MIN_SEARCHABLE_ITEM_COUNT;
@@ -50,10 +51,10 @@ export function CatalogChips({
   const otherSelectedItems = items.filter((item) => selectedIds.includes(item.id) && !listedItems.includes(item));
   const unlistedCount = matches.length - listedItems.length;
   const toggleLabel = isExpanded ? 'Show fewer' : `All ${formatNumber(items.length)}`;
-  const toggleAction = {
+  const toggleAction = onToggleExpanded && {
     label: toggleLabel,
     accessibilityLabel: `${toggleLabel} ${catalog}`,
-    onPress: () => setIsExpanded(!isExpanded),
+    onPress: onToggleExpanded,
   };
 
   return (
@@ -61,7 +62,7 @@ export function CatalogChips({
       <SectionHeader
         title={title}
         variant={titleVariant}
-        action={!isInitiallyExpanded && items.length > COLLAPSED_ITEM_COUNT ? toggleAction : undefined}
+        action={items.length > COLLAPSED_ITEM_COUNT ? toggleAction : undefined}
       />
       {isPending && isPaused && (
         <Banner tone="amber" icon="cloud-offline-outline" message={`Connect to see ${catalog}.`} />

@@ -7,3 +7,12 @@ it('is exempt from view flattening', () => {
 
   expect(screen.getByLabelText('Unread')).toHaveProp('collapsable', false);
 });
+
+it('replaces the native view when the label is removed', () => {
+  render(<LabelledView label="Unread">{null}</LabelledView>);
+  const labelledView = screen.root;
+
+  screen.rerender(<LabelledView label={undefined}>{null}</LabelledView>);
+
+  expect(screen.root === labelledView).toBe(false);
+});

@@ -51,9 +51,16 @@ export function QueryPlaceholder({
 }
 
 /** States the age of cached data that cannot be refreshed. Renders nothing otherwise. */
-export function StaleDataBanner({ query, subject }: QueryProps<unknown>): ReactElement | null {
+export function StaleDataBanner({
+  query,
+  subject,
+  hasData = query.dataUpdatedAt > 0,
+}: QueryProps<unknown> & {
+  /** For data that a store persists: after a restart, its query has no `dataUpdatedAt`. */
+  hasData?: boolean;
+}): ReactElement | null {
   const isOnline = useIsOnline();
-  if (query.dataUpdatedAt === 0 || (isOnline && !query.isRefetchError)) return null;
+  if (!hasData || (isOnline && !query.isRefetchError)) return null;
   return (
     <View style={styles.banner}>
       {isOnline ? (

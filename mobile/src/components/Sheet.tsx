@@ -4,6 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import {
@@ -37,6 +38,8 @@ type SheetProps = {
   footer?: ReactNode;
   /** For content whose height changes while the user types, such as search results. */
   isFullHeight?: boolean;
+  /** The content scrolls to the top when this value changes. */
+  scrollResetKey?: string;
 };
 
 /**
@@ -55,12 +58,14 @@ function PresentedSheet({
   children,
   footer,
   isFullHeight = false,
+  scrollResetKey,
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const navigation = useContext(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const topInset = insets.top + spacing.gap;
   const closeSheet = useEffectEvent(onClose);
@@ -78,6 +83,10 @@ function PresentedSheet({
       modal?.dismiss();
     };
   }, []);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
 
   function handleDismiss(): void {
     // A null ref means that the dismissal came from unmounting, not from the user.
@@ -106,8 +115,14 @@ function PresentedSheet({
     >
       <NavigationContext value={navigation}>
         <IsInSheetContext value>
-          <View role="dialog" aria-label={title} onAccessibilityEscape={onClose} style={styles.fill}>
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            collapsable={false}
+            role="dialog"
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={styles.fill}
+          >
+            <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
               <View style={[styles.content, { paddingBottom: footerHeight }]}>
                 <View style={styles.header}>
                   <View style={styles.fill}>

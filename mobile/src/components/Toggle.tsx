@@ -23,6 +23,7 @@ export function Toggle({
   const targetProps = {
     role: 'none',
     accessible: false,
+    importantForAccessibility: 'no',
     tabIndex: -1,
     disabled: isDisabled,
     onPress: () => onChange(!isOn),

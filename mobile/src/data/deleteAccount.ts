@@ -1,4 +1,4 @@
-import { deleteAccount, getAccount } from '@jobfinch/core/api';
+import { deleteAccount, getAccount, isTransientError } from '@jobfinch/core/api';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { endSession } from './session';
@@ -28,7 +28,11 @@ export function useDeleteAccount(onDeleted: () => void): WriteMutation<void> {
       // A token that had already expired fails here, and is not mistaken for a deletion.
       const { data: account } = await getAccount();
       setRequestedUserId(account.id);
-      await deleteAccount();
+      await deleteAccount().catch((error: unknown) => {
+        // A refusal deleted nothing, whereas a timeout or a proxy's 5xx leaves the outcome unknown.
+        if (getUserId() && !isTransientError(error)) setRequestedUserId(undefined);
+        throw error;
+      });
       await endSession(services);
     } catch (error) {
       // A rethrown 401 would repeat the deletion after the next sign-in, even after "Keep my account".

@@ -5,7 +5,7 @@ import { queryClient } from './queryClient';
 import { navigationRef } from '../navigation/navigationRef';
 import type { AppServices } from '../services';
 import { setPendingAction, type PendingAction } from '../stores/pendingAction';
-import { useSessionStore } from '../stores/session';
+import { getUserId, useSessionStore } from '../stores/session';
 
 const enqueueTask = createTaskQueue();
 
@@ -25,6 +25,12 @@ export async function endSession(services: AppServices): Promise<void> {
 export function openSignIn(pendingAction: PendingAction): void {
   setPendingAction(pendingAction);
   if (navigationRef.isReady()) navigationRef.navigate('SignIn');
+}
+
+/** Runs `resume` at once for a signed-in user, and after sign-in for a guest. */
+export function requireSignIn(pendingAction: PendingAction): void {
+  if (getUserId()) pendingAction.resume?.();
+  else openSignIn(pendingAction);
 }
 
 async function loadStoredSession(services: AppServices): Promise<void> {

@@ -1,8 +1,8 @@
 import type { CompanyReference, JobReference } from '@jobfinch/core/api';
 
-import { useRequireSignIn } from './useRequireSignIn';
 import { showToast } from '../components/toast';
 import { useSetHidden } from '../data/hiddenItems';
+import { requireSignIn } from '../data/session';
 
 export type HideTarget = { job: JobReference } | { company: CompanyReference };
 
@@ -15,7 +15,6 @@ export function useHideToggle(
   const subject =
     'job' in target ? target.job : { id: target.company.id, title: target.company.name, company: target.company };
   const noun = kind === 'job' ? 'Job' : 'Company';
-  const requireSignIn = useRequireSignIn();
   const undoHideMutation = useSetHidden(kind, false);
   const undoShowMutation = useSetHidden(kind, true);
 

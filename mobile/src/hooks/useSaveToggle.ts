@@ -1,15 +1,14 @@
 import type { JobSummary } from '@jobfinch/core/api';
 
-import { useRequireSignIn } from './useRequireSignIn';
 import { playSelectionHaptic } from '../components/haptics';
 import { showToast } from '../components/toast';
 import { useIsJobSaved, useSetJobSaved } from '../data/savedJobs';
+import { requireSignIn } from '../data/session';
 import { requireConnection } from '../data/useWriteMutation';
 
 /** The state and action of a job's Save control. A guest signs in first, and a removal offers Undo. */
 export function useSaveToggle(job: JobSummary): { isSaved: boolean; toggleSaved: () => void } {
   const isSaved = useIsJobSaved(job);
-  const requireSignIn = useRequireSignIn();
   const saveMutation = useSetJobSaved(true);
   const removeMutation = useSetJobSaved(false, (jobId) =>
     showToast({

@@ -42,6 +42,17 @@ test('a 401 after a lost response confirms the deletion, and does not leave Sign
   expect(navigationRef.getCurrentRoute()?.name).toBe('Jobs');
 });
 
+test('a session that ends after a refused request confirms no deletion', async () => {
+  api.onDelete('/me').reply(429, { code: 'rate_limited' }, { 'retry-after': '60' });
+  const services = await renderScreen();
+  await pressControl('Delete my account');
+  await screen.findByText('Couldn’t delete your account');
+
+  await act(() => endSession(services));
+
+  expect(screen.queryByText(CONFIRMATION)).toBeNull();
+});
+
 describe('with a token that had already expired', () => {
   async function attemptDeletion() {
     const services = await renderScreen();

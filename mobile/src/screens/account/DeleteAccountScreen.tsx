@@ -8,13 +8,12 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 import { showToast } from '../../components/toast';
 import { useDownloadAccountData } from '../../data/account';
 import { useDeleteAccount } from '../../data/deleteAccount';
-import { useRequireSignIn } from '../../hooks/useRequireSignIn';
+import { requireSignIn } from '../../data/session';
 import type { RootScreenProps } from '../../navigation/types';
 import { useServices } from '../../services';
 
 export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccount'>): ReactElement {
   const { confirmAction } = useServices();
-  const requireSignIn = useRequireSignIn();
   const deleteAccount = useDeleteAccount(() => {
     // This also closes the Sign in screen that a 401 has opened.
     navigation.popToTop();

@@ -37,7 +37,7 @@ export function SeekerProfile(): ReactElement {
   if (!cvQuery.data && cvQuery.fetchStatus === 'fetching') return <ScrollScreen>{placeholder}</ScrollScreen>;
   return (
     <>
-      <StaleDataBanner query={cvQuery} subject="your profile" />
+      <StaleDataBanner query={cvQuery} subject="your profile" hasData={cvQuery.data !== undefined} />
       <ScrollScreen onRefresh={() => invalidateTags('cv', 'cover-letters', 'subscriptions')}>
         {cvQuery.data ? <CvSummaryCard cv={cvQuery.data} /> : placeholder}
         <RowGroup>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { EmptyState } from '../../components/EmptyState';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { useRequireSignIn } from '../../hooks/useRequireSignIn';
+import { requireSignIn } from '../../data/session';
 import { useIsSignedIn } from '../../stores/session';
 
 /** Replaces personal content with a sign-in prompt for a guest, who gets there by a deep link or an expired session. */
@@ -17,7 +17,6 @@ export function SignInGate({
   children: ReactNode;
 }): ReactElement {
   const isSignedIn = useIsSignedIn();
-  const requireSignIn = useRequireSignIn();
   if (isSignedIn) return <>{children}</>;
   return (
     <ScrollScreen>

@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow, RowGroup } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { useRequireSignIn } from '../../hooks/useRequireSignIn';
+import { requireSignIn } from '../../data/session';
 
 export function GuestActivity(): ReactElement {
-  const requireSignIn = useRequireSignIn();
   return (
     <ScrollScreen>
       <EmptyState

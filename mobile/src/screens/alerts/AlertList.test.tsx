@@ -20,9 +20,16 @@ async function renderAlerts(items: NotificationItem[], services = createFakeServ
 }
 
 test('separates today’s alerts from earlier ones', async () => {
-  await renderAlerts([buildStatusNotification({ id: 2 }), buildJobAlert({ createdAt: '2020-01-05T09:00:00Z' })]);
+  const recentAlert = buildStatusNotification({ id: 2 });
+  // With the real clock, the date could change between building the alert and rendering it.
+  const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.parse(recentAlert.createdAt));
+  try {
+    await renderAlerts([recentAlert, buildJobAlert({ createdAt: '2020-01-05T09:00:00Z' })]);
 
-  expect(await screen.findAllByRole('heading', { name: /Today|Earlier/ })).toHaveLength(2);
+    expect(await screen.findAllByRole('heading', { name: /Today|Earlier/ })).toHaveLength(2);
+  } finally {
+    nowSpy.mockRestore();
+  }
 });
 
 test('the empty state opens the subscription editor', async () => {

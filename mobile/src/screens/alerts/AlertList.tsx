@@ -1,5 +1,5 @@
 import type { NotificationItem } from '@jobfinch/core/api';
-import { isToday } from 'date-fns';
+import { isToday } from 'date-fns/isToday';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -8,8 +8,8 @@ import { Button } from '../../components/Button';
 import { showToast } from '../../components/toast';
 import { useCv } from '../../data/cv';
 import { useSendStatus } from '../../data/sendApplication';
+import { requireSignIn } from '../../data/session';
 import { requireConnection } from '../../data/useWriteMutation';
-import { useRequireSignIn } from '../../hooks/useRequireSignIn';
 import type { RootScreenProps } from '../../navigation/types';
 import { useIsSignedIn } from '../../stores/session';
 
@@ -20,7 +20,6 @@ export function ApplyButton({ job }: { job: JobDetail }): ReactElement {
   const navigation = useNavigation<JobScreenProps['navigation']>();
   const { params } = useRoute<JobScreenProps['route']>();
   const isFocused = useIsFocused();
-  const requireSignIn = useRequireSignIn();
   const isApplying = useIsSignedIn() && !!params.isApplying;
   const cvQuery = useCv();
   const sendStatus = useSendStatus(job.id);

@@ -38,7 +38,7 @@ export function PersonalCard({ cv, onPress }: { cv: Cv; onPress: () => void }): 
             {headline || (fullName ? 'Add a headline.' : 'Name, headline, phone and photo.')}
           </Text>
         </View>
-        <View role="img" aria-label="Edit personal info" style={styles.editIcon}>
+        <View collapsable={false} role="img" aria-label="Edit personal info" style={styles.editIcon}>
           <Icon name="create-outline" size={23} color="accent" />
         </View>
       </View>

@@ -2,8 +2,8 @@ import type { CompletenessItem } from '@jobfinch/core/api';
 import type { CvLocation } from '@jobfinch/core/cv';
 
 import { CvEditorScreen } from './CvEditorScreen';
-import { CvSaveStatus } from './CvSaveStatus';
 import { CvSectionScreen } from './CvSectionScreen';
+import { CvSyncIndicator } from './CvSyncIndicator';
 import { ReorderScreen } from './ReorderScreen';
 import { Stack } from '../../navigation/stack';
 
@@ -14,7 +14,7 @@ export type CvParamList = {
 };
 
 export const cvRoutes = (
-  <Stack.Group screenOptions={{ headerRight: () => <CvSaveStatus /> }}>
+  <Stack.Group screenOptions={{ headerRight: () => <CvSyncIndicator /> }}>
     <Stack.Screen name="CvEditor" component={CvEditorScreen} options={{ title: 'My CV' }} />
     <Stack.Screen name="CvSection" component={CvSectionScreen} />
     <Stack.Screen name="CvReorder" component={ReorderScreen} options={{ title: 'Reorder' }} />

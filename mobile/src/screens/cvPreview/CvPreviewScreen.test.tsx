@@ -80,3 +80,12 @@ test('an empty CV shows the prompt to create one', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Create your CV' })).toBeOnTheScreen();
 });
+
+test('a document that failed to load returns after Retry', async () => {
+  await openPreview();
+  fireEvent(await screen.findByLabelText('CV document'), 'error');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(screen.getByLabelText('CV document')).toBeOnTheScreen();
+});

@@ -35,7 +35,15 @@ export function FilterSheet({
   const [regionCounts] = useState(() => countCachedJobs(query, 'regionId'));
   const [industryCounts] = useState(() => countCachedJobs(query, 'industryId'));
   const { data: jobCount } = useJobCount(buildCriteria(query, draft));
-  const groupOrder = scope === 'all' ? GROUP_ORDER : [scope, ...GROUP_ORDER.filter((group) => group !== scope)];
+  // The expanded group comes first, so that the keyboard cannot cover its search field.
+  const [activeScope, setActiveScope] = useState(scope);
+  const groupOrder =
+    activeScope === 'all' ? GROUP_ORDER : [activeScope, ...GROUP_ORDER.filter((group) => group !== activeScope)];
+
+  function getExpansionProps(group: keyof JobFilters): { isExpanded: boolean; onToggleExpanded?: () => void } {
+    if (group !== activeScope) return { isExpanded: false, onToggleExpanded: () => setActiveScope(group) };
+    return { isExpanded: true, onToggleExpanded: group === scope ? undefined : () => setActiveScope(scope) };
+  }
 
   const groups: Record<keyof JobFilters, ReactElement> = {
     types: (
@@ -55,7 +63,7 @@ export function FilterSheet({
         catalog="regions"
         title="Region"
         jobCounts={regionCounts}
-        isInitiallyExpanded={scope === 'regionIds'}
+        {...getExpansionProps('regionIds')}
         selectedIds={draft.regionIds}
         onChange={(regionIds) => setDraft({ ...draft, regionIds })}
       />
@@ -66,7 +74,7 @@ export function FilterSheet({
         catalog="industries"
         title="Industry"
         jobCounts={industryCounts}
-        isInitiallyExpanded={scope === 'industryIds'}
+        {...getExpansionProps('industryIds')}
         selectedIds={draft.industryIds}
         onChange={(industryIds) => setDraft({ ...draft, industryIds })}
       />
@@ -82,6 +90,7 @@ export function FilterSheet({
     <Sheet
       isOpen
       title="Filters"
+      scrollResetKey={activeScope}
       onClose={onClose}
       footer={
         <ButtonRow>

@@ -10,7 +10,7 @@ import { PagedList } from '../../components/PagedList';
 import { Text } from '../../components/Text';
 import { useJobs } from '../../data/jobs';
 import { invalidateTags } from '../../data/queryClient';
-import { useRequireSignIn } from '../../hooks/useRequireSignIn';
+import { requireSignIn } from '../../data/session';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { countFilters, useJobSearchStore, type JobFilters } from '../../stores/jobSearch';
 import { JobMatchStrip } from '../matches/JobMatchStrip';
@@ -31,7 +31,6 @@ export function JobResults({
   focusCount: number;
 }): ReactElement {
   const navigation = useAppNavigation();
-  const requireSignIn = useRequireSignIn();
   const selectedSort = useJobSearchStore((state) => state.sort);
   const sort = !query && selectedSort === 'best_match' ? 'newest' : selectedSort;
   const criteria = buildCriteria(query, filters);
@@ -66,7 +65,8 @@ export function JobResults({
           {hasResults && !isNarrowed && <MemoizedMatchStrip />}
           {hasResults && <ResultsHeader criteria={criteria} sort={sort} />}
           {!!correctedQuery && (
-            <Text color="muted" aria-live="polite">
+            // React Native's `Text` ignores `aria-live`.
+            <Text color="muted" accessibilityLiveRegion="polite">
               Showing results for <Text weight="semibold">{correctedQuery}</Text>
             </Text>
           )}

@@ -202,6 +202,15 @@ describe('filters', () => {
       await waitFor(() => expect(getListedRegions()[0]).toBe('Manchester'));
     });
 
+    it('moves to the top when it is expanded', async () => {
+      await renderJobs();
+      await pressControl('Filters');
+
+      await pressControl('All 8 regions');
+
+      expect(screen.getAllByRole('heading', { name: /^(Job type|Region)$/ })[0]).toHaveTextContent('Region');
+    });
+
     it('ignores the jobs of another search', async () => {
       await renderJobs();
       api

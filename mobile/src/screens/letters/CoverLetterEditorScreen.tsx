@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { LetterForm } from './LetterForm';
-import { LetterSaveStatus } from './LetterSaveStatus';
+import { LetterSyncIndicator } from './LetterSyncIndicator';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { useCoverLetters, useSaveLetter } from '../../data/coverLetters';
@@ -34,7 +34,7 @@ function LetterEditor({ navigation, route, draftKey }: ScreenProps & { draftKey:
   const letter = query.data?.find(({ id }) => id === letterId);
 
   useEffect(() => {
-    navigation.setOptions({ headerRight: () => <LetterSaveStatus draftKey={draftKey} /> });
+    navigation.setOptions({ headerRight: () => <LetterSyncIndicator draftKey={draftKey} /> });
     return () => void syncLetterDrafts();
   }, [navigation, draftKey]);
 

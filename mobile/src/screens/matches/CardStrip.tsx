@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useStripLayout } from './useStripLayout';
 import { spacing } from '../../theme';
-
-/** Narrow enough to show the start of the next card on a 320-point screen. */
-export const STRIP_CARD_WIDTH = 256;
 
 /** A row of cards that scrolls sideways, through the page padding to the screen's edges. */
 export function CardStrip({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  const { cardWidth } = useStripLayout();
   return (
     <ScrollView
       horizontal
@@ -15,7 +14,7 @@ export function CardStrip({ label, children }: { label: string; children: ReactN
       aria-label={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      snapToInterval={STRIP_CARD_WIDTH + spacing.gap}
+      snapToInterval={cardWidth + spacing.gap}
       decelerationRate="fast"
       style={styles.strip}
       contentContainerStyle={styles.content}

@@ -1,11 +1,11 @@
 import type { JobMatch } from '@jobfinch/core/api';
 import { joinFacts } from '@jobfinch/core/format';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { CardStrip, STRIP_CARD_WIDTH } from './CardStrip';
+import { CardStrip } from './CardStrip';
 import { MatchSection } from './MatchSection';
 import { ReasonBadges } from './ReasonBadges';
+import { useStripLayout } from './useStripLayout';
 import { CompanyLogo } from '../../components/Avatar';
 import { BadgeRow } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -18,18 +18,19 @@ const STRIP_MATCH_COUNT = 8;
 
 function JobMatchCard({ match }: { match: JobMatch }): ReactElement {
   const navigation = useAppNavigation();
+  const { cardWidth, lineCount } = useStripLayout();
   const appliedText = match.applicationId !== null && (
     <Text variant="caption" weight="semibold" color="blue">
       Applied
     </Text>
   );
   return (
-    <Card onPress={() => navigation.navigate('JobDetail', { jobId: match.id })} style={styles.card}>
+    <Card onPress={() => navigation.navigate('JobDetail', { jobId: match.id })} style={{ width: cardWidth }}>
       <CardHeading leading={<CompanyLogo company={match.company} />}>
-        <Text variant="cardTitle" numberOfLines={1}>
+        <Text variant="cardTitle" numberOfLines={lineCount}>
           {match.title}
         </Text>
-        <Text variant="caption" color="muted" numberOfLines={1}>
+        <Text variant="caption" color="muted" numberOfLines={lineCount}>
           {joinFacts(match.company.name, match.region.name)}
         </Text>
       </CardHeading>
@@ -54,5 +55,3 @@ export function JobMatchStrip(): ReactElement {
     </MatchSection>
   );
 }
-
-const styles = StyleSheet.create({ card: { width: STRIP_CARD_WIDTH } });

@@ -2,9 +2,10 @@ import type { SkillSuggestion } from '@jobfinch/core/api';
 import { formatCount } from '@jobfinch/core/format';
 import { describeTrainingStart } from '@jobfinch/core/matching';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { CardStrip, STRIP_CARD_WIDTH } from './CardStrip';
+import { CardStrip } from './CardStrip';
+import { useStripLayout } from './useStripLayout';
 import { Card } from '../../components/Card';
 import { CardHeading } from '../../components/CardHeading';
 import { Divider } from '../../components/Divider';
@@ -32,10 +33,14 @@ export function SkillSuggestions(): ReactElement | null {
 
 function SuggestionCard({ skill, jobCount, training }: SkillSuggestion): ReactElement {
   const navigation = useAppNavigation();
+  const { cardWidth, lineCount } = useStripLayout();
   return (
-    <Card onPress={() => navigation.navigate('TrainingDetail', { trainingId: training.id })} style={styles.card}>
+    <Card
+      onPress={() => navigation.navigate('TrainingDetail', { trainingId: training.id })}
+      style={{ width: cardWidth }}
+    >
       <CardHeading leading={<IconTile icon="trending-up" tone="violet" size={44} />}>
-        <Text variant="cardTitle" numberOfLines={1}>
+        <Text variant="cardTitle" numberOfLines={lineCount}>
           {skill.name}
         </Text>
         <Text variant="caption" weight="semibold" color="violet">
@@ -44,7 +49,7 @@ function SuggestionCard({ skill, jobCount, training }: SkillSuggestion): ReactEl
       </CardHeading>
       <Divider />
       <View>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={lineCount}>
           {training.title}
         </Text>
         <Text variant="caption" color="muted">
@@ -54,5 +59,3 @@ function SuggestionCard({ skill, jobCount, training }: SkillSuggestion): ReactEl
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { width: STRIP_CARD_WIDTH } });

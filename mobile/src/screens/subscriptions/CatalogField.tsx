@@ -42,7 +42,7 @@ export function CatalogField({
         title={label}
         footer={<Button label="Done" onPress={closeSheet} />}
       >
-        <CatalogChips title="Choose one or more" titleVariant="label" isInitiallyExpanded {...selection} />
+        <CatalogChips title="Choose one or more" titleVariant="label" isExpanded {...selection} />
       </Sheet>
     </FieldGroup>
   );

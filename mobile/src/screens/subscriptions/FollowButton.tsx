@@ -4,15 +4,14 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { playSuccessHaptic } from '../../components/haptics';
 import { showToast } from '../../components/toast';
+import { requireSignIn } from '../../data/session';
 import { useIsFollowing, useSetFollowing } from '../../data/subscriptions';
 import { useRequestPushPermission } from '../../hooks/useRequestPushPermission';
-import { useRequireSignIn } from '../../hooks/useRequireSignIn';
 
 export function FollowButton({ company }: { company: CompanyReference }): ReactElement {
   const isFollowing = useIsFollowing(company.id);
   const followMutation = useSetFollowing(company.id, true);
   const unfollowMutation = useSetFollowing(company.id, false);
-  const requireSignIn = useRequireSignIn();
   const requestPushPermission = useRequestPushPermission();
 
   function followCompany(): void {

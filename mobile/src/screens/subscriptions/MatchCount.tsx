@@ -18,7 +18,7 @@ export function MatchCount({ criteria }: { criteria: Required<SubscriptionCriter
   }
 
   return (
-    <View aria-live="polite">
+    <View collapsable={false} aria-live="polite">
       <IconLine icon="briefcase-outline" text={describeCount()} />
     </View>
   );

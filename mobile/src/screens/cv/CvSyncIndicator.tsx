@@ -6,7 +6,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCvDraft, useCvSyncStore } from '../../stores/cvDraft';
 import { useUnfinishedForms } from '../../stores/cvForms';
 
-export function CvSaveStatus(): ReactElement | null {
+export function CvSyncIndicator(): ReactElement | null {
   const hasSavedCv = useCvDraft((draft) => !!draft?.synced.version);
   const isRefused = useCvDraft((draft) => !!draft?.problems.length);
   const isDirty = useHasUnsyncedCvEdits();

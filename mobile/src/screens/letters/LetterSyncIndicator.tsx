@@ -5,7 +5,7 @@ import { SyncIndicator } from '../../components/SyncIndicator';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLetterDraft, useLetterSyncStore } from '../../stores/letterDrafts';
 
-export function LetterSaveStatus({ draftKey }: { draftKey: string }): ReactElement | null {
+export function LetterSyncIndicator({ draftKey }: { draftKey: string }): ReactElement | null {
   const draft = useLetterDraft(draftKey);
   const isOnline = useIsOnline();
   const { failureCount, hasStorageError } = useLetterSyncStore();
