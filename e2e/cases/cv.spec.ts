@@ -6,7 +6,7 @@ import {
   createSeeker,
   dragTouch,
   expect,
-  expectSaveStatus,
+  expectSyncStatus,
   goOffline,
   goOnline,
   holdRequests,
@@ -100,7 +100,7 @@ test('an offline edit merges with another phone’s edit, with the editor closed
   const seeker = await openSampleCv(page);
   await goOffline(page);
   await writeAbout(page, ABOUT);
-  await expectSaveStatus(page, 'Saved on this phone');
+  await expectSyncStatus(page, 'Saved on this phone');
   await tapButton(page, 'Back');
   await expect(page.getByRole('tab', { name: 'Jobs' })).toBeVisible();
   await seeker.api.put('/cv', { ...(await seeker.api.get('/cv')).data, headline: 'Senior analyst' });
@@ -119,7 +119,7 @@ test('an edit syncs after its token is revoked and the user signs in again', asy
 
   await signInWithEmail(page, seeker.email);
 
-  await expectSaveStatus(page, 'Saved');
+  await expectSyncStatus(page, 'Saved');
   await expect(page.getByRole('progressbar', { name: 'CV completeness' })).toHaveAttribute('aria-valuenow', '90');
 });
 
@@ -150,7 +150,7 @@ test('a merge that exceeds the skill limit is shown and can be corrected', async
   await expect(page.getByRole('alert')).toHaveText('Remove 1 to get back to the limit of 50');
   await tapButton(page, `Remove ${items[0].name}`);
 
-  await expectSaveStatus(page, 'Saved');
+  await expectSyncStatus(page, 'Saved');
 });
 
 test('dragging a section changes the order', async ({ page }) => {

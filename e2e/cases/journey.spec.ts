@@ -9,7 +9,7 @@ import {
   createUniqueEmail,
   createUniqueWord,
   expect,
-  expectSaveStatus,
+  expectSyncStatus,
   getApiUrl,
   openApp,
   openTab,
@@ -108,7 +108,7 @@ async function fillInCv(page: Page, keyword: string): Promise<void> {
 async function writeLetter(page: Page, keyword: string): Promise<void> {
   await tapButton(page, 'Write a new letter');
   await getLetterField(page).fill(LETTER_TEXT);
-  await expectSaveStatus(page, 'Saved');
+  await expectSyncStatus(page, 'Saved');
   await tapButton(page, 'Use this letter');
   await expect(page.getByRole('radio', { name: keyword })).toBeChecked();
 }

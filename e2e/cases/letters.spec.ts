@@ -5,7 +5,7 @@ import {
   createEmployer,
   createSeeker,
   expect,
-  expectSaveStatus,
+  expectSyncStatus,
   getApiUrl,
   goOffline,
   goOnline,
@@ -51,7 +51,7 @@ test('acceptance 4: an application keeps the old text after its letter is edited
   await openLetter(page, 'Analyst');
 
   await getLetterField(page).fill('A later version');
-  await expectSaveStatus(page, 'Saved');
+  await expectSyncStatus(page, 'Saved');
 
   await openApp(page, { seeker, path: `/applications/${application.id}` });
   await tapButton(page, /^Cover letter you sent/);
@@ -68,7 +68,7 @@ test('paragraphs, bold and a list keep their structure through two more saves', 
   await page.keyboard.type('.\n');
   await tapButton(page, 'Bulleted list');
   await page.keyboard.type('SQL\n1 < 2\n\n王芳 🎉');
-  await expectSaveStatus(page, 'Saved');
+  await expectSyncStatus(page, 'Saved');
 
   for (const [storedEnding, suffix] of [
     ['🎉', '!'],
@@ -79,7 +79,7 @@ test('paragraphs, bold and a list keep their structure through two more saves', 
     await expect(getLetterField(page)).toContainText(storedEnding);
     await getLetterField(page).tap();
     await page.keyboard.type(suffix);
-    await expectSaveStatus(page, 'Saved');
+    await expectSyncStatus(page, 'Saved');
   }
 
   const expectedBody =
@@ -95,7 +95,7 @@ test('text pasted from a word processor loses its foreign markup', async ({ page
     clipboardData.setData('text/html', html);
     element.dispatchEvent(new ClipboardEvent('paste', { clipboardData }));
   }, WORD_PROCESSOR_HTML);
-  await expectSaveStatus(page, 'Saved');
+  await expectSyncStatus(page, 'Saved');
 
   expect(await readLetters()).toEqual([['Untitled letter', '<p>Dear team</p><p><strong>Bold</strong> and linked</p>']]);
 });
@@ -128,7 +128,7 @@ test('a lost response creates neither a duplicate nor a copy', async ({ page }) 
   await startLetter(page);
   await page.route(`${getApiUrl()}/cover-letters`, (route) => route.fetch().then(() => route.abort()));
   await getLetterField(page).fill('First');
-  await expectSaveStatus(page, 'Saved on this phone');
+  await expectSyncStatus(page, 'Saved on this phone');
 
   await page.keyboard.type(' and second');
   await page.unrouteAll({ behavior: 'wait' });
@@ -144,11 +144,11 @@ test('an edit that conflicts with another device is kept as a copy', async ({ pa
   // Until the first edit, a refetch would replace the editor's text with the other device's.
   await goOffline(page);
   await getLetterField(page).fill('Phone A');
-  await expectSaveStatus(page, 'Saved on this phone');
+  await expectSyncStatus(page, 'Saved on this phone');
   await seeker.api.put(`/cover-letters/${letter.id}`, { title: 'Analyst', body: '<p>Phone B</p>', version: 1 });
 
   await goOnline(page);
-  await expectSaveStatus(page, 'Saved');
+  await expectSyncStatus(page, 'Saved');
 
   expect(await readLetters()).toEqual([
     ['Analyst (copy)', '<p>Phone A</p>'],
@@ -161,7 +161,7 @@ test.describe('after the token expires during an edit', () => {
     await startLetter(page);
     const releaseRequests = await holdRequests(page, '/cover-letters');
     await getLetterField(page).fill('Private text');
-    await expectSaveStatus(page, 'Saving');
+    await expectSyncStatus(page, 'Saving');
     await seeker.api.post('/auth/signout');
     releaseRequests();
   });
@@ -169,7 +169,7 @@ test.describe('after the token expires during an edit', () => {
   test('the same account syncs the draft', async ({ page }) => {
     await signInWithEmail(page, seeker.email);
 
-    await expectSaveStatus(page, 'Saved');
+    await expectSyncStatus(page, 'Saved');
     await expect(getLetterField(page)).toHaveText('Private text');
   });
 

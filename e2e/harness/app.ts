@@ -32,7 +32,7 @@ export async function tapButton(page: Page, name: string | RegExp): Promise<void
   await page.getByRole('button', { name, exact: true }).tap();
 }
 
-export async function expectSaveStatus(page: Page, name: string): Promise<void> {
+export async function expectSyncStatus(page: Page, name: string): Promise<void> {
   await expect(page.getByRole('status', { name, exact: true })).toBeVisible();
 }
 

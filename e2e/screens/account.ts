@@ -73,6 +73,14 @@ scene('Profile, offline', async ({ page }) => {
   await expect(page.getByText(/^Offline/)).toBeVisible();
 });
 
+scene('Profile, after an offline restart', async ({ page }) => {
+  await openFromProfile(page, getSampleSeeker());
+  await expect(page.getByText('Ready to apply')).toBeVisible();
+  await goOffline(page);
+  await page.reload();
+  await expect(page.getByText('Offline. Showing your profile as saved on this phone.')).toBeVisible();
+});
+
 scene('Sign in, invalid email', async ({ page }) => {
   await requestCode(page, 'maya');
   await expect(page.getByRole('alert')).toBeVisible();

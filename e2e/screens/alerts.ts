@@ -14,6 +14,7 @@ import {
 } from '../harness';
 
 const path = '/activity?segment=alerts';
+const DIGEST_JOBS_URL = /\/notifications\/\d+\/jobs/;
 
 async function openDigest(page: Page): Promise<void> {
   // Other scenes show this seeker's unread alerts.
@@ -71,7 +72,30 @@ scene('digest', async ({ page }) => {
 });
 
 scene('digest error', async ({ page }) => {
-  await page.route(/\/notifications\/\d+\/jobs/, (route) => route.abort());
+  await page.route(DIGEST_JOBS_URL, (route) => route.abort());
   await openDigest(page);
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
+scene('digest loading', async ({ page }) => {
+  // A route that is never fulfilled leaves the request pending.
+  await page.route(DIGEST_JOBS_URL, () => undefined);
+  await openDigest(page);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
+scene('digest empty', async ({ page }) => {
+  await page.route(DIGEST_JOBS_URL, async (route) => {
+    const digest = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...digest, items: [], nextPage: null } });
+  });
+  await openDigest(page);
+  await expect(page.getByRole('heading', { name: 'No jobs to show' })).toBeVisible();
+});
+
+scene('digest offline', async ({ page }) => {
+  await openDigest(page);
+  await expect(page.getByRole('button', { name: 'Edit subscription' })).toBeVisible();
+  await goOffline(page);
+  await expect(page.getByText(/^Offline\. Showing these jobs/)).toBeVisible();
 });

@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { createLongTextApplication } from '../fixtures/longText';
+import { createLongTextApplication, LONG_COMPANY_NAME, LONG_TITLE } from '../fixtures/longText';
 import {
   createSeeker,
   expect,
   failRequests,
+  getApiUrl,
   getSampleJob,
   getSampleSeeker,
   goOffline,
@@ -37,6 +38,17 @@ async function openSampleApplication(page: Page, jobTitle: string): Promise<void
 scene('apply', async ({ page }) => {
   await openApplySheet(page, getSampleSeeker());
   await page.getByRole('radio', { name: 'Data roles' }).tap();
+});
+
+scene('apply with long text', async ({ page }) => {
+  // A real open job would appear in the lists of other scenes.
+  await page.route(`${getApiUrl()}/jobs/${getSampleJob('Insight Analyst').id}`, async (route) => {
+    const job = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...job, title: LONG_TITLE, company: { ...job.company, name: LONG_COMPANY_NAME } } });
+  });
+  await openApplySheet(page, getSampleSeeker());
+  await expect(page.getByRole('dialog')).toContainText(LONG_TITLE);
+  await expect(page.getByRole('button', { name: 'Send' })).toBeInViewport();
 });
 
 scene('apply with an empty CV', async ({ page }) => {

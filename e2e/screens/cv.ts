@@ -5,7 +5,7 @@ import { uploadPortrait } from '../fixtures/photo';
 import {
   createSeeker,
   expect,
-  expectSaveStatus,
+  expectSyncStatus,
   failRequests,
   getApiUrl,
   getSampleJob,
@@ -101,7 +101,7 @@ scene('editor with a refused draft', async ({ page }) => {
   const json = { code: 'invalid_input', fieldErrors: { 'skillIds.0': 'Choose from the listed skills' } };
   await page.route(`${getApiUrl()}/cv`, (route) => route.fulfill({ status: 422, json }));
   await writeAbout(page, ABOUT);
-  await expectSaveStatus(page, 'Not saved');
+  await expectSyncStatus(page, 'Not saved');
 });
 
 scene('personal info', ({ page }) => openPersonalInfo(page, getSampleSeeker()));

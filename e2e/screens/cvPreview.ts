@@ -2,7 +2,17 @@ import type { Page } from '@playwright/test';
 
 import { LONG_CV, openCvPreview } from '../fixtures/cv';
 import { uploadPortrait } from '../fixtures/photo';
-import { createSeeker, expect, failRequests, SAMPLE_CV, scene, tapButton, type CvFields } from '../harness';
+import {
+  createSeeker,
+  expect,
+  failRequests,
+  holdRequests,
+  openApp,
+  SAMPLE_CV,
+  scene,
+  tapButton,
+  type CvFields,
+} from '../harness';
 
 async function openPreviewWithPhoto(page: Page, cv: CvFields): Promise<void> {
   const seeker = await createSeeker({ cv });
@@ -34,4 +44,16 @@ scene('sharing without the photo', async ({ page }) => {
   await openPreviewWithPhoto(page, SAMPLE_CV);
   await tapButton(page, 'Share as PDF');
   await expect(page.getByRole('alertdialog')).toBeVisible();
+});
+
+// An empty CV has no Preview button, so another device empties it while this one shows its stored copy.
+scene('empty', async ({ page }) => {
+  const seeker = await createSeeker({ cv: SAMPLE_CV });
+  await openApp(page, { seeker, path: '/profile' });
+  await expect(page.getByRole('button', { name: 'Preview' })).toBeVisible();
+  await seeker.saveCv({});
+  const releaseRequests = await holdRequests(page, '/cv');
+  await openCvPreview(page, seeker);
+  releaseRequests();
+  await expect(page.getByRole('heading', { name: 'Create your CV' })).toBeVisible();
 });

@@ -49,6 +49,11 @@ async function openHiddenItems(page: Page, seeker: Seeker): Promise<void> {
   await page.getByRole('button', { name: /^Hidden/ }).tap();
 }
 
+async function openCompanyJobs(page: Page): Promise<void> {
+  await openApp(page, { path: `/companies/${getSampleEmployer('Northwave').id}` });
+  await page.getByRole('button', { name: /^See all/ }).tap();
+}
+
 scene('list', async ({ page }) => {
   await openJobs(page, { seeker: getSampleSeeker() });
   await expect(page.getByText(/skills? match/).first()).toBeVisible();
@@ -139,6 +144,13 @@ scene('filter sheet for industries', async ({ page }) => {
   await openJobs(page);
   await page.getByRole('button', { name: 'Industry', exact: true }).tap();
   await expect(page.getByRole('checkbox', { name: 'Technology' })).toBeVisible();
+});
+
+scene('filter sheet with an expanded group', async ({ page }) => {
+  await openJobs(page);
+  await page.getByRole('button', { name: 'Filters' }).tap();
+  await page.getByRole('button', { name: /^All \d+ industries/ }).tap();
+  await expect(page.getByRole('searchbox', { name: 'Search industries' })).toBeInViewport();
 });
 
 scene('filter sheet error', async ({ page }) => {
@@ -239,8 +251,31 @@ scene('hidden items empty', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Nothing hidden' })).toBeVisible();
 });
 
+scene('hidden items loading', async ({ page }) => {
+  await holdRequests(page, '/hidden');
+  await openHiddenItems(page, getSampleSeeker());
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
+scene('hidden items error', async ({ page }) => {
+  await failRequests(page, '/hidden');
+  await openHiddenItems(page, getSampleSeeker());
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
 scene('company jobs', async ({ page }) => {
-  await openApp(page, { path: `/companies/${getSampleEmployer('Northwave').id}` });
-  await page.getByRole('button', { name: /^See all/ }).tap();
+  await openCompanyJobs(page);
   await expect(page.getByRole('heading', { name: /^\d+ jobs at Northwave/ })).toBeVisible();
+});
+
+scene('company jobs loading', async ({ page }) => {
+  await holdRequests(page, '/jobs');
+  await openCompanyJobs(page);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
+scene('company jobs error', async ({ page }) => {
+  await failRequests(page, '/jobs');
+  await openCompanyJobs(page);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
 });

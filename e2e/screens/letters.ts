@@ -4,7 +4,7 @@ import { getLetterField, openLetter, openLetterList } from '../fixtures/letters'
 import {
   createSeeker,
   expect,
-  expectSaveStatus,
+  expectSyncStatus,
   failRequests,
   getSampleSeeker,
   goOffline,
@@ -91,7 +91,7 @@ scene('editor', async ({ page }) => {
   await openLetter(page, 'Analyst roles');
   await page.getByRole('textbox', { name: 'Title' }).fill('Data roles');
   await getLetterField(page).locator('strong').tap();
-  await expectSaveStatus(page, 'Saved');
+  await expectSyncStatus(page, 'Saved');
 });
 
 scene('editor over the limit', async ({ page }) => {
@@ -106,7 +106,7 @@ scene('editor after a conflict', async ({ page }) => {
   await goOffline(page);
   await openLetter(page, 'Analyst roles');
   await getLetterField(page).fill('Written on the train');
-  await expectSaveStatus(page, 'Saved on this phone');
+  await expectSyncStatus(page, 'Saved on this phone');
   await seeker.api.put(letterPath, { title: 'Analyst roles', body: '<p>Written at home</p>', version: 1 });
   await goOnline(page);
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Analyst roles (copy)');

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   createSeeker,
   expect,
@@ -5,10 +7,26 @@ import {
   getSampleJob,
   getSampleSeeker,
   goOffline,
+  goOnline,
   holdRequests,
   openApp,
   scene,
+  signInWithEmail,
 } from '../harness';
+
+/** A full list shares its section's query, so it lacks data only after a session has expired while it was open. */
+async function expireSessionOnFullList(page: Page, kind: 'jobs' | 'trainings'): Promise<void> {
+  await openApp(page, { seeker: getSampleSeeker(), path: kind === 'jobs' ? '/' : '/trainings' });
+  await page.getByRole('button', { name: `See all matching ${kind}` }).tap();
+  await expect(page.getByText(/^Best first/)).toBeVisible();
+  await goOffline(page);
+  await expect(page.getByText(/^Offline\. Showing your matches/)).toBeVisible();
+  // The app fetches missed notifications when it reconnects.
+  const restoreRequests = await failRequests(page, '/notifications', 401);
+  await goOnline(page);
+  await expect(page.getByRole('heading', { name: 'Sign in to continue' })).toBeVisible();
+  await restoreRequests();
+}
 
 scene('strip loading', async ({ page }) => {
   await holdRequests(page, '/matches');
@@ -45,6 +63,22 @@ scene('trainings', async ({ page }) => {
   await page.getByRole('button', { name: 'See all matching trainings' }).tap();
   await expect(page.getByText(/^Best first/)).toBeVisible();
 });
+
+for (const kind of ['jobs', 'trainings'] as const) {
+  scene(`${kind} loading`, async ({ page }) => {
+    await expireSessionOnFullList(page, kind);
+    await holdRequests(page, '/matches');
+    await signInWithEmail(page);
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  });
+
+  scene(`${kind} error`, async ({ page }) => {
+    await expireSessionOnFullList(page, kind);
+    await failRequests(page, '/matches');
+    await signInWithEmail(page);
+    await expect(page.getByRole('heading', { name: 'Couldn’t load your matches' })).toBeVisible();
+  });
+}
 
 scene('skill gap', async ({ page }) => {
   await openApp(page, { seeker: getSampleSeeker(), path: `/jobs/${getSampleJob('Data Analyst').id}` });

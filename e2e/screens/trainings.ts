@@ -91,6 +91,18 @@ scene('detail', async ({ page }) => {
   await expect(page.getByLabel(/on your CV/).first()).toBeVisible();
 });
 
+scene('detail loading', async ({ page }) => {
+  await holdRequests(page, '/trainings');
+  await openApp(page, { path: '/trainings/1' });
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
+scene('detail error', async ({ page }) => {
+  await failRequests(page, '/trainings');
+  await openApp(page, { path: '/trainings/1' });
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
 scene('detail of a started training offline', async ({ page }) => {
   await openApp(page, { path: `/trainings/${getSampleTraining('Excel Beyond the Basics').id}` });
   await expect(page.getByText(/^Already started\./)).toBeVisible();
