@@ -1,4 +1,4 @@
-"""Carries a Google identity from the browser to the app, and finds its account."""
+"""Creates and redeems single-use grants for a Google identity, and links its account."""
 
 import hmac
 import secrets

@@ -17,7 +17,8 @@ from jobfinch.task_queue import celery_app
 
 MAX_ALIAS_COUNT = 50
 ENTRY_ID_LENGTH = 12
-STARTER_CATALOGS = (CatalogName.INDUSTRIES, CatalogName.CATEGORIES, CatalogName.SKILLS)
+# Skills first: a posting locks them before its industry and category, so the two cannot deadlock.
+STARTER_CATALOGS = (CatalogName.SKILLS, CatalogName.INDUSTRIES, CatalogName.CATEGORIES)
 # Enqueued by name, because the task belongs to a higher layer.
 REINDEX_TASK_NAME = "jobfinch.search.tasks.refresh_search_index"
 

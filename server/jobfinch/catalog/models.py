@@ -17,7 +17,7 @@ class CatalogEntry(Base):
     id: Mapped[str] = mapped_column(STRING_ID, primary_key=True)
     name: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH), index=True)
     aliases: Mapped[list[str]] = mapped_column(JSON, default=list, deferred=True)
-    # The normalized name and aliases, in the format of `build_search_text`.
+    # The normalized name and aliases, in the format of `build_search_text`. Text after the last "|" is unused.
     search_text: Mapped[str] = mapped_column(
         TEXT(charset="utf8mb4", collation="utf8mb4_bin"), default="", deferred=True
     )

@@ -34,7 +34,8 @@ def build_match_condition(model: type[CatalogEntry], query: str) -> ColumnElemen
     if len(phrase) == 1:
         has_word = model.id.in_(select_matching_ids(model, [QueryWord(phrase, is_prefix=False)]))
         return has_word & model.search_text.contains(f"| {phrase} |")
-    return model.id.in_(select_matching_ids(model, [QueryWord(word.text, True) for word in parse_query_words(query)]))
+    prefixes = [QueryWord(word.text, is_prefix=True) for word in parse_query_words(query)]
+    return model.id.in_(select_matching_ids(model, prefixes))
 
 
 def build_match_rank(model: type[CatalogEntry], query: str) -> ColumnElement[int]:

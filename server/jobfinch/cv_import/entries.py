@@ -10,12 +10,12 @@ from jobfinch.cv_import.schemas import ImportNote, ImportNoteKind
 from jobfinch.cv_import.source import SourceEducation, SourceExperience, SourceLanguage
 from jobfinch.cv_import.values import (
     add_note,
-    fit_line,
-    fit_text,
     is_ongoing,
     parse_language_level,
     read_month,
     read_year,
+    truncate_line,
+    truncate_text,
 )
 
 ENTRY_ID_NAMESPACE = uuid.UUID("6f1d2c0a-8a57-4b7e-9c43-5e0b7d9a41c2")
@@ -38,8 +38,8 @@ def omit_end_before_start(notes: list[ImportNote], label: str, start: DateT | No
 
 
 def convert_experience(notes: list[ImportNote], source: SourceExperience) -> Experience | None:
-    company = fit_line(notes, "A company name", source.company, MAX_ENTRY_TEXT_LENGTH)
-    title = fit_line(notes, "A job title", source.title, MAX_ENTRY_TEXT_LENGTH)
+    company = truncate_line(notes, "A company name", source.company, MAX_ENTRY_TEXT_LENGTH)
+    title = truncate_line(notes, "A job title", source.title, MAX_ENTRY_TEXT_LENGTH)
     if not title and not company:
         add_note(notes, ImportNoteKind.UNRECOGNIZED, "A job without a title or company")
         return None
@@ -54,13 +54,13 @@ def convert_experience(notes: list[ImportNote], source: SourceExperience) -> Exp
         start=start,
         end=omit_end_before_start(notes, title, start, read_month(notes, title, source.end or "", DECEMBER)),
         current=bool(source.start or source.end) and source.end is not None and is_ongoing(source.end),
-        description=fit_text(notes, f"The description of {title}", source.description, MAX_DESCRIPTION_LENGTH),
+        description=truncate_text(notes, f"The description of {title}", source.description, MAX_DESCRIPTION_LENGTH),
     )
 
 
 def convert_education(notes: list[ImportNote], source: SourceEducation) -> Education | None:
-    institution = fit_line(notes, "A school name", source.institution, MAX_ENTRY_TEXT_LENGTH)
-    degree = fit_line(notes, "A qualification", source.degree, MAX_ENTRY_TEXT_LENGTH)
+    institution = truncate_line(notes, "A school name", source.institution, MAX_ENTRY_TEXT_LENGTH)
+    degree = truncate_line(notes, "A qualification", source.degree, MAX_ENTRY_TEXT_LENGTH)
     if not institution:
         add_note(notes, ImportNoteKind.UNRECOGNIZED, f"{degree or 'An education entry'} without a school name")
         return None
@@ -69,14 +69,14 @@ def convert_education(notes: list[ImportNote], source: SourceEducation) -> Educa
         id=derive_entry_id(institution, degree, source.field, str(start or source.start)),
         institution=institution,
         degree=degree,
-        field=fit_line(notes, "A subject", source.field, MAX_ENTRY_TEXT_LENGTH),
+        field=truncate_line(notes, "A subject", source.field, MAX_ENTRY_TEXT_LENGTH),
         start=start,
         end=omit_end_before_start(notes, institution, start, read_year(notes, institution, source.end)),
     )
 
 
 def convert_language(notes: list[ImportNote], source: SourceLanguage) -> Language | None:
-    name = fit_line(notes, "A language name", source.name, MAX_LANGUAGE_NAME_LENGTH)
+    name = truncate_line(notes, "A language name", source.name, MAX_LANGUAGE_NAME_LENGTH)
     level = parse_language_level(source.level)
     if name and level:
         return Language(name=name, level=level)

@@ -15,7 +15,7 @@ from jobfinch.cv_import.source import (
     check_size,
 )
 
-MAX_UNPACKED_MEGABYTES = 50
+MAX_UNCOMPRESSED_MEGABYTES = 50
 MAX_TABLE_MEGABYTES = 1
 ENCRYPTED_FLAG = 0x1
 
@@ -58,7 +58,9 @@ def read_linkedin_export(content: bytes) -> SourceCv:
 
 def index_members(archive: ZipFile) -> dict[str, ZipInfo]:
     """Return the members by lowercase base name. Of two with one name, the one nearer the root wins."""
-    check_size("Unpacked, this file", sum(member.file_size for member in archive.infolist()), MAX_UNPACKED_MEGABYTES)
+    check_size(
+        "Unpacked, this file", sum(member.file_size for member in archive.infolist()), MAX_UNCOMPRESSED_MEGABYTES
+    )
     if "word/document.xml" in archive.namelist():
         user_text = "This is a Word document. Choose a LinkedIn export (ZIP) or a JSON Resume file."
         raise build_file_error("import_unsupported", "file is a Word document, not a LinkedIn export", user_text)

@@ -22,7 +22,7 @@ from jobfinch.cv.schemas import (
 from jobfinch.cv_import.entries import convert_education, convert_experience, convert_language
 from jobfinch.cv_import.schemas import CvImportProposal, ImportNote, ImportNoteKind
 from jobfinch.cv_import.source import SourceCv
-from jobfinch.cv_import.values import add_note, fit_line, fit_text
+from jobfinch.cv_import.values import add_note, truncate_line, truncate_text
 
 Entry = Experience | Education | Language | CatalogItem
 EntryT = TypeVar("EntryT", bound=Entry)
@@ -37,10 +37,10 @@ def build_proposal(session: Session, source: SourceCv, cv: Cv) -> CvImportPropos
     skills = select_new_entries(notes, map_skills(session, notes, source.skill_names), cv.skills, MAX_SKILL_COUNT)
     proposal = CvImportProposal(
         full_name=read_full_name(notes, source.full_name),
-        headline=fit_line(notes, "Headline", source.headline, MAX_HEADLINE_LENGTH),
-        phone=fit_line(notes, "Phone", source.phone, MAX_PHONE_LENGTH) or None,
-        city=fit_line(notes, "City", source.city, MAX_CITY_LENGTH) or None,
-        about=fit_text(notes, "About", source.about, MAX_ABOUT_LENGTH),
+        headline=truncate_line(notes, "Headline", source.headline, MAX_HEADLINE_LENGTH),
+        phone=truncate_line(notes, "Phone", source.phone, MAX_PHONE_LENGTH) or None,
+        city=truncate_line(notes, "City", source.city, MAX_CITY_LENGTH) or None,
+        about=truncate_text(notes, "About", source.about, MAX_ABOUT_LENGTH),
         skill_ids=[skill.id for skill in skills],
         skills=skills,
         experiences=select_new_entries(notes, experiences, cv.experiences, MAX_ENTRY_COUNT),
@@ -53,7 +53,7 @@ def build_proposal(session: Session, source: SourceCv, cv: Cv) -> CvImportPropos
 
 
 def read_full_name(notes: list[ImportNote], text: str) -> str:
-    full_name = fit_line(notes, "Name", text, MAX_NAME_LENGTH)
+    full_name = truncate_line(notes, "Name", text, MAX_NAME_LENGTH)
     if 0 < len(full_name) < MIN_NAME_LENGTH:
         add_note(notes, ImportNoteKind.UNRECOGNIZED, f"The name “{full_name}”")
         return ""

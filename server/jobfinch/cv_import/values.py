@@ -38,7 +38,7 @@ def add_note(notes: list[ImportNote], kind: ImportNoteKind, text: str) -> None:
     notes.append(ImportNote(kind=kind, text=text))
 
 
-def fit_text(notes: list[ImportNote], label: str, text: str, max_length: int) -> str:
+def truncate_text(notes: list[ImportNote], label: str, text: str, max_length: int) -> str:
     text = text.strip()
     if len(text) <= max_length:
         return text
@@ -46,8 +46,8 @@ def fit_text(notes: list[ImportNote], label: str, text: str, max_length: int) ->
     return f"{text[: max_length - 1].rstrip()}…"
 
 
-def fit_line(notes: list[ImportNote], label: str, text: str, max_length: int) -> str:
-    return fit_text(notes, label, " ".join(text.split()), max_length)
+def truncate_line(notes: list[ImportNote], label: str, text: str, max_length: int) -> str:
+    return truncate_text(notes, label, " ".join(text.split()), max_length)
 
 
 def is_ongoing(end_text: str) -> bool:

@@ -1,4 +1,4 @@
-"""Decodes an upload and encodes its pixels again, so that no metadata or foreign bytes are stored."""
+"""Decodes an upload and encodes its pixels again, so that no metadata or non-image data are stored."""
 
 import io
 import struct

@@ -21,7 +21,7 @@ def load_open_job_ids(session: Session) -> BitMap:
 
 
 def load_job_keys(session: Session, job_id: int) -> set[str]:
-    """Return the keys under which the job is indexed; a closed job has none."""
+    """Return the keys under which the job is indexed, or an empty set."""
     return set((session.scalar(select(IndexedJob.index_keys).filter_by(job_id=job_id)) or "").split())
 
 
@@ -57,7 +57,7 @@ def index_job(session: Session, job: Job) -> None:
 
 
 def unlist_company_jobs(session: Session, company_id: int) -> None:
-    """Remove only the key that lists each closed job, which is quick. `refresh_search_index` removes the others."""
+    """Remove the "status=open" key of each job of `company_id`. `refresh_search_index` removes the other keys."""
     open_key = build_key(JobField.STATUS, JobStatus.OPEN)
     job_ids = session.scalars(select(IndexedJob.job_id).join(Job).filter_by(company_id=company_id)).all()
     for job_id in job_ids:

@@ -53,6 +53,6 @@ async def run_relay() -> None:
         try:
             await consume_subscription()
         except Exception as error:
-            # An uncaught error would end live delivery for the rest of this process's life.
+            # An uncaught error would stop the relay until the process restarts.
             logger.warning("Resubscribing to Redis after %s", type(error).__name__)
         await asyncio.sleep(RESUBSCRIBE_DELAY_SECONDS)

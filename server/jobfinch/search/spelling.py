@@ -8,6 +8,7 @@ from rapidfuzz.distance import OSA
 from sqlalchemy import or_, select, union
 from sqlalchemy.orm import Session
 
+from jobfinch.catalog.word_search import QueryWord
 from jobfinch.catalog.words import MAX_QUERY_WORD_COUNT, get_joined_form, split_words
 from jobfinch.jobs.index_keys import build_term_group
 from jobfinch.jobs.indexing import load_open_job_ids
@@ -30,8 +31,10 @@ def list_suspect_terms(matches: QueryMatches, open_ids: BitMap) -> list[str]:
 
 def load_nearby_title_words(session: Session, terms: list[str]) -> list[str]:
     """Return a superset of the title words one edit from `terms`: an edit leaves one side of the middle intact."""
-    has_prefix = or_(*(TitleWord.word.like(f"{term[: len(term) // 2]}%") for term in terms))
-    has_suffix = or_(*(TitleWord.reversed_word.like(f"{term[len(term) // 2 + 1 :][::-1]}%") for term in terms))
+    prefixes = [QueryWord(term[: len(term) // 2], is_prefix=True) for term in terms]
+    reversed_suffixes = [QueryWord(term[len(term) // 2 + 1 :][::-1], is_prefix=True) for term in terms]
+    has_prefix = or_(*(prefix.build_condition(TitleWord.word) for prefix in prefixes))
+    has_suffix = or_(*(suffix.build_condition(TitleWord.reversed_word) for suffix in reversed_suffixes))
     words = select(TitleWord.word)
     return sorted(session.scalars(union(words.where(has_prefix), words.where(has_suffix))))
 
