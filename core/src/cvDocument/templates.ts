@@ -13,6 +13,7 @@ const NARROW_SCREEN = '@media screen and (max-width: 560px)';
 
 // Sections use block layout in one column: WebKit breaks flex and grid containers across pages unreliably, and
 // recruitment software reads a single column in the right order.
+// On a phone, a name that does not fit beside the photo moves below it.
 const BASE_CSS = `
 @page { size: A4; margin: ${PDF_PAGE.margin}pt; }
 * { box-sizing: border-box; margin: 0; padding: 0; }
@@ -43,16 +44,17 @@ h3.title { font-size: 1.1rem; line-height: 1.35; }
 @media screen { html { font-size: 14px; } main { max-width: 760px; margin: auto; padding: 40px; } }
 ${NARROW_SCREEN} {
   main { padding: 20px 18px 28px; }
-  header { gap: 1rem; }
+  header { flex-wrap: wrap; align-items: flex-start; gap: 1rem; }
+  .identity { min-width: auto; max-width: 100%; overflow-wrap: break-word; }
   .photo { width: 4.6rem; height: 4.6rem; }
   .name { font-size: 1.7rem; }
   .headline { font-size: 1.05rem; }
-  .contacts { font-size: 0.93rem; }
-  .contact:not(:last-child)::after { content: ''; }
+  .contacts { display: flex; flex-wrap: wrap; column-gap: 1rem; font-size: 0.93rem; }
+  .contact { max-width: 100%; }
+  .contact:not(:last-child)::after { content: none; }
   .entry { display: block; }
 }`;
 
-// On a phone, a name that does not fit beside the photo moves below it.
 const MODERN_CSS = `
 header { flex-direction: row-reverse; padding-bottom: 1.6rem; border-bottom: 2.5px solid #2553d6; }
 .photo { border-radius: 50%; }
@@ -64,9 +66,7 @@ h2::after { content: ''; flex: 1; border-top: 1px solid #dde2ee; }
 .skill { margin-bottom: 0.4rem; margin-inline-end: 0.15rem; padding: 0.2rem 0.75rem; border-radius: 1rem; }
 .skill { background: #e7edff; color: #1f47b8; font-size: 0.95rem; font-weight: 500; }
 ${NARROW_SCREEN} {
-  header { flex-wrap: wrap; align-items: flex-start; justify-content: flex-end; padding-bottom: 1.2rem; }
-  .identity { min-width: auto; max-width: 100%; overflow-wrap: break-word; }
-  .contact { max-width: 100%; }
+  header { justify-content: flex-end; padding-bottom: 1.2rem; }
 }`;
 
 const CLASSIC_CSS = `
@@ -75,6 +75,7 @@ header { display: block; text-align: center; }
 .photo { display: block; width: 5.6rem; height: 5.6rem; margin: 0 auto 0.9rem; border-radius: 50%; }
 .name { font-weight: 400; }
 .headline, .organization { font-style: italic; }
+.contacts { justify-content: center; }
 .contacts, .period, .level { color: #57524a; }
 h2 { margin-bottom: 0.8rem; padding-bottom: 0.25rem; border-bottom: 1px solid #1c1a17; }
 h2 { font-size: 1rem; letter-spacing: 0.06em; text-transform: uppercase; }
@@ -99,7 +100,7 @@ h2:dir(rtl) { float: right; }
 .skill { margin-bottom: 0.4rem; margin-inline-end: 0.15rem; padding: 0.15rem 0.6rem; }
 .skill { border: 1px solid #b5cec8; border-radius: 0.35rem; font-size: 0.95rem; }
 ${NARROW_SCREEN} {
-  header { flex-direction: column; align-items: flex-start; padding: 1.3rem; }
+  header { padding: 1.3rem; }
   section .block h2 { float: none; margin-bottom: 0.6rem; }
   .content { margin-inline-start: 0; }
 }`;

@@ -37,7 +37,7 @@ export function ChangeEmailScreen({ navigation }: RootScreenProps<'ChangeEmail'>
       <Introduction
         image={<IconTile icon="at" size={64} />}
         title="Change your email"
-        message={`You sign in with ${account?.email ?? 'your email'}, and employers you applied to see it. We’ll send a code to the new address.`}
+        message={`You sign in with ${account?.email ?? 'your email'}, and employers use it to reach you. We’ll send a code to the new address.`}
       />
       <EmailForm
         label="New email"

@@ -41,6 +41,6 @@ export function GuestProfile(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.gap, padding: spacing.page },
+  card: { gap: spacing.gap },
   button: { marginTop: spacing.xs },
 });

@@ -30,7 +30,7 @@ export function GuestActivity(): ReactElement {
           icon="notifications"
           tone="green"
           title="Hear about new jobs first"
-          subtitle="Get an alert at once, or a digest each morning."
+          subtitle="Get alerts right away or each morning."
         />
       </RowGroup>
     </ScrollScreen>

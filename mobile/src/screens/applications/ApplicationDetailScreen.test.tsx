@@ -128,6 +128,12 @@ describe('private note', () => {
     await enterText('Note', text);
   }
 
+  it('names the employer in the editor', async () => {
+    await typeNote('Call Sam');
+
+    expect(screen.getByText('Northwave')).toBeOnTheScreen();
+  });
+
   it('shows the saved note', async () => {
     api.onPut('/applications/5/note', { note: 'Call Sam' }).reply(200, buildApplication({ note: 'Call Sam' }));
     await typeNote('Call Sam');

@@ -3,10 +3,12 @@ import { countCodePoints, formatNumber } from '@jobfinch/core/format';
 import type { ReactElement } from 'react';
 
 import { ApplicationLoader } from './ApplicationLoader';
+import { CompanyLogo } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { FormScreen } from '../../components/FormScreen';
 import { playSuccessHaptic } from '../../components/haptics';
+import { ListRow, RowGroup } from '../../components/ListRow';
 import { TextField } from '../../components/TextField';
 import { useSaveNote } from '../../data/applications';
 import type { RootScreenProps } from '../../navigation/types';
@@ -29,6 +31,7 @@ function NoteEditor({ application }: { application: ApplicationDetail }): ReactE
   const { confirmAction } = useServices();
   const saveMutation = useSaveNote(application.id);
   const draft = useNoteDraft(application.id);
+  const { job } = application;
   const text = draft ?? application.note;
   const isTooLong = countCodePoints(text) > MAX_NOTE_LENGTH;
 
@@ -62,10 +65,13 @@ function NoteEditor({ application }: { application: ApplicationDetail }): ReactE
         </ButtonRow>
       }
     >
+      <RowGroup>
+        <ListRow leading={<CompanyLogo company={job.company} />} title={job.title} subtitle={job.company.name} />
+      </RowGroup>
       <TextField
         label="Note"
         placeholder="Who you spoke to, questions to ask, when to follow up…"
-        hint={`Only you can see this. ${application.job.company.name} never does.`}
+        hint="Only you can see this, never the employer."
         error={isTooLong ? `Use at most ${formatNumber(MAX_NOTE_LENGTH)} characters.` : undefined}
         limit={MAX_NOTE_LENGTH}
         value={text}

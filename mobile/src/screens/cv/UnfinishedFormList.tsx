@@ -1,6 +1,7 @@
 import { CV_SECTION_LABELS, getLocationKey, type CvLocation } from '@jobfinch/core/cv';
 import { truncateText } from '@jobfinch/core/format';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { showUndoToast } from './undo';
 import { IconButton } from '../../components/IconButton';
@@ -40,6 +41,7 @@ export function UnfinishedFormList({ onOpen }: { onOpen: (location: CvLocation) 
                 color="muted"
                 label={`Discard unfinished ${name}`}
                 onPress={() => discardForm(form)}
+                style={styles.discard}
               />
             }
           />
@@ -48,3 +50,5 @@ export function UnfinishedFormList({ onOpen }: { onOpen: (location: CvLocation) 
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({ discard: { marginRight: -10 } });

@@ -55,7 +55,7 @@ export function ImportReview({
         <EmptyState
           icon="checkmark-done"
           title="Nothing new to add"
-          message="We found nothing in this file that your CV is missing."
+          message="Your CV already has everything we can import from this file."
           action={{ label: 'Choose another file', onPress: onChooseFile }}
         />
         <ImportNotes notes={proposal.notes} />

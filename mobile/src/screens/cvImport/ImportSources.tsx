@@ -76,7 +76,7 @@ export function ImportSources({
       </RowGroup>
       <IconLine
         icon="lock-closed-outline"
-        text={`We don’t keep the file, or open your messages and contacts. Up to ${MAX_FILE_MEGABYTES} MB, or 50 MB unpacked.`}
+        text={`We don’t keep the file or read your messages and contacts. Files can be up to ${MAX_FILE_MEGABYTES} MB (50 MB unzipped).`}
       />
     </ScrollScreen>
   );

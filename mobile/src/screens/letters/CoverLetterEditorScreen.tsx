@@ -7,6 +7,7 @@ import { LetterForm } from './LetterForm';
 import { LetterSyncIndicator } from './LetterSyncIndicator';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
+import { ScrollScreen } from '../../components/ScrollScreen';
 import { useCoverLetters, useSaveLetter } from '../../data/coverLetters';
 import { syncLetterDrafts } from '../../data/letterSync';
 import type { RootScreenProps } from '../../navigation/types';
@@ -47,12 +48,15 @@ function LetterEditor({ navigation, route, draftKey }: ScreenProps & { draftKey:
     return (
       <QueryView query={query} subject="this letter">
         {() => (
-          <EmptyState
-            icon="mail"
-            title="This letter is gone"
-            message="It was deleted, perhaps on another device."
-            action={{ label: 'Go back', onPress: closeEditor }}
-          />
+          <ScrollScreen>
+            <EmptyState
+              icon="mail"
+              tone="gray"
+              title="This letter is gone"
+              message="It was deleted, perhaps on another device."
+              action={{ label: 'Go back', onPress: closeEditor }}
+            />
+          </ScrollScreen>
         )}
       </QueryView>
     );

@@ -69,13 +69,13 @@ export function LetterForm({
           />
         </View>
         <View style={styles.statusRow}>
-          <View style={styles.fill}>
-            <Text variant="caption" color={excessCount > 0 ? 'red' : 'muted'}>
-              {`${formatNumber(characterCount)} / ${formatNumber(MAX_LETTER_CHARACTER_COUNT)}`}
-            </Text>
+          <View style={styles.lengthStatus}>
             {excessCount > 0 && (
               <FieldError message={`Remove ${formatCount(excessCount, 'character')} to use this letter.`} />
             )}
+            <Text variant="caption" color={excessCount > 0 ? 'red' : 'muted'} style={styles.counter}>
+              {`${formatNumber(characterCount)} / ${formatNumber(MAX_LETTER_CHARACTER_COUNT)}`}
+            </Text>
           </View>
           {/* Android closes the keyboard with its back gesture; iOS has no such control. */}
           {isKeyboardVisible && Platform.OS === 'ios' && (
@@ -99,5 +99,7 @@ const styles = StyleSheet.create({
   title: { paddingTop: spacing.sm, paddingBottom: spacing.gap },
   // The keyboard event can precede `onFocus`, and `display: 'none'` would then unmount the focused native input.
   hidden: { height: 0, paddingTop: 0, paddingBottom: 0, overflow: 'hidden' },
-  statusRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
+  statusRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+  lengthStatus: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.gap },
+  counter: { marginLeft: 'auto' },
 });

@@ -85,7 +85,14 @@ export function PhotoField({ cv }: { cv: Pick<CvSnapshot, 'fullName' | 'photoUrl
           )}
         </View>
         {!!cv.photoUrl && (
-          <IconButton icon="trash-outline" label="Remove photo" color="red" isDisabled={isBusy} onPress={removePhoto} />
+          <IconButton
+            icon="trash-outline"
+            label="Remove photo"
+            color="red"
+            isDisabled={isBusy}
+            onPress={removePhoto}
+            style={styles.remove}
+          />
         )}
       </View>
       {deniedSource && (
@@ -121,4 +128,5 @@ export function PhotoField({ cv }: { cv: Pick<CvSnapshot, 'fullName' | 'photoUrl
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   text: { flex: 1, gap: spacing.xs },
+  remove: { marginHorizontal: -10 },
 });

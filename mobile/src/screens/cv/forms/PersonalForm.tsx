@@ -26,7 +26,7 @@ export function PersonalForm(props: SectionFormProps): ReactElement {
         autoFocusName={props.location.field}
         onSubmit={actions.finishForm}
       />
-      <IconLine icon="mail-outline" text={`Employers you apply to also get your email, ${props.cv.email}.`} />
+      <IconLine icon="mail-outline" text={`When you apply, the employer also gets your email: ${props.cv.email}.`} />
     </SectionForm>
   );
 }
