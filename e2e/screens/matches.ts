@@ -18,7 +18,7 @@ import {
 async function expireSessionOnFullList(page: Page, kind: 'jobs' | 'trainings'): Promise<void> {
   await openApp(page, { seeker: getSampleSeeker(), path: kind === 'jobs' ? '/' : '/trainings' });
   await page.getByRole('button', { name: `See all matching ${kind}` }).tap();
-  await expect(page.getByText(/^Best first/)).toBeVisible();
+  await expect(page.getByText(/^Ranked by/)).toBeVisible();
   await goOffline(page);
   await expect(page.getByText(/^Offline\. Showing your matches/)).toBeVisible();
   // The app fetches missed notifications when it reconnects.
@@ -48,7 +48,7 @@ scene('strip error', async ({ page }) => {
 scene('jobs', async ({ page }) => {
   await openApp(page, { seeker: getSampleSeeker() });
   await page.getByRole('button', { name: 'See all matching jobs' }).tap();
-  await expect(page.getByText(/^Best first/)).toBeVisible();
+  await expect(page.getByText(/^Ranked by/)).toBeVisible();
 });
 
 scene('jobs offline', async ({ page }) => {
@@ -61,7 +61,7 @@ scene('jobs offline', async ({ page }) => {
 scene('trainings', async ({ page }) => {
   await openApp(page, { seeker: getSampleSeeker(), path: '/trainings' });
   await page.getByRole('button', { name: 'See all matching trainings' }).tap();
-  await expect(page.getByText(/^Best first/)).toBeVisible();
+  await expect(page.getByText(/^Ranked by/)).toBeVisible();
 });
 
 for (const kind of ['jobs', 'trainings'] as const) {

@@ -16,7 +16,7 @@ describe('describeMatchReasons', () => {
     ['2 of 5 skills match', { sharedSkills: [SQL, EXCEL] }],
     ['Your “Data roles” alert', { subscriptions: [DATA_ROLES] }],
     ['A company you follow', { subscriptions: [FOLLOW_LIST] }],
-    ['2 of your alerts', { subscriptions: [DATA_ROLES, FOLLOW_LIST] }],
+    ['2 job alerts match', { subscriptions: [DATA_ROLES, FOLLOW_LIST] }],
     ['Your Retail experience', { industry: RETAIL }],
   ])('returns "%s"', (expectedText, reasons) => {
     expect(describeMatchReasons({ ...NO_REASONS, ...reasons }).map(({ text }) => text)).toEqual([expectedText]);

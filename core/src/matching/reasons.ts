@@ -9,7 +9,7 @@ function describeSharedSkills({ sharedSkills, skillCount }: MatchReasons): strin
 
 function describeSubscriptions({ subscriptions }: MatchReasons): string | undefined {
   const [subscription] = subscriptions;
-  if (subscriptions.length > 1) return `${subscriptions.length} of your alerts`;
+  if (subscriptions.length > 1) return `${subscriptions.length} job alerts match`;
   if (subscription?.isFollowList) return 'A company you follow';
   return subscription && `Your “${subscription.name}” alert`;
 }

@@ -1,6 +1,7 @@
 import type { DigestPage } from '@jobfinch/core/api';
 import { formatDateTime } from '@jobfinch/core/format';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -22,7 +23,15 @@ function DigestHeading({ digest: { title, createdAt, subscriptionId } }: { diges
         tone="green"
         title={title}
         subtitle={formatDateTime(createdAt)}
-        control={<IconButton icon="options-outline" label="Edit subscription" onPress={openEditor} />}
+        control={
+          <IconButton
+            icon="create-outline"
+            color="accent"
+            label="Edit subscription"
+            onPress={openEditor}
+            style={styles.editButton}
+          />
+        }
       />
     </RowGroup>
   );
@@ -51,3 +60,6 @@ export function DigestJobsScreen({ navigation, route }: RootScreenProps<'DigestJ
     </SignInGate>
   );
 }
+
+// The negative margin aligns the icon with the bookmarks of the job cards.
+const styles = StyleSheet.create({ editButton: { marginRight: -10 } });

@@ -5,6 +5,7 @@ import { navigationRef } from '../../navigation/navigationRef';
 import { buildCompany } from '../../testing/companyFactories';
 import { pressControl } from '../../testing/interactions';
 import { buildJobSummary } from '../../testing/jobFactories';
+import { setNetworkConnected } from '../../testing/networkMock';
 import { api, renderApp } from '../../testing/renderApp';
 
 async function renderCompany(overrides: Partial<CompanyDetail> = {}): Promise<void> {
@@ -67,6 +68,29 @@ it('leads to the hidden items when the user hid every open job', async () => {
   await pressControl(/You hid every open job here/);
 
   expect(navigationRef.getCurrentRoute()?.name).toBe('HiddenItems');
+});
+
+it('loads the jobs on Retry after an error', async () => {
+  api.onGet('/companies/7').reply(200, buildCompany());
+  api.onGet('/jobs').reply(500);
+  await renderApp({ route: { name: 'CompanyDetail', params: { companyId: 7 } } });
+  await screen.findByText('Couldn’t load these jobs.');
+  api.onGet('/jobs').reply(200, { items: [buildJobSummary()], nextPage: null });
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('Data Analyst')).toBeOnTheScreen();
+});
+
+it('shows an offline message when the connection drops before the jobs load', async () => {
+  api.onGet('/companies/7').reply(() => {
+    setNetworkConnected(false);
+    return [200, buildCompany()];
+  });
+
+  await renderApp({ route: { name: 'CompanyDetail', params: { companyId: 7 } } });
+
+  expect(await screen.findByText('Connect to see these jobs.')).toBeOnTheScreen();
 });
 
 it('shows further testimonials on request', async () => {

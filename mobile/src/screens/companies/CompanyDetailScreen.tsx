@@ -3,6 +3,7 @@ import { useLayoutEffect, type ReactElement } from 'react';
 
 import { CompanyHeading } from './CompanyHeading';
 import { CompanyJobs } from './CompanyJobs';
+import { CompanySection } from './CompanySection';
 import { CompanyStats } from './CompanyStats';
 import { Testimonials } from './Testimonials';
 import { Card } from '../../components/Card';
@@ -11,7 +12,6 @@ import { IconButton } from '../../components/IconButton';
 import { IconLine } from '../../components/IconLine';
 import { QueryView } from '../../components/QueryView';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { SectionHeader } from '../../components/SectionHeader';
 import { TextSection } from '../../components/TextSection';
 import { useCompany } from '../../data/companies';
 import { invalidateTags } from '../../data/queryClient';
@@ -37,14 +37,13 @@ export function CompanyDetailScreen({ navigation, route }: RootScreenProps<'Comp
           <CompanyStats company={company} />
           <TextSection title="About" text={company.about} />
           {company.benefits.length > 0 && (
-            <>
-              <SectionHeader title="Benefits" />
+            <CompanySection title="Benefits">
               <Card>
                 {company.benefits.map((benefit, index) => (
                   <IconLine key={index} variant="body" icon="checkmark-circle" iconColor="green" text={benefit} />
                 ))}
               </Card>
-            </>
+            </CompanySection>
           )}
           {company.testimonials.length > 0 && <Testimonials testimonials={company.testimonials} />}
           <CompanyJobs key={company.id} company={company} />

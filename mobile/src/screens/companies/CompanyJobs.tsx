@@ -2,10 +2,11 @@ import type { CompanyDetail } from '@jobfinch/core/api';
 import { formatNumber } from '@jobfinch/core/format';
 import type { ReactElement } from 'react';
 
+import { CompanySection } from './CompanySection';
+import { Banner } from '../../components/Banner';
 import { JobCard } from '../../components/JobCard';
 import { ListRow, RowGroup } from '../../components/ListRow';
-import { QueryPlaceholder } from '../../components/QueryView';
-import { SectionHeader } from '../../components/SectionHeader';
+import type { QueryState } from '../../components/QueryView';
 import { SkeletonCards } from '../../components/Skeleton';
 import { useJobs } from '../../data/jobs';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -21,9 +22,8 @@ export function CompanyJobs({ company }: { company: CompanyDetail }): ReactEleme
     onPress: () => navigation.navigate('CompanyJobs', { companyId: company.id }),
   };
   return (
-    <>
-      <SectionHeader title="Open jobs" action={company.openJobsCount > PREVIEW_JOB_COUNT ? seeAllAction : undefined} />
-      {!jobs && <QueryPlaceholder query={query} subject="these jobs" skeleton={<SkeletonCards count={1} />} />}
+    <CompanySection title="Open jobs" action={company.openJobsCount > PREVIEW_JOB_COUNT ? seeAllAction : undefined}>
+      {!jobs && <JobsPlaceholder query={query} />}
       {jobs?.length === 0 && (
         <RowGroup>
           <NoJobsRow company={company} />
@@ -32,8 +32,19 @@ export function CompanyJobs({ company }: { company: CompanyDetail }): ReactEleme
       {jobs?.map((job) => (
         <JobCard key={job.id} job={job} />
       ))}
-    </>
+    </CompanySection>
   );
+}
+
+function JobsPlaceholder({ query }: { query: QueryState<unknown> }): ReactElement {
+  if (query.fetchStatus === 'paused') {
+    return <Banner tone="amber" icon="cloud-offline-outline" message="Connect to see these jobs." />;
+  }
+  if (query.error && query.fetchStatus === 'idle') {
+    const action = { label: 'Retry', onPress: () => void query.refetch() };
+    return <Banner tone="red" icon="alert-circle-outline" message="Couldn’t load these jobs." action={action} />;
+  }
+  return <SkeletonCards count={1} />;
 }
 
 function NoJobsRow({ company }: { company: CompanyDetail }): ReactElement {

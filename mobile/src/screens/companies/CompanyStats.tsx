@@ -24,7 +24,7 @@ export function CompanyStats({ company }: { company: CompanyDetail }): ReactElem
         text={
           responseRate === null
             ? 'Too few applications to tell how often they answer.'
-            : 'From the last 6 months’ applications.'
+            : 'Reply figures cover the last 6 months.'
         }
       />
     </>

@@ -2,8 +2,8 @@ import type { Testimonial } from '@jobfinch/core/api';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CompanySection } from './CompanySection';
 import { Card } from '../../components/Card';
-import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
 
@@ -14,11 +14,10 @@ export function Testimonials({ testimonials }: { testimonials: Testimonial[] }):
   const visibleTestimonials = isExpanded ? testimonials : testimonials.slice(0, COLLAPSED_TESTIMONIAL_COUNT);
   const expandAction = { label: `Read all ${testimonials.length}`, onPress: () => setIsExpanded(true) };
   return (
-    <>
-      <SectionHeader
-        title="What people say"
-        action={visibleTestimonials.length < testimonials.length ? expandAction : undefined}
-      />
+    <CompanySection
+      title="What people say"
+      action={visibleTestimonials.length < testimonials.length ? expandAction : undefined}
+    >
       {visibleTestimonials.map(({ quote, authorRole }, index) => (
         <Card key={index} style={styles.testimonial}>
           <Text>“{quote}”</Text>
@@ -27,7 +26,7 @@ export function Testimonials({ testimonials }: { testimonials: Testimonial[] }):
           </Text>
         </Card>
       ))}
-    </>
+    </CompanySection>
   );
 }
 

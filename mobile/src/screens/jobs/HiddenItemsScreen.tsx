@@ -1,15 +1,19 @@
 import type { HiddenItemSummary } from '@jobfinch/core/api';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { CompanyLogo } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow, RowGroup } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
+import { SkeletonGroup } from '../../components/Skeleton';
+import { SkeletonRows } from '../../components/SkeletonRows';
 import { useHiddenItems } from '../../data/hiddenItems';
 import { useHideToggle, type HideTarget } from '../../hooks/useHideToggle';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { spacing } from '../../theme';
 import { SignInGate } from '../account/SignInGate';
 
 function HiddenRow({ target }: { target: HideTarget }): ReactElement {
@@ -37,6 +41,7 @@ function HiddenRow({ target }: { target: HideTarget }): ReactElement {
             accessibilityLabel={`Show ${title} again`}
             isBusy={isPending}
             onPress={showItem}
+            style={styles.showButton}
           />
         }
       />
@@ -58,12 +63,19 @@ export function HiddenItemsScreen({ navigation }: RootScreenProps<'HiddenItems'>
         query={hiddenItems}
         subject="what you hid"
         renderItem={renderHiddenItem}
+        skeleton={
+          <SkeletonGroup>
+            {Array.from({ length: 3 }, (_, index) => (
+              <SkeletonRows key={index} count={1} hasSubtitles />
+            ))}
+          </SkeletonGroup>
+        }
         endText="These stay out of your lists, matches and alerts."
         empty={
           <EmptyState
             icon="eye-off"
             title="Nothing hidden"
-            message="Hide a job or company from a job’s menu to keep it out of your lists, matches and alerts."
+            message="Jobs and companies you hide appear here, and stay out of your lists and alerts."
             action={{ label: 'Browse jobs', onPress: () => navigation.popTo('Tabs', { screen: 'Jobs' }) }}
           />
         }
@@ -71,3 +83,6 @@ export function HiddenItemsScreen({ navigation }: RootScreenProps<'HiddenItems'>
     </SignInGate>
   );
 }
+
+// The negative margin aligns the label with the card's padding.
+const styles = StyleSheet.create({ showButton: { marginRight: -spacing.sm } });

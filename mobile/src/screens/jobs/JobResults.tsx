@@ -63,6 +63,8 @@ export function JobResults({
         <>
           {suggestions}
           {hasResults && !isNarrowed && <MemoizedMatchStrip />}
+          {/* Reserves the height of `ResultsHeader`, so that the cards replace their skeletons without a shift. */}
+          {jobs.isLoading && <Text variant="section">Open jobs</Text>}
           {hasResults && <ResultsHeader criteria={criteria} sort={sort} />}
           {!!correctedQuery && (
             // React Native's `Text` ignores `aria-live`.

@@ -36,6 +36,14 @@ describe('the list', () => {
     expect(await screen.findByRole('heading', { name: '1,284 open jobs' })).toBeOnTheScreen();
   });
 
+  it('shows the list title while the first page loads', async () => {
+    api.onGet('/jobs').reply(() => new Promise(() => undefined));
+
+    await renderApp({ account: null });
+
+    expect(await screen.findByText('Open jobs')).toBeOnTheScreen();
+  });
+
   it('loads after Retry when the first request fails', async () => {
     api
       .onGet('/jobs')

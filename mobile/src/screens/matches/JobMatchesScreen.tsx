@@ -24,7 +24,7 @@ export function JobMatchesScreen(): ReactElement {
     <MatchList
       kind="jobs"
       query={useJobMatches()}
-      explanation="Best first, from your skills, experience and job alerts."
+      explanation="Ranked by your skills, experience and job alerts."
       renderMatch={renderJobMatch}
     />
   );

@@ -44,7 +44,7 @@ export function MatchSection<Match>({
     }
     if (query.error && query.fetchStatus === 'idle') {
       const action = { label: 'Retry', onPress: () => void query.refetch() };
-      return <Banner tone="amber" icon="alert-circle-outline" message="Couldn’t load your matches." action={action} />;
+      return <Banner tone="red" icon="alert-circle-outline" message="Couldn’t load your matches." action={action} />;
     }
     return <SkeletonCards count={1} />;
   }

@@ -62,7 +62,7 @@ function MissingSkills({ skills }: { skills: CatalogItem[] }): ReactElement {
   return (
     <View style={styles.missingSkills}>
       <Text variant="caption" color="muted">
-        {skills.length === 1 ? 'Have this one?' : 'Have one?'} Tap to add it to your CV.
+        {skills.length === 1 ? 'Have this skill?' : 'Have one of these?'} Add it to your CV.
       </Text>
       <ChipGroup label="Skills not on your CV">
         {visibleSkills.map((skill) => (
@@ -108,6 +108,6 @@ function TrainingLinks({ jobId, cvSkillIds }: { jobId: number; cvSkillIds: Set<s
 
 // Chips and rows have their own padding, which the negative margins take from the card's.
 const styles = StyleSheet.create({
-  missingSkills: { gap: 2, marginBottom: -spacing.xs },
+  missingSkills: { gap: spacing.xs, marginBottom: -spacing.xs },
   trainings: { marginTop: 2, marginBottom: -10 },
 });

@@ -9,7 +9,7 @@ export function TrainingMatchesScreen(): ReactElement {
     <MatchList
       kind="trainings"
       query={useTrainingMatches()}
-      explanation="Best first, from the skills in your CV and job alerts."
+      explanation="Ranked by the skills in your CV and job alerts."
       renderMatch={renderTrainingMatch}
     />
   );

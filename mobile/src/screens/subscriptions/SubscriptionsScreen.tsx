@@ -49,7 +49,7 @@ function SubscriptionCards({
   return (
     <ScrollScreen onRefresh={onRefresh} footer={footer}>
       <Text variant="caption" color="muted">
-        New jobs that match appear under Alerts in My Activity.
+        You’ll find new matches in My Activity, under Alerts.
       </Text>
       {items.map((subscription) => (
         <SubscriptionCard key={subscription.id} subscription={subscription} />

@@ -87,7 +87,7 @@ export function RegistrationScreen({ route, navigation }: RootScreenProps<'Train
         {hasFailed && (
           <ScrollScreen>
             <EmptyState
-              icon="cloud-offline"
+              icon="alert-circle"
               tone="red"
               title="Couldn’t open this page"
               message="Check your connection. The provider’s site may also be down for a moment."

@@ -2,6 +2,7 @@ import type { TrainingDetail } from '@jobfinch/core/api';
 import { act, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../navigation/navigationRef';
+import { buildCv, CV_SKILLS } from '../../testing/cvFactories';
 import { pressControl } from '../../testing/interactions';
 import { setNetworkConnected } from '../../testing/networkMock';
 import { api, renderApp } from '../../testing/renderApp';
@@ -19,6 +20,21 @@ it('shows the training’s facts', async () => {
   for (const text of ['Lumen Academy', '18 January 2099', '12 February 2099', 'Online', '£149', 'Power BI']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+it('explains the check mark on skills that the CV has', async () => {
+  api.onGet('/cv').reply(200, buildCv());
+  api.onGet('/trainings/3').reply(200, buildTraining({ skills: CV_SKILLS }));
+
+  await renderApp({ route: { name: 'TrainingDetail', params: { trainingId: 3 } } });
+
+  expect(await screen.findByText('Ticked skills are already on your CV.')).toBeOnTheScreen();
+});
+
+it('omits the check mark explanation for a guest', async () => {
+  await renderTraining();
+
+  expect(screen.queryByText(/^Ticked skills/)).toBeNull();
 });
 
 it('opens the registration page in the in-app browser', async () => {

@@ -12,6 +12,7 @@ import { QueryView } from '../../components/QueryView';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Text } from '../../components/Text';
 import { TextSection } from '../../components/TextSection';
+import { useCv } from '../../data/cv';
 import { useTraining } from '../../data/trainings';
 import { requireConnection } from '../../data/useWriteMutation';
 import type { RootScreenProps } from '../../navigation/types';
@@ -34,7 +35,7 @@ export function TrainingDetailScreen({ route }: RootScreenProps<'TrainingDetail'
           />
           <ScheduleBanner training={training} />
           <TrainingFacts training={training} />
-          {training.skills.length > 0 && <SkillsCard title="Skills covered" skills={training.skills} />}
+          {training.skills.length > 0 && <TrainingSkills training={training} />}
           <TextSection title="About the training" text={training.description} />
         </ScrollScreen>
       )}
@@ -62,6 +63,20 @@ function TrainingFacts({ training }: { training: TrainingDetail }): ReactElement
       {training.region && <Fact icon="location-outline" label="Region" value={training.region.name} />}
       <Fact icon="cash-outline" label="Price" value={training.priceText || 'Not stated'} />
     </FactCard>
+  );
+}
+
+function TrainingSkills({ training }: { training: TrainingDetail }): ReactElement {
+  const { data: cv } = useCv();
+  const hasSharedSkill = training.skills.some(({ id }) => cv?.skills.some((skill) => skill.id === id));
+  return (
+    <SkillsCard title="Skills covered" skills={training.skills}>
+      {hasSharedSkill && (
+        <Text variant="caption" color="muted">
+          Ticked skills are already on your CV.
+        </Text>
+      )}
+    </SkillsCard>
   );
 }
 
