@@ -1,5 +1,6 @@
 """Each test holds the first lock of a request, starts a task, and then completes the request."""
 
+import re
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
@@ -20,17 +21,17 @@ from jobfinch.rate_limits.service import consume_rate_limits
 from jobfinch.rate_limits.tasks import delete_expired_counters
 from tests.auth.factories import create_seeker, request_code
 from tests.database_dump import dump_tables
+from tests.environment import DATABASE_URL
 from tests.jobs.factories import post_job
 from tests.notifications.factories import list_notifications, simulate_redis_outage
 from tests.subscriptions.factories import create_subscription
 from tests.waiting import wait_until
 
-COUNT_LOCK_WAITS = text(
-    "SELECT COUNT(*) FROM information_schema.innodb_trx JOIN information_schema.processlist ON id = trx_mysql_thread_id"
-    " WHERE db = DATABASE() AND trx_state = 'LOCK WAIT'"
-)
-# MySQL refreshes `innodb_trx` only after it has not been read for 0.1 seconds.
-POLL_INTERVAL_SECONDS = 0.15
+
+def has_lock_wait(session):
+    # `information_schema.innodb_trx` is a cached copy, which can still show the previous test's wait.
+    status = session.execute(text("SHOW ENGINE INNODB STATUS")).one().Status
+    return re.search(rf"of table `{DATABASE_URL.database}`\..* waiting$", status, re.MULTILINE) is not None
 
 
 @pytest.fixture
@@ -40,9 +41,7 @@ def start_task():
 
         def run_until_blocked(session, task, *arguments):
             future = pool.submit(task, *arguments)
-            wait_until(
-                lambda: future.done() or session.scalar(COUNT_LOCK_WAITS), poll_interval_seconds=POLL_INTERVAL_SECONDS
-            )
+            wait_until(lambda: future.done() or has_lock_wait(session))
             return future
 
         yield run_until_blocked
