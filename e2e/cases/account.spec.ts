@@ -111,6 +111,16 @@ test('signing out leaves nothing personal in storage', async ({ page }) => {
   }
 });
 
+test('a revoked token opens Sign in after a restart', async ({ page }) => {
+  const seeker = await createSeeker();
+  await openApp(page, { seeker });
+  await seeker.api.post('/auth/signout');
+
+  await page.reload();
+
+  await expect(page.getByRole('heading', { name: 'Sign in to continue' })).toBeVisible();
+});
+
 test('a revoked token opens Sign in', async ({ page }) => {
   const seeker = await createSeeker();
   const releaseRequests = await holdRequests(page, '/');

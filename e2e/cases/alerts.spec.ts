@@ -42,9 +42,17 @@ test('an HR message arrives as a banner, an alert and an email', async ({ page }
   expect((await waitForMail(email, /Thursday, Zoë & <李>/)).subject).toContain(employer.name);
 });
 
-test('alerts that arrive together raise one summary banner, and all count as unread', async ({ page }) => {
+test('a burst of jobs raises one summary banner and lists every alert', async ({ page }) => {
+  const { employer } = await openAlertsAsFollower(page);
+
+  await Promise.all(Array.from({ length: 25 }, (_, index) => employer.postJob({ title: `Picker ${index}` })));
+
+  await expect(getBanner(page)).toHaveAccessibleName(/25 new job alerts/);
+  await expect(page.getByRole('tab', { name: 'Alerts · 25' })).toBeVisible();
+});
+
+test('alerts that arrive on reconnection raise one summary banner, and all count as unread', async ({ page }) => {
   const { employer, seeker } = await openAlertsAsFollower(page);
-  // Online, the worker's speed would decide which alerts arrive together.
   await goOffline(page);
   await Promise.all(Array.from({ length: 25 }, (_, index) => employer.postJob({ title: `Picker ${index}` })));
   await expect.poll(async () => (await seeker.api.get('/notifications/unread-count')).data.count).toBe(25);
